@@ -1,0 +1,30 @@
+import { accountEndpoints } from './account.ts';
+import { applicationEndpoints } from './applications.ts';
+import { chatEndpoints } from './chat.ts';
+import { connectionEndpoints } from './connections.ts';
+import { discoveryEndpoints } from './discovery.ts';
+import { groupEndpoints } from './groups.ts';
+import { jobEndpoints } from './jobs.ts';
+import { mediaEndpoints } from './media.ts';
+import { notificationEndpoints } from './notifications.ts';
+import { postEndpoints } from './posts.ts';
+import { profileEndpoints } from './profiles.ts';
+import { safetyEndpoints } from './safety.ts';
+import { searchEndpoints } from './search.ts';
+
+/** Every endpoint, by name. */
+export const api = {
+  ...accountEndpoints,
+  ...mediaEndpoints,
+  ...profileEndpoints,
+  ...connectionEndpoints,
+  ...safetyEndpoints,
+  ...postEndpoints,
+  ...discoveryEndpoints,
+  ...searchEndpoints,
+  ...jobEndpoints,
+  ...applicationEndpoints,
+  ...groupEndpoints,
+  ...chatEndpoints,
+  ...notificationEndpoints,
+};

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { id } from './fields.ts';
+
+export const PROFILE_KINDS = ['personal', 'business'] as const;
+export type ProfileKind = (typeof PROFILE_KINDS)[number];
+
+export const AVAILABILITIES = ['freelance', 'full_time', 'not_now'] as const;
+export type Availability = (typeof AVAILABILITIES)[number];
+
+/** A profile as it appears inside other things: an author, a poster, an applicant. */
+export const profileCard = z.object({
+  id,
+  kind: z.enum(PROFILE_KINDS),
+  handle: z.string(),
+  displayName: z.string(),
+  headline: z.string().nullable(),
+  location: z.string().nullable(),
+  availability: z.enum(AVAILABILITIES).nullable(),
+  avatarUrl: z.url().nullable(),
+});
+export type ProfileCard = z.infer<typeof profileCard>;
