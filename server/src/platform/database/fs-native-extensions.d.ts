@@ -1,0 +1,4 @@
+// Pinned in package.json: later releases bring their own types, but crash on Node 20.
+declare module 'fs-native-extensions' {
+  export function tryLock(descriptor: number): boolean;
+}

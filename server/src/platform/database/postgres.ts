@@ -1,0 +1,49 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operator-error.ts';
+import { kyselyClient, PreparedStatements } from './statements.ts';
+import { valueParsers } from './values.ts';
+
+const POOL_SIZE = 10;
+
+export function connectionSettings(url: string): pg.ClientConfig {
+  return {
+    connectionString: url,
+    application_name: 'creative-network',
+    // Compiling a query costs more than any of ours takes to run.
+    options: '-c jit=off -c timezone=UTC',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    types: valueParsers,
+  };
+}
+
+export async function connectToPostgres<Tables>(url: string, log: Logger): Promise<Kysely<Tables>> {
+  const pool = new pg.Pool({ ...connectionSettings(url), max: POOL_SIZE, idleTimeoutMillis: 300_000 });
+  const report = (error: Error): void => log.warn({ reason: error.message }, 'lost a database connection');
+  // The pool listens only to idle connections, and an unheard error would end the process.
+  pool.on('connect', (client) => client.on('error', report));
+  pool.on('error', () => undefined);
+  try {
+    await pool.query('select 1');
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot connect to the database in DATABASE_URL: ${message || code}`);
+  }
+
+  const statements = new PreparedStatements();
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: {
+        async connect() {
+          const client = await pool.connect();
+          return kyselyClient((text, values) => statements.run(client, text, values), client.release);
+        },
+        end: () => pool.end(),
+      },
+    }),
+  });
+}

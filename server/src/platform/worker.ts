@@ -1,0 +1,12 @@
+import { Worker, type WorkerOptions } from 'node:worker_threads';
+
+/**
+ * Starts a thread from `new URL('./name.worker.ts', import.meta.url)`.
+ * The build puts each `*.worker.ts` beside the bundle as JavaScript; from source, tsx compiles it.
+ */
+export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
+  if (import.meta.url.endsWith('.js'))
+    return new Worker(new URL(source.href.replace(/\.ts$/, '.js')), options);
+  const loader = `import('tsx/esm/api').then((tsx) => (tsx.register(), import(${JSON.stringify(source.href)})))`;
+  return new Worker(loader, { ...options, eval: true, execArgv: [] });
+}

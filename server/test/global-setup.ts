@@ -1,0 +1,1 @@
+export { prepareTestDatabase as setup } from './database.ts';
