@@ -14,16 +14,13 @@ export const searchQuery = text('Search', LIMITS.searchQuery);
 export const queryFlag = z.union([z.boolean(), z.stringbool()], 'Must be true or false');
 
 /** Several values in a query string, repeated (`a=1&a=2`) or joined by commas. */
-export function queryList<Item extends z.ZodType<string, string>>(
-  item: Item,
-): z.ZodType<z.output<Item>[], z.input<Item>[] | string> {
+export function queryList<Value extends string>(
+  item: z.ZodType<Value, string>,
+): z.ZodType<Value[], string[] | string> {
   return z
     .union([z.string(), z.array(z.string())])
     .transform((value) => [value].flat().flatMap((part) => part.split(',')))
-    .pipe(z.array<z.ZodType<string, string>>(item).max(LIMITS.pageSizeMax)) as z.ZodType<
-    z.output<Item>[],
-    z.input<Item>[] | string
-  >;
+    .pipe(z.array(item).max(LIMITS.pageSizeMax));
 }
 
 export const pageQuery = z.object({

@@ -1,0 +1,73 @@
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { migrations } from '../migrations/index.ts';
+import type { Config } from './config.ts';
+import type { AppEvent, Context } from './context.ts';
+import { notFound } from './errors.ts';
+import { replyWithError } from './http/error-replies.ts';
+import { serveOpenApi } from './http/openapi.ts';
+import { createRouter } from './http/router.ts';
+import { useContractSchemas } from './http/validation.ts';
+import { createAuthenticator } from './modules/accounts/authenticator.ts';
+import { loadSecret } from './modules/accounts/secrets.ts';
+import { createMediaLinks } from './modules/media/links.ts';
+import { moduleRoutes } from './modules/routes.ts';
+import { systemClock, type Clock } from './platform/clock.ts';
+import { openDatabase } from './platform/database/index.ts';
+import { openEventBus } from './platform/events.ts';
+import type { Tables } from './tables.ts';
+
+export interface AppOptions {
+  log: Logger;
+  clock?: Clock;
+  /** Fails any reply that strays from the contract. For tests. */
+  checkReplies?: boolean;
+}
+
+export interface App {
+  /** Not yet listening. Closing it closes everything else. */
+  server: FastifyInstance;
+  ctx: Context;
+}
+
+export async function buildApp(
+  config: Config,
+  { log, clock = systemClock, checkReplies = false }: AppOptions,
+): Promise<App> {
+  const database = await openDatabase<Tables>(config.database, { migrations, log });
+  const events = await openEventBus<AppEvent>(config.database, log);
+  const { db } = database;
+  const ctx: Context = {
+    config,
+    db,
+    clock,
+    log,
+    mediaLinks: createMediaLinks(config.publicUrl, await loadSecret(db, 'media-links'), clock),
+    emit: (event) => events.publish(event),
+  };
+
+  const authenticator = createAuthenticator(ctx);
+  events.subscribe((event) => {
+    if (event.type === 'sessionsRevoked') authenticator.forget(event.accountId);
+    if (event.type === 'eventsMissed') authenticator.forget();
+  });
+
+  const server = fastify({
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: replyWithError,
+  });
+  server.addHook('onClose', async () => {
+    await events.close();
+    await database.close();
+  });
+  server.setErrorHandler(replyWithError);
+  server.setNotFoundHandler((request, reply) => replyWithError(notFound('address'), request, reply));
+  useContractSchemas(server, checkReplies);
+  await serveOpenApi(server, config.publicUrl);
+
+  const route = createRouter(server, authenticator);
+  moduleRoutes(route, ctx);
+
+  return { server, ctx };
+}

@@ -1,0 +1,33 @@
+import type { MediaKind } from '@creative-network/contract';
+
+/** A place where an upload can be shown. The part before the dot is the kind of thing that holds it. */
+export type MediaSlot =
+  | 'profile.avatar'
+  | 'profile.cover'
+  | 'portfolio.media'
+  | 'gallery.media'
+  | 'post.media'
+  | 'job.references'
+  | 'project.cover'
+  | 'application.document'
+  | 'application.samples'
+  | 'group.cover'
+  | 'message.image';
+
+export interface MediaTables {
+  media: {
+    id: string;
+    account_id: string;
+    kind: MediaKind;
+    mime: string;
+    size_bytes: number;
+    name: string;
+    width: number | null;
+    height: number | null;
+    duration_sec: number | null;
+    placeholder: string | null;
+    created_at: Date;
+    first_attached_at: Date | null;
+  };
+  media_refs: { subject_id: string; slot: MediaSlot; position: number; media_id: string; alt: string | null };
+}

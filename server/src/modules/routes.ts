@@ -1,0 +1,11 @@
+import type { Context } from '../context.ts';
+import type { Route } from '../http/router.ts';
+import { accountRoutes } from './accounts/routes.ts';
+import { notificationRoutes } from './notifications/routes.ts';
+import { profileRoutes } from './profiles/routes.ts';
+
+export function moduleRoutes(route: Route, ctx: Context): void {
+  accountRoutes(route, ctx);
+  notificationRoutes(route, ctx);
+  profileRoutes(route, ctx);
+}

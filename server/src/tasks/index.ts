@@ -1,0 +1,4 @@
+import { dropExpiredSessions } from '../modules/accounts/tasks.ts';
+import type { Task } from './task.ts';
+
+export const tasks: Task[] = [dropExpiredSessions];

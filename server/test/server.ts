@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pino } from 'pino';
+import { buildApp } from '../src/app.ts';
+import type { Config } from '../src/config.ts';
+import { startSession } from '../src/modules/accounts/sessions.ts';
+import { tasks } from '../src/tasks/index.ts';
+import { Client } from './client.ts';
+import { testDatabase } from './database.ts';
+
+export type TestServerOptions = Partial<Config>;
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+/** Runs with the real time until it is moved; `set` also stops it. */
+function movableClock() {
+  let offset = 0;
+  let stoppedAt: number | undefined;
+  return {
+    now: () => new Date((stoppedAt ?? Date.now()) + offset),
+    advance: (milliseconds: number) => void (offset += milliseconds),
+    set(moment: Date | string) {
+      stoppedAt = new Date(moment).getTime();
+      offset = 0;
+    },
+  };
+}
+
+/** The real server on loopback, with a database and a data folder of its own. Background tasks run only when asked. */
+export async function startTestServer(overrides: TestServerOptions = {}) {
+  const database = await testDatabase();
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'creative-network-'));
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const clock = movableClock();
+  const config = {
+    publicUrl: url,
+    dataDir,
+    database: database.location,
+    oidc: null,
+    rateLimits: false,
+    ...overrides,
+  };
+  const { server, ctx } = await buildApp(config, {
+    log: pino({ level: 'error' }),
+    clock,
+    checkReplies: true,
+  });
+  await server.listen({ host: '127.0.0.1', port });
+
+  /** A session with no profile. The same subject is the same account. */
+  async function signIn(subject: string = randomUUID()) {
+    const { token } = await startSession(ctx, { issuer: 'test', subject, email: `${subject}@example.test` });
+    return new Client(url, token);
+  }
+
+  return {
+    url,
+    ctx,
+    clock,
+    signIn,
+    anonymous: new Client(url),
+    /** A new account, acting as its personal profile. */
+    person: async (fields?: Parameters<Client['addProfile']>[0]) => (await signIn()).addProfile(fields),
+    runTask: (name: string) => tasks.find((task) => task.name === name).run(ctx),
+    async close() {
+      await server.close();
+      await database.drop();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
