@@ -1,3 +1,5 @@
+type Status = 'submitted' | 'shortlisted' | 'rejected' | 'hired' | 'withdrawn';
+
 export interface ApplicationTables {
   applications: {
     id: string;
@@ -5,7 +7,8 @@ export interface ApplicationTables {
     poster_id: string | null;
     applicant_id: string;
     account_id: string;
-    status: 'submitted' | 'shortlisted' | 'rejected' | 'hired' | 'withdrawn';
+    status: Status;
+    review_status: Status;
     seen_at: Date | null;
     created_at: Date;
   };
