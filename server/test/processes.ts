@@ -1,0 +1,39 @@
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+export async function freePorts(count: number) {
+  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(servers.map((server) => once(server, 'listening')));
+  const ports = servers.map((server) => (server.address() as AddressInfo).port);
+  await Promise.all(servers.map((server) => once(server.close(), 'close')));
+  return ports;
+}
+
+export const hasEnded = (child: ChildProcess) => child.exitCode !== null || child.signalCode !== null;
+
+/** Signals a process that we started, waits for it to end, and returns its exit code. */
+export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals) {
+  if (!hasEnded(child)) {
+    child.kill(signal);
+    await once(child, 'exit');
+  }
+  return child.exitCode;
+}
+
+/** Collects what a process prints, and polls `probe` until it succeeds. Fails with that output if it never does. */
+export async function whenReady(child: ChildProcess, probe: () => Promise<unknown>) {
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (chunk) => (output += chunk));
+  await once(child, 'spawn');
+  const deadline = Date.now() + 100_000;
+  while (!(await probe().catch(() => false))) {
+    if (hasEnded(child) || Date.now() > deadline) {
+      await stopProcess(child, 'SIGKILL');
+      throw new Error(`${child.spawnargs.join(' ')} did not start:\n${output}`);
+    }
+    await sleep(50);
+  }
+  return () => output;
+}
