@@ -32,3 +32,9 @@ export function connectionIds(profileId: string | RawBuilder<unknown>): RawBuild
   return sql`(select addressee_id as id from connections where requester_id = ${profileId} and status = 'accepted'
     union all select requester_id from connections where addressee_id = ${profileId} and status = 'accepted')`;
 }
+
+/** The profile does not hide itself from the actor, who may block or report it even after hiding it themselves. */
+export function canNameProfile(actor: Actor, idColumn: string): Predicate {
+  return sql`(${sql.ref(idColumn)} not in (select blocker_id from blocks where blocked_account_id = ${actor.accountId})
+    and ${profileIsLive(idColumn)})`;
+}

@@ -4,6 +4,7 @@ import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { fieldRefusal, found, Refusal } from '../../errors.ts';
+import { searchVector } from '../../platform/text-search.ts';
 import { setAttachments } from '../media/attachments.ts';
 import { lastingUrl } from '../media/view.ts';
 import { cardRow, toCard } from './card.ts';
@@ -57,6 +58,8 @@ export async function createProfile(
         disciplines: input.disciplines,
         avatar_media_id: input.avatarMediaId,
         created_at: tx.clock.now(),
+        search: searchVector(input.displayName, input.handle, input.headline),
+        place: searchVector(input.location),
       })
       .onConflict((conflict) => conflict.column('handle').doNothing())
       .returning('id')
