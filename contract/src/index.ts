@@ -17,6 +17,7 @@ export * from './profile-card.ts';
 export * from './profiles.ts';
 export * from './rules/disciplines.ts';
 export * from './rules/handle.ts';
+export * from './rules/tags.ts';
 export * from './rules/text.ts';
 export * from './rules/time-zone.ts';
 export * from './safety.ts';

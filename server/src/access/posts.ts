@@ -11,3 +11,10 @@ export function canSeePost(actor: Actor, alias: string): Predicate {
     and ${notHiddenBy(actor, `${alias}.id`)}
     and ${canSeeProfile(actor, `${alias}.author_id`)})`;
 }
+
+/** The `posts` row named `alias` is the account's own, or in a group where the actor is an admin. */
+export function canDeletePost(actor: Actor, alias: string): Predicate {
+  const post = sql.table(alias);
+  return sql`(${post}.account_id = ${actor.accountId} or (${post}.group_id is not null and ${post}.group_id in (
+    select group_id from group_members where profile_id = ${actor.profileId} and status = 'active' and role = 'admin')))`;
+}

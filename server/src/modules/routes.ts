@@ -3,12 +3,14 @@ import type { Route } from '../http/router.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { connectionRoutes } from './connections/routes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
+import { postRoutes } from './posts/routes.ts';
 import { profileRoutes } from './profiles/routes.ts';
 import { safetyRoutes } from './safety/routes.ts';
 
 export function moduleRoutes(route: Route, ctx: Context): void {
   accountRoutes(route, ctx);
   notificationRoutes(route, ctx);
+  postRoutes(route, ctx);
   profileRoutes(route, ctx);
   connectionRoutes(route, ctx);
   safetyRoutes(route, ctx);

@@ -1,0 +1,90 @@
+import type { Page, PageQuery, Post } from '@creative-network/contract';
+import { sql, type RawBuilder } from 'kysely';
+import { joinedGroupIds } from '../../access/groups.ts';
+import { canSeePost } from '../../access/posts.ts';
+import { canSeeProfile, connectionIds, type Predicate } from '../../access/profiles.ts';
+import type { Actor } from '../../actor.ts';
+import type { Context } from '../../context.ts';
+import { found, Refusal } from '../../errors.ts';
+import { byTime } from '../../paging.ts';
+import { groupAccess } from './service.ts';
+import { postOf, postRow, toPostPage, type TimedPostRow } from './view.ts';
+
+/** How many of everyone's posts can be skimmed for the price of looking one author up. */
+const SKIMMED_PER_AUTHOR = 20;
+const MAX_SKIMMED = 6_000;
+
+/**
+ * With many connections a page is found soonest by skimming everyone's newest posts, and with few by asking each
+ * author and group for theirs. The statement skims for as long as asking would take, and asks only if that fell short.
+ */
+export async function getFeed(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Post>> {
+  const { after, order, limit } = byTime(query, 'p.created_at', 'p.id');
+  const newest = (source: Predicate): RawBuilder<unknown> => sql`
+    select p.id, p.created_at from posts p where ${source} and ${after} and ${canSeePost(actor, 'p')}
+    order by ${order} limit ${limit}`;
+
+  const { rows } = await sql<TimedPostRow>`
+    with authors as materialized (select ${actor.profileId}::uuid as id union all ${connectionIds(actor.profileId)}),
+    joined as materialized ${joinedGroupIds(actor)},
+    skimmed as materialized (
+      select p.id, p.created_at from (
+        select p.id, p.created_at, p.author_id, p.group_id, p.is_private, p.deleted_at from posts p where ${after} order by ${order}
+        limit (select least(count(*) * ${sql.lit(SKIMMED_PER_AUTHOR)}, ${sql.lit(MAX_SKIMMED)}) from authors)
+      ) p
+      where (p.author_id in (select id from authors) or p.group_id in (select group_id from joined)) and ${canSeePost(actor, 'p')}
+      order by ${order} limit ${limit}
+    ),
+    asked as (
+      select p.* from authors, lateral (${newest(sql`p.author_id = authors.id`)}) p
+      union select p.* from joined, lateral (${newest(sql`p.group_id = joined.group_id`)}) p
+    )
+    select ${postOf(actor, 'p.id')} as post, p.created_at as time from (
+      select * from skimmed where (select count(*) from skimmed) = ${limit}
+      union all (select * from asked p where (select count(*) from skimmed) < ${limit} order by ${order} limit ${limit})
+    ) p order by ${order}`.execute(ctx.db);
+  return toPostPage(ctx, actor, rows, query.limit);
+}
+
+async function listPosts(
+  ctx: Context,
+  actor: Actor,
+  source: Predicate,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  const keyset = byTime(query, 'posts.created_at', 'posts.id');
+  const { rows } = await sql<TimedPostRow>`
+    select ${postRow(actor, 'posts')} as post, created_at as time from posts
+    where ${source} and ${keyset.after} and ${canSeePost(actor, 'posts')}
+    order by ${keyset.order} limit ${keyset.limit}`.execute(ctx.db);
+  return toPostPage(ctx, actor, rows, query.limit);
+}
+
+export async function listProfilePosts(
+  ctx: Context,
+  actor: Actor,
+  profileId: string,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  const page = await listPosts(ctx, actor, sql`author_id = ${profileId}`, query);
+  if (page.items.length > 0) return page;
+  const visible = await ctx.db
+    .selectFrom('profiles')
+    .select('id')
+    .where('id', '=', profileId)
+    .where(canSeeProfile(actor, 'profiles.id'))
+    .executeTakeFirst();
+  found(visible, 'profile');
+  return page;
+}
+
+export async function listGroupPosts(
+  ctx: Context,
+  actor: Actor,
+  groupId: string,
+  query: PageQuery,
+): Promise<Page<Post>> {
+  const { isPrivate, isMember } = await groupAccess(ctx, actor, groupId);
+  if (isPrivate && !isMember) throw new Refusal('not_found', "Only members can see this group's posts");
+  return listPosts(ctx, actor, sql`group_id = ${groupId}`, query);
+}
