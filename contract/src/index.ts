@@ -22,3 +22,4 @@ export * from './rules/text.ts';
 export * from './rules/time-zone.ts';
 export * from './safety.ts';
 export * from './search.ts';
+export * from './socket.ts';

@@ -15,6 +15,7 @@ import { moduleRoutes } from './modules/routes.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/index.ts';
 import { openEventBus } from './platform/events.ts';
+import { serveSocket } from './socket/serve.ts';
 import type { Tables } from './tables.ts';
 
 export interface AppOptions {
@@ -68,6 +69,7 @@ export async function buildApp(
 
   const route = createRouter(server, authenticator);
   moduleRoutes(route, ctx);
+  await serveSocket(server, ctx, { authenticator, events });
 
   return { server, ctx };
 }

@@ -10,6 +10,8 @@ import type { Tables } from './tables.ts';
 export type AppEvent =
   | { type: 'sessionsRevoked'; accountId: string }
   | { type: 'notification'; recipientId: string; notificationId: string }
+  | { type: 'message'; conversationId: string; messageId: string }
+  | { type: 'read'; profileId: string; conversationId: string }
   | { type: 'changed'; profileId: string; topics: Topic[] };
 
 /** What services work with. */

@@ -3,6 +3,9 @@ import type { Actor } from '../actor.ts';
 
 export type Predicate = RawBuilder<SqlBool>;
 
+/** An actor, or columns that name one, to check many readers in one statement. */
+export type Reader = Record<keyof Actor, string | RawBuilder<unknown>>;
+
 /** The profile is neither being deleted nor suspended. `idColumn` holds a profile's id. */
 export function profileIsLive(idColumn: string): Predicate {
   return sql`not exists (select from profiles gone where gone.id = ${sql.ref(idColumn)} and gone.hidden_at is not null)`;
@@ -14,7 +17,7 @@ export function notHiddenBy(actor: Actor, idColumn: string): Predicate {
 }
 
 /** The actor may see, and so contact, the profile whose id is in `idColumn`. */
-export function canSeeProfile(actor: Actor, idColumn: string): Predicate {
+export function canSeeProfile(actor: Reader, idColumn: string): Predicate {
   return sql`(${sql.ref(idColumn)} not in (
       select blocker_id from blocks where blocked_account_id = ${actor.accountId}
       union all select blocked_id from blocks where blocker_id = ${actor.profileId}

@@ -2,6 +2,8 @@ import type { Context } from '../context.ts';
 import type { Route } from '../http/router.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { connectionRoutes } from './connections/routes.ts';
+import { chatRoutes } from './chat/routes.ts';
+import { groupRoutes } from './groups/routes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { postRoutes } from './posts/routes.ts';
 import { profileRoutes } from './profiles/routes.ts';
@@ -9,6 +11,8 @@ import { safetyRoutes } from './safety/routes.ts';
 
 export function moduleRoutes(route: Route, ctx: Context): void {
   accountRoutes(route, ctx);
+  chatRoutes(route, ctx);
+  groupRoutes(route, ctx);
   notificationRoutes(route, ctx);
   postRoutes(route, ctx);
   profileRoutes(route, ctx);

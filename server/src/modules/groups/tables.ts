@@ -9,6 +9,7 @@ export interface GroupTables {
     privacy: 'public' | 'private';
     cover_media_id: string | null;
     created_by_id: string | null;
+    search: Generated<string>;
     created_at: Date;
   };
   group_members: {
@@ -17,5 +18,6 @@ export interface GroupTables {
     role: 'admin' | 'member';
     status: 'invited' | 'active' | 'removed';
     joined_at: Date | null;
+    since: Date;
   };
 }
