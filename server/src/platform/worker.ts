@@ -10,3 +10,16 @@ export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
   const loader = `import('tsx/esm/api').then((tsx) => (tsx.register(), import(${JSON.stringify(source.href)})))`;
   return new Worker(loader, { ...options, eval: true, execArgv: [] });
 }
+
+/** Runs a thread for its one message. Ending it gives back all the memory that the work took. */
+export async function askWorker<Answer>(source: URL, workerData: unknown): Promise<Answer> {
+  const worker = startWorker(source, { workerData });
+  try {
+    return await new Promise<Answer>((resolve, reject) => {
+      worker.once('message', resolve).once('error', reject);
+      worker.once('exit', () => reject(new Error('A worker ended without an answer')));
+    });
+  } finally {
+    await worker.terminate();
+  }
+}

@@ -1,4 +1,4 @@
-import type { MediaKind } from '@creative-network/contract';
+import { mediaNoun, type MediaKind } from '@creative-network/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { fieldRefusal } from '../../errors.ts';
@@ -15,8 +15,6 @@ export interface Attachments {
   /** Alt text by media id. */
   alts?: Readonly<Record<string, string | null | undefined>>;
 }
-
-const KIND_NAMES: Record<MediaKind, string> = { image: 'a picture', video: 'a video', document: 'a PDF' };
 
 /** Replaces what a slot holds with the account's own uploads. Call it inside the subject's transaction. */
 export async function setAttachments(
@@ -40,7 +38,7 @@ export async function setAttachments(
     .execute();
   if (uploads.length < ids.length) throw fieldRefusal(field, 'A file is no longer available. Add it again.');
   if (kinds && uploads.some(({ kind }) => !kinds.includes(kind))) {
-    throw fieldRefusal(field, `This must be ${kinds.map((kind) => KIND_NAMES[kind]).join(' or ')}`);
+    throw fieldRefusal(field, `This must be ${kinds.map((kind) => `a ${mediaNoun(kind)}`).join(' or ')}`);
   }
 
   await tx.db

@@ -1,4 +1,5 @@
 import type { MediaKind } from '@creative-network/contract';
+import type { Generated } from 'kysely';
 
 /** A place where an upload can be shown. The part before the dot is the kind of thing that holds it. */
 export type MediaSlot =
@@ -27,7 +28,10 @@ export interface MediaTables {
     duration_sec: number | null;
     placeholder: string | null;
     created_at: Date;
+    stills: Generated<number[]>;
     first_attached_at: Date | null;
+    released: Generated<boolean>;
   };
+  media_trash: { media_id: string; due_at: Date | null };
   media_refs: { subject_id: string; slot: MediaSlot; position: number; media_id: string; alt: string | null };
 }
