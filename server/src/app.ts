@@ -11,11 +11,13 @@ import { useContractSchemas } from './http/validation.ts';
 import { createAuthenticator } from './modules/accounts/authenticator.ts';
 import { loadSecret } from './modules/accounts/secrets.ts';
 import { createMediaLinks } from './modules/media/links.ts';
+import { serveMedia } from './modules/media/routes.ts';
 import { moduleRoutes } from './modules/routes.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/index.ts';
 import { openEventBus } from './platform/events.ts';
 import { serveSocket } from './socket/serve.ts';
+import { openFileStore } from './platform/files/index.ts';
 import type { Tables } from './tables.ts';
 
 export interface AppOptions {
@@ -43,6 +45,7 @@ export async function buildApp(
     db,
     clock,
     log,
+    files: openFileStore(config),
     mediaLinks: createMediaLinks(config.publicUrl, await loadSecret(db, 'media-links'), clock),
     emit: (event) => events.publish(event),
   };
@@ -68,6 +71,7 @@ export async function buildApp(
   await serveOpenApi(server, config.publicUrl);
 
   const route = createRouter(server, authenticator);
+  await serveMedia(server, route, ctx);
   moduleRoutes(route, ctx);
   await serveSocket(server, ctx, { authenticator, events });
 

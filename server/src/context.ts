@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { MediaLinks } from './modules/media/links.ts';
 import type { Clock } from './platform/clock.ts';
+import type { FileStore } from './platform/files/index.ts';
 import type { Tables } from './tables.ts';
 
 /** Events carry ids only: each listener reads what its own audience may see. */
@@ -20,6 +21,7 @@ export interface Context {
   db: Kysely<Tables>;
   clock: Clock;
   log: Logger;
+  files: FileStore;
   mediaLinks: MediaLinks;
   /** Inside a transaction, the event waits for the commit. */
   emit(event: AppEvent): void;

@@ -1,4 +1,5 @@
 import { dropExpiredSessions } from '../modules/accounts/tasks.ts';
+import { sweepUploads } from '../modules/media/tasks.ts';
 import type { Task } from './task.ts';
 
-export const tasks: Task[] = [dropExpiredSessions];
+export const tasks: Task[] = [dropExpiredSessions, sweepUploads];
