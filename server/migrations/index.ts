@@ -9,6 +9,7 @@ import jobs from './0007-jobs.ts';
 import applications from './0008-applications.ts';
 import chat from './0009-chat.ts';
 import notifications from './0010-notifications.ts';
+import discovery from './0011-discovery.ts';
 
 /** Runs a script as one statement, which every driver can send. */
 function script(statements: string): Migration {
@@ -31,4 +32,5 @@ export const migrations: Record<string, Migration> = {
   '0008-applications': script(applications),
   '0009-chat': script(chat),
   '0010-notifications': script(notifications),
+  '0011-discovery': script(discovery),
 };

@@ -2,6 +2,7 @@ import type { AccountTables } from './modules/accounts/tables.ts';
 import type { ApplicationTables } from './modules/applications/tables.ts';
 import type { ChatTables } from './modules/chat/tables.ts';
 import type { ConnectionTables } from './modules/connections/tables.ts';
+import type { DiscoveryTables } from './modules/discovery/tables.ts';
 import type { GroupTables } from './modules/groups/tables.ts';
 import type { JobTables } from './modules/jobs/tables.ts';
 import type { MediaTables } from './modules/media/tables.ts';
@@ -16,6 +17,7 @@ export interface Tables
     ApplicationTables,
     ChatTables,
     ConnectionTables,
+    DiscoveryTables,
     GroupTables,
     JobTables,
     MediaTables,

@@ -3,6 +3,7 @@ import type { Route } from '../http/router.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { connectionRoutes } from './connections/routes.ts';
 import { chatRoutes } from './chat/routes.ts';
+import { discoveryRoutes } from './discovery/routes.ts';
 import { groupRoutes } from './groups/routes.ts';
 import { notificationRoutes } from './notifications/routes.ts';
 import { postRoutes } from './posts/routes.ts';
@@ -12,6 +13,7 @@ import { safetyRoutes } from './safety/routes.ts';
 export function moduleRoutes(route: Route, ctx: Context): void {
   accountRoutes(route, ctx);
   chatRoutes(route, ctx);
+  discoveryRoutes(route, ctx);
   groupRoutes(route, ctx);
   notificationRoutes(route, ctx);
   postRoutes(route, ctx);

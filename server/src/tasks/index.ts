@@ -1,5 +1,6 @@
 import { dropExpiredSessions } from '../modules/accounts/tasks.ts';
+import { dropUnusedRankings } from '../modules/discovery/tasks.ts';
 import { sweepUploads } from '../modules/media/tasks.ts';
 import type { Task } from './task.ts';
 
-export const tasks: Task[] = [dropExpiredSessions, sweepUploads];
+export const tasks: Task[] = [dropExpiredSessions, dropUnusedRankings, sweepUploads];

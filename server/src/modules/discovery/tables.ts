@@ -1,0 +1,3 @@
+export interface DiscoveryTables {
+  rankings: { id: string; ids: Buffer; kept_until: Date };
+}
