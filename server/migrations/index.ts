@@ -10,6 +10,7 @@ import applications from './0008-applications.ts';
 import chat from './0009-chat.ts';
 import notifications from './0010-notifications.ts';
 import discovery from './0011-discovery.ts';
+import identity from './0012-identity.ts';
 
 /** Runs a script as one statement, which every driver can send. */
 function script(statements: string): Migration {
@@ -33,4 +34,5 @@ export const migrations: Record<string, Migration> = {
   '0009-chat': script(chat),
   '0010-notifications': script(notifications),
   '0011-discovery': script(discovery),
+  '0012-identity': script(identity),
 };

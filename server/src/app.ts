@@ -8,6 +8,7 @@ import { replyWithError } from './http/error-replies.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { createRouter } from './http/router.ts';
 import { useContractSchemas } from './http/validation.ts';
+import { serveSignIn } from './identity/routes.ts';
 import { createAuthenticator } from './modules/accounts/authenticator.ts';
 import { loadSecret } from './modules/accounts/secrets.ts';
 import { createMediaLinks } from './modules/media/links.ts';
@@ -71,6 +72,7 @@ export async function buildApp(
   await serveOpenApi(server, config.publicUrl);
 
   const route = createRouter(server, authenticator);
+  await serveSignIn(server, route, ctx);
   await serveMedia(server, route, ctx);
   moduleRoutes(route, ctx);
   await serveSocket(server, ctx, { authenticator, events });

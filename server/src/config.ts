@@ -8,4 +8,6 @@ export interface Config {
   /** An outside provider in place of the built-in one. */
   oidc: { issuer: string; clientIds: string[] } | null;
   rateLimits: boolean;
+  /** Offers one-tap sample accounts. */
+  demo?: boolean;
 }

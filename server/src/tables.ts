@@ -1,3 +1,4 @@
+import type { IdentityTables } from './identity/tables.ts';
 import type { AccountTables } from './modules/accounts/tables.ts';
 import type { ApplicationTables } from './modules/applications/tables.ts';
 import type { ChatTables } from './modules/chat/tables.ts';
@@ -19,6 +20,7 @@ export interface Tables
     ConnectionTables,
     DiscoveryTables,
     GroupTables,
+    IdentityTables,
     JobTables,
     MediaTables,
     NotificationTables,

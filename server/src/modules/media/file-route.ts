@@ -18,6 +18,9 @@ const fileQuery = z.object({
 // Shared caches keep neither kind, so a deletion takes effect at once. An expiring link is checked on every use.
 const LASTING_CACHE = 'private, max-age=86400, immutable';
 const EXPIRING_CACHE = 'private, no-cache';
+// What a browser needs to show a picture, video or PDF in a tab of its own.
+const FILE_POLICY =
+  "default-src 'none'; img-src 'self'; media-src 'self'; object-src 'self'; style-src 'unsafe-inline'";
 
 function requestedRange(
   { headers }: FastifyRequest,
@@ -65,7 +68,8 @@ export function serveFiles(server: FastifyInstance, ctx: Context): void {
         throw new Refusal('unavailable', 'The file cannot be reached just now. Try again.');
       });
       const { body, length } = found(stored, 'file');
-      if (range) reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
+      if (range)
+        reply.code(206).header('content-range', `bytes ${range.start}-${range.end}/${file.sizeBytes}`);
       return reply
         .headers({
           ...caching,
@@ -76,7 +80,7 @@ export function serveFiles(server: FastifyInstance, ctx: Context): void {
             type: 'inline',
             fallback: file.name.replace(/[^ -~]/gu, '_'),
           }),
-          'x-content-type-options': 'nosniff',
+          'content-security-policy': FILE_POLICY,
         })
         .send(body);
     },
