@@ -8,6 +8,7 @@ import { jobEndpoints } from './jobs.ts';
 import { mediaEndpoints } from './media.ts';
 import { notificationEndpoints } from './notifications.ts';
 import { postEndpoints } from './posts.ts';
+import { profileSectionEndpoints } from './profile-sections.ts';
 import { profileEndpoints } from './profiles.ts';
 import { safetyEndpoints } from './safety.ts';
 import { searchEndpoints } from './search.ts';
@@ -17,6 +18,7 @@ export const api = {
   ...accountEndpoints,
   ...mediaEndpoints,
   ...profileEndpoints,
+  ...profileSectionEndpoints,
   ...connectionEndpoints,
   ...safetyEndpoints,
   ...postEndpoints,

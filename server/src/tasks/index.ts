@@ -3,6 +3,7 @@ import { purgeDeletedAccounts } from '../modules/accounts/purge.ts';
 import { dropExpiredSessions } from '../modules/accounts/tasks.ts';
 import { dropUnusedRankings } from '../modules/discovery/tasks.ts';
 import { sweepUploads } from '../modules/media/tasks.ts';
+import { dropOldViews } from '../modules/profiles/viewers.ts';
 import type { Task } from './task.ts';
 
 export const tasks: Task[] = [
@@ -11,4 +12,5 @@ export const tasks: Task[] = [
   purgeDeletedAccounts,
   dropUnusedRankings,
   sweepUploads,
+  dropOldViews,
 ];

@@ -1,13 +1,18 @@
-import { LIMITS, type NewProfile, type Profile } from '@creative-network/contract';
-import { canSeeProfile } from '../../access/profiles.ts';
+import { LIMITS, type NewProfile, type Profile, type ProfileChanges } from '@creative-network/contract';
+import type { Updateable } from 'kysely';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
-import { fieldRefusal, found, Refusal } from '../../errors.ts';
-import { searchVector } from '../../platform/text-search.ts';
+import { fieldRefusal, Refusal, violates } from '../../errors.ts';
 import { setAttachments } from '../media/attachments.ts';
-import { lastingUrl } from '../media/view.ts';
-import { cardRow, toCard } from './card.ts';
+import { editOwnProfile, reindexProfile } from './editing.ts';
+import type { ProfileTables } from './tables.ts';
+import { getProfile } from './view.ts';
+
+const PICTURES = [
+  { field: 'avatarMediaId', slot: 'profile.avatar' },
+  { field: 'coverMediaId', slot: 'profile.cover' },
+] as const;
 
 async function checkRoomFor(tx: Context, accountId: string, kind: NewProfile['kind']): Promise<void> {
   // Locking the account makes racing creates count one after the other.
@@ -26,6 +31,39 @@ async function checkRoomFor(tx: Context, accountId: string, kind: NewProfile['ki
   }
 }
 
+function explainTakenHandle(error: unknown): never {
+  throw violates(error, 'profiles_handle') ? fieldRefusal('handle', 'Handle taken', 'handle_taken') : error;
+}
+
+/** Undefined columns are left out of the statement. */
+function columnsOf(changes: ProfileChanges): Updateable<ProfileTables['profiles']> {
+  return {
+    handle: changes.handle,
+    display_name: changes.displayName,
+    headline: changes.headline,
+    bio: changes.bio,
+    location: changes.location,
+    disciplines: changes.disciplines,
+    links: changes.links,
+    availability: changes.availability,
+    avatar_media_id: changes.avatarMediaId,
+    cover_media_id: changes.coverMediaId,
+  };
+}
+
+async function attachPictures(tx: Context, owner: Actor, changes: ProfileChanges): Promise<void> {
+  for (const { field, slot } of PICTURES) {
+    if (changes[field] === undefined) continue;
+    await setAttachments(tx, owner, {
+      subjectId: owner.profileId,
+      slot,
+      mediaIds: [changes[field]],
+      field,
+      kinds: ['image'],
+    });
+  }
+}
+
 export async function createProfile(
   ctx: Context,
   { accountId }: Pick<Actor, 'accountId'>,
@@ -33,55 +71,45 @@ export async function createProfile(
 ): Promise<Profile> {
   const profileId = await createOnce(ctx, { by: { accountId }, route: 'profiles', input }, async (tx, id) => {
     await checkRoomFor(tx, accountId, input.kind);
-    await setAttachments(
-      tx,
-      { accountId },
-      {
-        subjectId: id,
-        slot: 'profile.avatar',
-        mediaIds: [input.avatarMediaId],
-        field: 'avatarMediaId',
-        kinds: ['image'],
-      },
-    );
-    const created = await tx.db
+    await attachPictures(tx, { accountId, profileId: id }, input);
+    await tx.db
       .insertInto('profiles')
       .values({
+        ...columnsOf(input),
         id,
         account_id: accountId,
         kind: input.kind,
         handle: input.handle,
         display_name: input.displayName,
-        headline: input.headline,
-        bio: input.bio,
-        location: input.location,
-        disciplines: input.disciplines,
-        avatar_media_id: input.avatarMediaId,
         created_at: tx.clock.now(),
-        search: searchVector(input.displayName, input.handle, input.headline),
-        place: searchVector(input.location),
       })
-      .onConflict((conflict) => conflict.column('handle').doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!created) throw fieldRefusal('handle', 'Handle taken', 'handle_taken');
+      .execute()
+      .catch(explainTakenHandle);
+    await reindexProfile(tx, id);
   });
   return getProfile(ctx, { accountId, profileId }, profileId);
 }
 
-export async function getProfile(ctx: Context, actor: Actor, profileId: string): Promise<Profile> {
-  const visible = await ctx.db
-    .selectFrom('profiles')
-    .select([cardRow('profiles').as('card'), 'bio', 'disciplines', 'cover_media_id', 'created_at'])
-    .where('id', '=', profileId)
-    .where(canSeeProfile(actor, 'profiles.id'))
-    .executeTakeFirst();
-  const row = found(visible, 'profile');
-  return {
-    ...toCard(ctx, row.card),
-    bio: row.bio,
-    disciplines: row.disciplines,
-    coverUrl: lastingUrl(ctx, row.cover_media_id),
-    createdAt: row.created_at.toISOString(),
-  };
+export async function updateProfile(
+  ctx: Context,
+  actor: Actor,
+  id: string,
+  changes: ProfileChanges,
+): Promise<Profile> {
+  if (id !== actor.profileId)
+    throw new Refusal('forbidden', 'You can edit only the profile that you are using');
+  if (Object.values(changes).every((value) => value === undefined)) return getProfile(ctx, actor, id);
+
+  await editOwnProfile(ctx, actor, async (tx) => {
+    await attachPictures(tx, actor, changes);
+    await tx.db
+      .updateTable('profiles')
+      .set(columnsOf(changes))
+      .where('id', '=', id)
+      .execute()
+      .catch(explainTakenHandle);
+    await reindexProfile(tx, id);
+    tx.emit({ type: 'changed', profileId: id, topics: ['account'] });
+  });
+  return getProfile(ctx, actor, id);
 }

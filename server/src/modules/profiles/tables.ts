@@ -1,4 +1,4 @@
-import type { Availability, ProfileKind } from '@creative-network/contract';
+import type { Availability, ProfileKind, ProfileSection } from '@creative-network/contract';
 import type { Generated } from 'kysely';
 
 export interface ProfileTables {
@@ -64,3 +64,11 @@ export interface ProfileTables {
   };
   skills: { id: string; profile_id: string; name: string; position: number };
 }
+
+export const SECTION_TABLES = {
+  portfolio: 'portfolio_projects',
+  gallery: 'gallery_items',
+  experience: 'experiences',
+  education: 'educations',
+  skills: 'skills',
+} as const satisfies Record<ProfileSection, keyof ProfileTables>;
