@@ -1,0 +1,3 @@
+import type { Feature } from '@/shared/routes';
+
+export const applicationsFeature: Feature = { screens: {} };

@@ -1,0 +1,42 @@
+import { APP_SCHEME } from '@creative-network/contract';
+import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking, Platform } from 'react-native';
+import { STACK_PATHS, TAB_PATHS, WEB_ROOT, type RootParams } from '@/shared/routes';
+import type { SessionStage } from '@/shared/services';
+
+const WAITING_LINK_KEY = 'waiting-link';
+const { Welcome, Onboarding, ...signedInPaths } = STACK_PATHS;
+const path = Platform.OS === 'web' ? WEB_ROOT : undefined;
+
+type LinkConfig = LinkingOptions<RootParams>['config'];
+
+const CONFIGS: Record<SessionStage, LinkConfig> = {
+  signedOut: { path, screens: { Welcome } },
+  onboarding: { path, screens: { Onboarding } },
+  // The tabs lie under a screen that was opened by its link, so Back always has somewhere to go.
+  signedIn: { path, initialRouteName: 'Tabs', screens: { Tabs: { screens: TAB_PATHS }, ...signedInPaths } },
+};
+
+export function linkingFor(stage: SessionStage): LinkingOptions<RootParams> {
+  return { prefixes: [`${APP_SCHEME}://`], config: CONFIGS[stage] };
+}
+
+function stateOf(url: string): InitialState | undefined {
+  return getStateFromPath<RootParams>(url.replace(/^(https?:\/\/[^/]+|[\w.]+:\/\/)/, ''), CONFIGS.signedIn);
+}
+
+/** Keeps a link that needs a sign-in first. It goes to the device, since a browser leaves the page to sign in. */
+export async function holdLink(url: string | null): Promise<void> {
+  if (url && stateOf(url)) await AsyncStorage.setItem(WAITING_LINK_KEY, url);
+}
+
+export async function holdOpeningLink(): Promise<void> {
+  await holdLink(await Linking.getInitialURL());
+}
+
+export async function takeHeldLink(): Promise<InitialState | undefined> {
+  const url = await AsyncStorage.getItem(WAITING_LINK_KEY);
+  await AsyncStorage.removeItem(WAITING_LINK_KEY);
+  return url ? stateOf(url) : undefined;
+}

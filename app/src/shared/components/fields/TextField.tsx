@@ -1,0 +1,102 @@
+import { countCharacters } from '@creative-network/contract';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { typography, useTheme } from '@/styles';
+import { Text } from '../basics/Text';
+import { Field, useInputStyles, type FieldProps } from './Field';
+
+/** The counter appears once this much of the limit is used. */
+const COUNTER_FROM = 0.8;
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'maxLength'> {
+  value: string;
+  /** The limit in characters. Text past it is counted in red, never cut off. */
+  max?: number;
+  /** More than one makes it multiline, and this tall. */
+  lines?: number;
+  prefix?: string;
+  /** Inside the box, at the right. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+function Counter({ value, max }: { value: string; max: number }): ReactElement {
+  const count = countCharacters(value.trim());
+  return (
+    <Text variant="detail" color={count > max ? 'error' : 'secondary'}>
+      {`${count.toLocaleString('en-US')}/${max.toLocaleString('en-US')}`}
+    </Text>
+  );
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const {
+    label,
+    hideLabel,
+    optional,
+    hint,
+    error,
+    style,
+    max,
+    lines = 1,
+    prefix,
+    trailing,
+    ...input
+  } = props;
+  const look = useInputStyles();
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isMultiline = lines > 1;
+  const isCounted =
+    max !== undefined && ((isMultiline && !hideLabel) || input.value.length >= max * COUNTER_FROM);
+
+  return (
+    <Field
+      {...{ label, hideLabel, optional, hint, error, style }}
+      aside={isCounted && <Counter value={input.value} max={max} />}
+    >
+      <View style={[look.box, isFocused && look.focused, error ? look.invalid : null]}>
+        {prefix ? (
+          <Text color="secondary" style={styles.prefix}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          multiline={isMultiline}
+          placeholderTextColor={colors.placeholder}
+          cursorColor={colors.brand}
+          maxFontSizeMultiplier={2}
+          {...input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            input.onBlur?.(event);
+          }}
+          style={[
+            look.input,
+            prefix ? styles.afterPrefix : null,
+            isMultiline && [styles.multiline, { minHeight: (lines + 1) * typography.body.lineHeight }],
+          ]}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  prefix: { paddingLeft: 12 },
+  afterPrefix: { paddingLeft: 3 },
+  multiline: {
+    maxHeight: 320,
+    paddingTop: 12,
+    paddingBottom: 12,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+});

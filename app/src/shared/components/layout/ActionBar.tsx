@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { makeStyles, space } from '@/styles';
+import { useBottomClearance } from './clearance';
+
+/** A row of controls at the foot of a screen or sheet. Give `grow` to the buttons that should fill it. */
+export function ActionBar({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useBottomClearance(), space.sm);
+  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.field,
+  },
+}));

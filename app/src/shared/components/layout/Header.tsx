@@ -1,0 +1,67 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { size, space } from '@/styles';
+import { goBack } from '../../routes';
+import { IconButton } from '../basics/IconButton';
+import { Text } from '../basics/Text';
+
+/** Longer titles, such as people's names, are set smaller. */
+const LARGE_TITLE_LENGTH = 16;
+
+export interface HeaderProps {
+  title: string;
+  /** Shown in place of the title, such as a search field. It takes all the room that the sides leave. */
+  center?: ReactNode;
+  back?: boolean;
+  left?: ReactNode;
+  /** Icon buttons at the right. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, center, back = true, left, actions }: HeaderProps): ReactElement {
+  const [widths, setWidths] = useState({ left: 0, right: 0 });
+  const measure = (side: keyof typeof widths) => (event: LayoutChangeEvent) => {
+    const { width } = event.nativeEvent.layout;
+    setWidths((known) => ({ ...known, [side]: width }));
+  };
+  // Equal sides keep the title in the middle of the screen.
+  const minWidth = center ? 0 : Math.max(size.target, widths.left, widths.right);
+
+  return (
+    <View style={styles.bar}>
+      <View style={[styles.side, { minWidth }]}>
+        <View style={styles.side} onLayout={measure('left')}>
+          {back && <IconButton icon="md:arrow-back" label="Back" size={26} onPress={goBack} />}
+          {left}
+        </View>
+      </View>
+      <View style={styles.middle}>
+        {center ?? (
+          <Text
+            role={title ? 'heading' : undefined}
+            variant={title.length > LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            color="brand"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
+            {title}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.side, styles.end, { minWidth }]}>
+        <View style={styles.side} onLayout={measure('right')}>
+          {actions}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 60, paddingHorizontal: space.xs },
+  side: { flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end' },
+  middle: { flex: 1 },
+});

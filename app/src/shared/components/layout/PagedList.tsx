@@ -1,0 +1,143 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { size, space, useTheme } from '@/styles';
+import { isOnline, showError, type PagedQuery } from '../../services';
+import { Button } from '../basics/Button';
+import { Text } from '../basics/Text';
+import { ErrorState, OfflineState } from '../states/EmptyState';
+import { Skeleton } from '../states/Skeleton';
+import { useBottomClearance } from './clearance';
+import { RefreshSlot } from './refreshSlot';
+
+type ListQuery<Item> = Omit<PagedQuery<Item>, 'firstPage'>;
+
+type PassedToFlashList =
+  'masonry' | 'getItemType' | 'extraData' | 'onScroll' | 'onViewableItemsChanged' | 'overrideItemLayout';
+
+export interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedToFlashList> {
+  /** From `usePagedQuery`. To show other items than it loaded, pass `{ ...query, items }`. */
+  query: ListQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Left out, it is the item's `id`. */
+  keyOf?: (item: Item) => string;
+  /** An `EmptyState` with a next step. */
+  empty: ReactElement;
+  /** Scrolls with the list, from edge to edge, and shows in every state. */
+  header?: ReactNode;
+  skeleton?: ReactElement;
+  columns?: number;
+  /** Space at the sides, and between items. Both are 10 unless set. */
+  inset?: number;
+  gap?: number;
+  underFloatingButton?: boolean;
+  /** What else a pull should refresh. */
+  onRefresh?: () => unknown;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+function idOf(item: unknown): string {
+  return (item as { id: string }).id;
+}
+
+function usePullToRefresh(reload: () => Promise<unknown>): { refreshing: boolean; onRefresh: () => void } {
+  const [refreshing, setRefreshing] = useState(false);
+  function onRefresh(): void {
+    if (!isOnline()) return showError("You're offline", onRefresh);
+    setRefreshing(true);
+    void reload().finally(() => setRefreshing(false));
+  }
+  return { refreshing, onRefresh };
+}
+
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { query, renderItem, keyOf = idOf, empty, header, skeleton, columns = 1, ref, ...more } = props;
+  const { inset = space.sm, gap = space.sm, underFloatingButton, onRefresh, ...flashList } = more;
+  const { colors } = useTheme();
+  const clearance = useBottomClearance() + (underFloatingButton ? size.floatingButton + space.md : 0);
+  const list = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => list.current as FlashListRef<Item>);
+  useScrollToTop(list);
+
+  const pull = usePullToRefresh(() => Promise.all([query.refresh(), onRefresh?.()]));
+  const fillSlot = use(RefreshSlot);
+  const refreshFromTop = useEffectEvent(() => {
+    list.current?.scrollToOffset({ offset: 0 });
+    pull.onRefresh();
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'web') return undefined;
+    fillSlot({ refresh: () => refreshFromTop() });
+    return () => fillSlot(null);
+  }, [fillSlot]);
+
+  function placeholder(): ReactElement {
+    if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
+    if (!query.isPending) return empty;
+    return query.isPaused ? <OfflineState /> : (skeleton ?? <Skeleton />);
+  }
+
+  // Each cell carries half the gap on both sides, so the list's own padding makes up the rest of the inset.
+  const cellInset = columns > 1 ? gap / 2 : 0;
+  const edgeToEdge = { marginHorizontal: cellInset - inset };
+
+  return (
+    <FlashList
+      ref={list}
+      data={query.items}
+      keyExtractor={keyOf}
+      numColumns={columns}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingHorizontal: cellInset, paddingBottom: gap }}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={
+        <View style={edgeToEdge}>
+          {pull.refreshing && Platform.OS === 'web' && <Spinner label="Refreshing" />}
+          {header}
+        </View>
+      }
+      ListEmptyComponent={<View style={edgeToEdge}>{placeholder()}</View>}
+      ListFooterComponent={query.items.length > 0 ? <ListFoot query={query} /> : null}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1.5}
+      refreshControl={<RefreshControl {...pull} tintColor={colors.brand} colors={[colors.plum]} />}
+      // The default would hold the old first row in place, and hide a new one above it.
+      maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: inset - cellInset, paddingBottom: clearance + space.sm }}
+      {...flashList}
+    />
+  );
+}
+
+const KEEP_TOP_IN_VIEW = { disabled: true };
+
+function Spinner({ label }: { label: string }): ReactElement {
+  return <ActivityIndicator aria-label={label} color={useTheme().colors.brand} style={styles.foot} />;
+}
+
+function ListFoot({ query }: { query: ListQuery<unknown> }): ReactElement | null {
+  if (query.isLoadingMore) return <Spinner label="Loading more" />;
+  if (!query.error) return null;
+  return (
+    <View style={styles.foot}>
+      <Text variant="small" color="secondary" align="center">
+        {query.error.message}
+      </Text>
+      <Button label="Retry" variant="text" onPress={query.retry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { alignItems: 'center', padding: space.md } });

@@ -1,0 +1,112 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles, size, space } from '@/styles';
+import { IconButton } from '../basics/IconButton';
+import { OfflineBanner } from '../states/OfflineBanner';
+import { ActionBar } from './ActionBar';
+import { IsFootCleared, useBottomClearance, useIsInTab } from './clearance';
+import { Header, type HeaderProps } from './Header';
+import { RefreshSlot } from './refreshSlot';
+
+export interface ScreenLayoutProps extends HeaderProps {
+  /** Leaves the header out. The title still names the browser's tab. */
+  headerless?: boolean;
+  /** A wider column on large screens, for grids. */
+  wide?: boolean;
+  /** A bar fixed at the foot, above the keyboard. Its children sit in a row. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: safe areas, header, offline banner, a centred column, and room for the keyboard. */
+export function Screen({
+  headerless,
+  wide,
+  footer,
+  children,
+  actions,
+  ...header
+}: ScreenLayoutProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInTab = useIsInTab();
+  const navigation = use(NavigationContext);
+  const [slot, setSlot] = useState<{ refresh: () => void } | null>(null);
+
+  useEffect(() => navigation?.setOptions({ title: header.title }), [navigation, header.title]);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        style={[
+          styles.column,
+          wide && styles.wide,
+          { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
+        {!headerless && (
+          <Header
+            back={!isInTab}
+            {...header}
+            actions={
+              <>
+                {slot && !header.center && (
+                  <IconButton icon="md:refresh" label="Refresh" onPress={slot.refresh} />
+                )}
+                {actions}
+              </>
+            }
+          />
+        )}
+        <OfflineBanner />
+        <RefreshSlot value={setSlot}>
+          <IsFootCleared value={Boolean(footer)}>
+            <View style={styles.content}>{children}</View>
+          </IsFootCleared>
+        </RefreshSlot>
+        {footer ? <ActionBar>{footer}</ActionBar> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+interface ScrollBodyProps {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  ref?: Ref<ScrollView>;
+}
+
+/** Scrolling content, inset 20, with a gap of 20 between its children. */
+export function ScrollBody({ children, style, ref }: ScrollBodyProps): ReactElement {
+  const styles = useStyles();
+  const paddingBottom = useBottomClearance() + space.lg;
+  return (
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, { paddingBottom }, style]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** A screen whose content scrolls: a form, with its buttons in `footer`, or a page to read. */
+export function FormScreen({ children, ...screen }: ScreenLayoutProps): ReactElement {
+  return (
+    <Screen {...screen}>
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: size.column },
+  wide: { maxWidth: size.wideColumn },
+  content: { flex: 1 },
+  body: { flexGrow: 1, gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.sm },
+}));

@@ -1,0 +1,60 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, Platform, View, type ViewStyle } from 'react-native';
+import { avatarSize, makeStyles, radius, space } from '@/styles';
+import { useReducedMotion } from '../../device';
+
+const PULSE_MS = 800;
+const ROWS = 5;
+
+/** A grey shape that stands for something still loading. */
+export function Bone(
+  shape: Pick<ViewStyle, 'width' | 'height' | 'borderRadius' | 'flex' | 'aspectRatio'>,
+): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.bone, shape]} />;
+}
+
+/** Pulses its bones. With none given, it draws rows with an avatar and two lines. */
+export function Skeleton({ children }: { children?: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const isStill = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (isStill) return undefined;
+    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
+      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: Platform.OS !== 'web' });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
+    pulse.start();
+    return () => pulse.stop();
+  }, [isStill, opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.group, { opacity }]}>
+      {children ??
+        Array.from({ length: ROWS }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <Bone width={avatarSize.row} height={avatarSize.row} borderRadius={radius.pill} />
+            <View style={styles.lines}>
+              <Bone width="55%" height={14} />
+              <Bone width="85%" height={12} />
+            </View>
+          </View>
+        ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  group: { gap: space.sm, paddingHorizontal: space.sm },
+  bone: { borderRadius: radius.small, backgroundColor: colors.field },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
+  lines: { flex: 1, gap: space.sm },
+}));

@@ -1,0 +1,3 @@
+export { tapFeedback } from './haptics';
+export { serverUrl } from './serverUrl';
+export { useReducedMotion } from './useReducedMotion';

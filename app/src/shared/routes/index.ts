@@ -1,0 +1,3 @@
+export * from './navigation';
+export type * from './params';
+export * from './paths';

@@ -1,0 +1,67 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+
+// Parameters travel in the URL, so each is a string.
+
+export type TabParams = {
+  Home: undefined;
+  Discovery: undefined;
+  Jobs: undefined;
+  Notifications: undefined;
+  Menu: undefined;
+};
+
+export type StackParams = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Settings: undefined;
+  CreateBusinessProfile: undefined;
+
+  /** `postId` edits that post. */
+  Composer: { groupId?: string; postId?: string; sharePostId?: string } | undefined;
+  PostDetail: { postId: string };
+  PostLikers: { postId: string };
+  Saved: undefined;
+  Liked: undefined;
+
+  Search: { q?: string; tab?: string } | undefined;
+
+  Profile: { profileId: string; tab?: string };
+  EditProfile: { section?: string } | undefined;
+  PortfolioProject: { projectId: string };
+  Viewers: undefined;
+  Network: { tab?: 'connections' | 'requests' | 'suggestions' } | undefined;
+  Blocked: undefined;
+
+  /** `jobId` edits that job; `projectId` adds a role to that project. */
+  JobForm: { jobId?: string; projectId?: string; copyJobId?: string } | undefined;
+  JobDetail: { jobId: string };
+  Project: { projectId: string };
+  MyJobs: { tab?: 'applied' | 'posted' } | undefined;
+  SavedJobs: undefined;
+  Applicants: { jobId: string };
+  Application: { applicationId: string };
+
+  Groups: undefined;
+  GroupDetail: { groupId: string };
+  CreateGroup: undefined;
+  Inbox: undefined;
+  Chat: { conversationId: string };
+};
+
+export type RootParams = StackParams & { Tabs: NavigatorScreenParams<TabParams> | undefined };
+
+export type ScreenParams = TabParams & StackParams;
+export type ScreenName = keyof ScreenParams;
+
+export interface ScreenProps<Name extends ScreenName> {
+  route: { params: ScreenParams[Name] };
+  navigation: { setParams: (params: Partial<NonNullable<ScreenParams[Name]>>) => void };
+}
+
+/** What a feature adds to the app. */
+export interface Feature {
+  screens: { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+  /** Mounted for as long as someone is signed in, whichever screen shows. */
+  Background?: ComponentType;
+}

@@ -1,0 +1,74 @@
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u200F\u202B\u202E\u2067]/;
+const CALENDAR_DAY = /^\d{4}-\d\d-\d\d$/;
+
+// The app speaks English, so its dates do too. Making a formatter is slow on Hermes.
+const dayAndMonth = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' });
+const fullDate = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+const monthAndYear = new Intl.DateTimeFormat('en-GB', { month: 'short', year: 'numeric' });
+const clockTime = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+
+/** A timestamp, or a `YYYY-MM-DD` day, which stays that day in every time zone. */
+export function toDate(value: string): Date {
+  return new Date(CALENDAR_DAY.test(value) ? `${value}T12:00:00` : value);
+}
+
+/** The device's calendar day, as `YYYY-MM-DD`. */
+export function toDay(date: Date = new Date()): string {
+  const twoDigits = (part: number): string => String(part).padStart(2, '0');
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}
+
+export function deviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** "14 Mar 2027" */
+export function formatDate(value: string): string {
+  return fullDate.format(toDate(value));
+}
+
+/** "Mar 2027" */
+export function formatMonth(value: string): string {
+  return monthAndYear.format(toDate(value));
+}
+
+/** "14:05" or "2:05 PM", as the device prefers. */
+export function formatTime(value: string): string {
+  return clockTime.format(toDate(value));
+}
+
+/** "Just now", "5m ago", "3h ago", "2d ago", and after a week the date. */
+export function formatAgo(value: string, now: Date = new Date()): string {
+  const date = toDate(value);
+  const elapsed = now.getTime() - date.getTime();
+  if (elapsed < MINUTE) return 'Just now';
+  if (elapsed < HOUR) return `${Math.floor(elapsed / MINUTE)}m ago`;
+  if (elapsed < DAY) return `${Math.floor(elapsed / HOUR)}h ago`;
+  if (elapsed < 7 * DAY) return `${Math.floor(elapsed / DAY)}d ago`;
+  return (date.getFullYear() === now.getFullYear() ? dayAndMonth : fullDate).format(date);
+}
+
+/** "999", "1.2K", "34K", "1.5M". It never rounds up. */
+export function formatCount(count: number): string {
+  if (count < 1_000) return String(count);
+  const [unit, suffix] = count < 1_000_000 ? [1_000, 'K'] : [1_000_000, 'M'];
+  return `${count < 10 * unit ? Math.floor((count * 10) / unit) / 10 : Math.floor(count / unit)}${suffix}`;
+}
+
+/** "1 like", "1,204 likes" */
+export function plural(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+}
+
+/** Keeps right-to-left text from reordering its neighbours in a sentence. */
+export function isolate(text: string): string {
+  return RIGHT_TO_LEFT.test(text) ? text.replace(/[^\n]+/g, '\u2068$&\u2069') : text;
+}
+
+/** "Lisbon · Remote", leaving out what is missing. */
+export function joinFacts(...facts: (string | null | undefined | false)[]): string {
+  return facts.flatMap((fact) => (fact ? [isolate(fact)] : [])).join(' · ');
+}

@@ -1,0 +1,27 @@
+export { countUnsent, createAccountStore } from './accountStore';
+export { call, type Args } from './apiClient';
+export * from './apiError';
+export * from './clientId';
+export * from './drafts';
+export * from './format';
+export { keepOfflineCache } from './offlineCache';
+export * from './online';
+export { queryClient, refreshTopics, updateCached } from './queryCache';
+export * from './session';
+export {
+  activeProfileId,
+  dropSession,
+  sessionToken,
+  setProfiles,
+  switchProfile,
+  useActiveProfile,
+  useIsOwnProfile,
+  useProfiles,
+  useSessionStage,
+  type SessionStage,
+} from './sessionState';
+export * from './share';
+export { hideToast, showError, showToast } from './toast';
+export * from './useApiMutation';
+export * from './useApiQuery';
+export * from './useUnread';

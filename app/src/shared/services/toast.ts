@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+import { messageOf } from './apiError';
+
+export interface ToastMessage {
+  text: string;
+  isError: boolean;
+  action?: { label: string; onPress: () => void };
+  /** For an action that lapses, such as Undo. */
+  durationMs?: number;
+}
+
+export const useToast = create<{ current: ToastMessage | null }>(() => ({ current: null }));
+
+export function showToast(text: string, action?: ToastMessage['action'], durationMs?: number): void {
+  useToast.setState({ current: { text, isError: false, action, durationMs } });
+}
+
+/** Takes an error, or a sentence of your own. */
+export function showError(error: unknown, retry?: () => void): void {
+  const text = typeof error === 'string' ? error : messageOf(error);
+  useToast.setState({
+    current: { text, isError: true, action: retry && { label: 'Retry', onPress: retry } },
+  });
+}
+
+export function hideToast(): void {
+  useToast.setState({ current: null });
+}

@@ -1,0 +1,130 @@
+import type { Endpoint, Page, Reply } from '@creative-network/contract';
+import { useInfiniteQuery, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { send, type AnyArgs, type Args, type ArgsAnd } from './apiClient';
+import type { ApiError } from './apiError';
+import { keyOf, queryClient, type ApiKey } from './queryCache';
+import { useIdentity } from './sessionState';
+
+export interface QueryOptions {
+  enabled?: boolean;
+  /** Keep the reply on the device, to show after a cold start with no network. */
+  offline?: boolean;
+  /** Go on showing the last reply while one for new arguments loads, as when typing a search. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+}
+
+function useQueryBasics<Data>(endpoint: Endpoint, args: AnyArgs, paged: boolean, options: QueryOptions = {}) {
+  const { offline = false, keepPrevious = false, ...passed } = options;
+  const queryKey = keyOf(
+    endpoint,
+    useIdentity((identity) => identity.activeProfileId),
+    args,
+    paged,
+  );
+  const [, , profileId] = queryKey;
+  return {
+    profileId,
+    basics: {
+      ...passed,
+      queryKey,
+      meta: { offline },
+      ...(offline && { gcTime: Infinity }),
+      placeholderData: (previous: Data | undefined, from?: { queryKey: ApiKey }) =>
+        keepPrevious && from?.queryKey[2] === profileId ? previous : undefined,
+    },
+  };
+}
+
+export type ApiQuery<Data> = UseQueryResult<Data, ApiError>;
+
+/** Reads an endpoint as the active profile. With `null` for its arguments, it waits. */
+export function useApiQuery<E extends Endpoint>(
+  endpoint: E,
+  ...[args, options]: ArgsAnd<Args<E> | null, QueryOptions>
+): ApiQuery<Reply<E>> {
+  const given = (args ?? {}) as AnyArgs;
+  const { basics, profileId } = useQueryBasics<object>(endpoint, given, false, options);
+  return useQuery<object, ApiError, object, ApiKey>({
+    ...basics,
+    ...(args === null && { enabled: false }),
+    queryFn: ({ signal }) => send(endpoint, given, { profileId, signal }) as Promise<object>,
+  }) as ApiQuery<Reply<E>>;
+}
+
+export interface PagedQuery<Item, FirstPage = Page<Item>> {
+  items: Item[];
+  /** For what only the first page carries, such as counts. */
+  firstPage: FirstPage | undefined;
+  /** Nothing has arrived yet. */
+  isPending: boolean;
+  /** Waiting for the network to come back. */
+  isPaused: boolean;
+  error: ApiError | null;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+  /** Starts again from the first page. */
+  refresh: () => Promise<void>;
+  /** Repeats the request that failed. */
+  retry: () => void;
+}
+
+export type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : never;
+
+type Pages = InfiniteData<Page<unknown>, string | undefined>;
+
+function startOver(queryKey: ApiKey): Promise<void> {
+  queryClient.setQueryData<Pages>(
+    queryKey,
+    (list) => list && { pages: list.pages.slice(0, 1), pageParams: [undefined] },
+  );
+  return queryClient.invalidateQueries({ queryKey, exact: true });
+}
+
+/** Reads a list page by page, as the active profile. With `null` for its arguments, it waits. */
+export function usePagedQuery<E extends Endpoint>(
+  endpoint: E,
+  ...[args, options]: ArgsAnd<Args<E> | null, QueryOptions>
+): PagedQuery<ItemOf<E>, Reply<E>> {
+  const given = (args ?? {}) as AnyArgs;
+  const { basics, profileId } = useQueryBasics<Pages>(endpoint, given, true, options);
+  const list = useInfiniteQuery<Page<unknown>, ApiError, Pages, ApiKey, string | undefined>({
+    ...basics,
+    ...(args === null && { enabled: false }),
+    // A list must not move under someone who only glanced at another app.
+    refetchOnWindowFocus: false,
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam: cursor, signal }) =>
+      send(endpoint, { ...given, query: { ...given.query, cursor } }, { profileId, signal }) as Promise<
+        Page<unknown>
+      >,
+  });
+
+  const { queryKey } = basics;
+  const hasExpired = list.error?.code === 'cursor_expired';
+  useEffect(() => {
+    if (hasExpired) void startOver(queryKey);
+  }, [hasExpired, queryKey]);
+
+  const pages = list.data?.pages;
+  return {
+    items: (pages?.flatMap((page) => page.items) ?? []) as ItemOf<E>[],
+    firstPage: pages?.[0] as Reply<E> | undefined,
+    isPending: list.isPending,
+    isPaused: list.isPaused,
+    error: list.error,
+    hasMore: list.hasNextPage,
+    isLoadingMore: list.isFetchingNextPage,
+    loadMore: () => {
+      // Asking during a refresh waits for it, where the library's default would cancel it.
+      if (!list.hasNextPage || list.isError || list.isPlaceholderData || list.isFetchingNextPage) return;
+      const settled = list.isFetching ? list.refetch({ cancelRefetch: false }) : Promise.resolve();
+      void settled.then(() => list.fetchNextPage({ cancelRefetch: false }));
+    },
+    refresh: () => startOver(queryKey),
+    retry: () => void (list.isFetchNextPageError ? list.fetchNextPage() : list.refetch()),
+  };
+}

@@ -1,0 +1,3 @@
+export type { ColorName, Theme } from './themes';
+export * from './tokens';
+export * from './useTheme';
