@@ -16,6 +16,7 @@ import { settingsFeature } from '@/features/settings';
 import { switcherFeature } from '@/features/switcher';
 import type { Feature, ScreenName } from '@/shared/routes';
 import type { ComponentType } from 'react';
+import { LiveConnection } from './LiveConnection';
 
 const features: Feature[] = [
   applicationsFeature,
@@ -38,7 +39,10 @@ const features: Feature[] = [
 
 const screens = new Map(features.flatMap((feature) => Object.entries(feature.screens)));
 
-export const backgrounds: ComponentType[] = features.flatMap((feature) => feature.Background ?? []);
+export const backgrounds: ComponentType[] = [
+  ...features.flatMap((feature) => feature.Background ?? []),
+  LiveConnection,
+];
 
 export function screensNamed<Name extends ScreenName>(
   names: Name[],

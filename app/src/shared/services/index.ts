@@ -4,6 +4,7 @@ export * from './apiError';
 export * from './clientId';
 export * from './drafts';
 export * from './format';
+export { refreshOnFrames } from './liveRefresh';
 export { keepOfflineCache } from './offlineCache';
 export * from './online';
 export { queryClient, refreshTopics, updateCached } from './queryCache';
@@ -21,6 +22,7 @@ export {
   type SessionStage,
 } from './sessionState';
 export * from './share';
+export { keepSocketOpen, onFrame, sendFrame } from './socket';
 export { hideToast, showError, showToast } from './toast';
 export * from './useApiMutation';
 export * from './useApiQuery';
