@@ -1,6 +1,8 @@
 const overPictures = {
   /** The fade at a tile's foot. It is plum in both themes. */
   plum: '#4B164C',
+  /** With plum, the gradient of a cover that has no picture. */
+  orchid: '#DD88CF',
   onPicture: '#FFFFFF',
   /** Dims the page behind a sheet, and backs text laid over a picture. */
   scrim: 'rgba(0, 0, 0, 0.6)',

@@ -1,3 +1,9 @@
 import type { Feature } from '@/shared/routes';
+import { NetworkScreen } from './containers/network/NetworkScreen';
 
-export const networkFeature: Feature = { screens: {} };
+export { ConnectButton } from './containers/ConnectButton';
+export { SuggestedPeople } from './containers/SuggestedPeople';
+export { SuggestionCard } from './containers/SuggestionCard';
+export { useRemoveConnection, useSuggestions } from './services/connections';
+
+export const networkFeature: Feature = { screens: { Network: NetworkScreen } };

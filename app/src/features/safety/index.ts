@@ -1,3 +1,7 @@
 import type { Feature } from '@/shared/routes';
+import { BlockedScreen } from './containers/blocked/BlockedScreen';
 
-export const safetyFeature: Feature = { screens: {} };
+export { useSafety } from './containers/useSafety';
+export type { SafetyTarget } from './services/hiding';
+
+export const safetyFeature: Feature = { screens: { Blocked: BlockedScreen } };

@@ -20,6 +20,7 @@ export * from './layout/ActionBar';
 export * from './layout/Card';
 export { useBottomClearance, useTabBarOffset } from './layout/clearance';
 export * from './layout/FloatingButton';
+export * from './layout/PageCover';
 export * from './layout/PagedList';
 export * from './layout/Person';
 export * from './layout/Row';

@@ -61,8 +61,9 @@ function tiersFor(actor: Actor, mine: string[]): Tier[] {
   const sharesAny = sql`p.disciplines && ${mine}::text[]`;
   const near: Tier = {
     floor: [1, 0],
-    source: sql`(select id, count(*)::int as paths from ${secondDegree(actor)} path group by id) near
-      join profiles p using (id)`,
+    // Sorted first and looked up one by one, so that only the leading profiles are read.
+    source: sql`(select id, count(*)::int as paths from ${secondDegree(actor)} path group by id order by paths desc) near,
+      lateral (select id, account_id, disciplines, created_at from profiles where id = near.id offset 0) p`,
     mutuals: sql`near.paths`,
     filter: sql`true`,
     ranks: true,

@@ -1,0 +1,73 @@
+import { api, LIMITS, newReport, type ReportReason } from '@creative-network/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Button, choicesOf, confirmDiscard, FormText, Sheet, Text } from '@/shared/components';
+import { showToast, useApiMutation } from '@/shared/services';
+import { ReasonList } from '../components/ReasonList';
+import { dropFromLists } from '../services/cachedLists';
+import { blockAfterAsking, SHOWN_IN, type SafetyTarget } from '../services/hiding';
+
+const REASONS = choicesOf<ReportReason>({
+  spam: 'Spam',
+  scam: 'Scam or impersonation',
+  stolen_work: "Someone else's work",
+  harassment: 'Harassment or hate',
+  explicit: 'Sexual or violent content',
+  other: 'Something else',
+});
+
+interface ReportSheetProps {
+  target: SafetyTarget;
+  onClose: () => void;
+  onHidden?: () => void;
+}
+
+export function ReportSheet({ target, onClose, onHidden }: ReportSheetProps): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(newReport),
+    defaultValues: { targetKind: target.kind, targetId: target.id, note: '' },
+  });
+  const { field: reason } = useController({ control: form.control, name: 'reason' });
+  // Reporting the same thing again returns the first report, so a retry needs no client id.
+  const report = useApiMutation(api.createReport, {
+    form,
+    refresh: SHOWN_IN[target.kind],
+    onSuccess() {
+      onClose();
+      dropFromLists(target.id);
+      onHidden?.();
+      showToast(`Reported. You won't see this ${target.kind} again.`, {
+        label: 'Block',
+        onPress: () => void blockAfterAsking(target.owner),
+      });
+    },
+  });
+
+  async function close(): Promise<void> {
+    if (!form.getValues('note') || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={`Report ${target.kind}`}
+      onClose={close}
+      footer={
+        <Button
+          label="Send report"
+          grow
+          disabled={!reason.value}
+          loading={report.isPending}
+          onPress={form.handleSubmit((body) => report.mutate({ body }))}
+        />
+      }
+    >
+      <Text variant="small" color="secondary">
+        The people who run this network get your report. {target.owner.displayName} is not told.
+      </Text>
+      <ReasonList label="Reason" choices={REASONS} value={reason.value} onChange={reason.onChange} />
+      <FormText control={form.control} name="note" label="Details" optional lines={2} max={LIMITS.comment} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,98 @@
+import { pictureUrl } from '@creative-network/contract';
+import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { makeStyles, radius, size, space, useTheme } from '@/styles';
+import { Text } from '../basics/Text';
+
+/** Fills its parent with a cover picture, over the brand's gradient while there is none. */
+export function CoverPicture({ url }: { url: string | null | undefined }): ReactElement {
+  const width = Math.min(useWindowDimensions().width, size.column);
+  const { colors } = useTheme();
+  return (
+    <LinearGradient
+      aria-hidden
+      colors={[colors.plum, colors.orchid]}
+      start={{ x: 0, y: 0.2 }}
+      end={{ x: 1, y: 1 }}
+      style={StyleSheet.absoluteFill}
+    >
+      {url ? (
+        <Image
+          source={pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))}
+          accessibilityLabel=""
+          transition={150}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </LinearGradient>
+  );
+}
+
+interface PageCoverProps {
+  url: string | null | undefined;
+  title: string;
+  subtitle?: string;
+  /** On the name plate, such as an avatar. */
+  leading?: ReactNode;
+}
+
+/** A cover that lies on a stack of its own prints, with a name plate. */
+export function PageCover({ url, title, subtitle, leading }: PageCoverProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.stack}>
+      <View style={[styles.print, styles.farPrint]}>
+        <CoverPicture url={url} />
+      </View>
+      <View style={[styles.print, styles.nearPrint]}>
+        <CoverPicture url={url} />
+      </View>
+      <View style={styles.cover}>
+        <CoverPicture url={url} />
+        <View style={styles.plate}>
+          {leading}
+          <View style={styles.words}>
+            <Text role="heading" variant="name" color="onPicture">
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" color="onPicture">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  stack: { paddingBottom: space.lg },
+  cover: {
+    minHeight: 240,
+    justifyContent: 'flex-end',
+    alignItems: 'flex-start',
+    padding: space.md,
+    paddingTop: 80,
+    overflow: 'hidden',
+    borderBottomLeftRadius: radius.tile,
+    borderBottomRightRadius: radius.tile,
+  },
+  print: { position: 'absolute', height: 200, overflow: 'hidden', borderRadius: radius.tile },
+  nearPrint: { left: space.lg, right: space.lg, bottom: space.sm, opacity: 0.45 },
+  farPrint: { left: space.xxl, right: space.xxl, bottom: 0, opacity: 0.2 },
+  plate: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    maxWidth: '100%',
+    padding: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.scrim,
+  },
+  words: { flexShrink: 1 },
+}));
