@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Badge, Icon, Tappable, Text, useTabBarOffset, type IconName } from '@/shared/components';
 import type { TabParams } from '@/shared/routes';
-import { useActiveProfile, useProfiles, useUnread } from '@/shared/services';
+import { useActiveProfile, useUnread, useUnreadElsewhere } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
 
 type TabName = keyof TabParams;
@@ -20,11 +20,7 @@ const ICONS: Record<TabName, IconName> = {
 function useTabBadges(): Partial<Record<TabName, number>> {
   const unreadFor = useUnread();
   const active = useActiveProfile();
-  const others = useProfiles().filter((profile) => profile.id !== active.id);
-  return {
-    Notifications: unreadFor(active.id).notifications,
-    Menu: others.reduce((total, profile) => total + unreadFor(profile.id).notifications, 0),
-  };
+  return { Notifications: unreadFor(active.id).notifications, Menu: useUnreadElsewhere() };
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {

@@ -1,3 +1,4 @@
 import type { Feature } from '@/shared/routes';
+import { MenuScreen } from './containers/menu/MenuScreen';
 
-export const menuFeature: Feature = { screens: {} };
+export const menuFeature: Feature = { screens: { Menu: MenuScreen } };

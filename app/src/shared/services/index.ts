@@ -23,7 +23,7 @@ export {
 } from './sessionState';
 export * from './share';
 export { keepSocketOpen, onFrame, sendFrame } from './socket';
-export { hideToast, showError, showToast } from './toast';
+export { hideToast, offerToast, showError, showToast } from './toast';
 export * from './useApiMutation';
 export * from './useApiQuery';
 export * from './useUnread';

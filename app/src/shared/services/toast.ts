@@ -15,6 +15,13 @@ export function showToast(text: string, action?: ToastMessage['action'], duratio
   useToast.setState({ current: { text, isError: false, action, durationMs } });
 }
 
+const NEWS_MS = 4_000;
+
+/** For news that nobody asked for. It is brief, and never pushes aside a Retry or an Undo. */
+export function offerToast(text: string, action: ToastMessage['action']): void {
+  if (!useToast.getState().current) showToast(text, action, NEWS_MS);
+}
+
 /** Takes an error, or a sentence of your own. */
 export function showError(error: unknown, retry?: () => void): void {
   const text = typeof error === 'string' ? error : messageOf(error);

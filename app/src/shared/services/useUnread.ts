@@ -1,4 +1,5 @@
 import { api } from '@creative-network/contract';
+import { useActiveProfile, useProfiles } from './sessionState';
 import { useApiQuery } from './useApiQuery';
 
 export interface Unread {
@@ -11,4 +12,12 @@ export function useUnread(): (profileId: string) => Unread {
   const { data } = useApiQuery(api.getBadges, {}, { offline: true, staleTime: 5_000 });
   return (profileId) =>
     data?.profiles.find((counts) => counts.profileId === profileId) ?? { notifications: 0, messages: 0 };
+}
+
+/** Notifications that wait for the account's other profiles. */
+export function useUnreadElsewhere(): number {
+  const unreadFor = useUnread();
+  const active = useActiveProfile();
+  const others = useProfiles().filter((profile) => profile.id !== active.id);
+  return others.reduce((total, profile) => total + unreadFor(profile.id).notifications, 0);
 }

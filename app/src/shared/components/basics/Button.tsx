@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, size, space, useTheme, type ColorName } from '@/styles';
+import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -25,6 +26,8 @@ export interface ButtonProps {
   /** For cards and rows. */
   small?: boolean;
   icon?: IconName;
+  /** An unread count. */
+  badge?: number;
   loading?: boolean;
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
@@ -69,6 +72,7 @@ export function Button(props: ButtonProps): ReactElement {
         >
           {label}
         </Text>
+        <Badge count={props.badge ?? 0} />
       </View>
     </Tappable>
   );

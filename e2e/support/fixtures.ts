@@ -1,0 +1,80 @@
+import path from 'node:path';
+import { api } from '@creative-network/contract';
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import type { Client } from '../../server/test/client.ts';
+import { startTestServer, type TestServer } from '../../server/test/server.ts';
+import { expectAccessible, watchForFaults } from './guards.ts';
+
+export { expect, expectAccessible };
+export { inputPath } from '../../server/test/client.ts';
+
+export type Person = Client & { page: Page };
+
+interface Fixtures {
+  /** A browser of its own at an app path such as `/jobs`: signed in and acting as the client, or signed out with null. */
+  open: (client: Client | null, appPath?: string, options?: BrowserContextOptions) => Promise<Page>;
+  /** A new account with a personal profile: its API client, with a signed-in `page`. */
+  person: (fields?: Parameters<Client['addProfile']>[0], appPath?: string) => Promise<Person>;
+}
+
+/** What the app keeps in the browser after a sign-in. */
+async function signedInState(client: Client) {
+  const { profiles } = await client.call(api.getMe);
+  const identity = { state: { profiles, activeProfileId: client.id || null }, version: 0 };
+  const localStorage = [
+    { name: 'session-token', value: client.token },
+    { name: 'identity', value: JSON.stringify(identity) },
+  ];
+  return { cookies: [], origins: [{ origin: client.url, localStorage }] };
+}
+
+export const test = base.extend<Fixtures, { server: TestServer }>({
+  // The tests of a worker share one server, so each makes its own people and searches for its own words.
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startTestServer({ webApp: path.join(import.meta.dirname, '../../app/dist') });
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  open: async ({ browser, server }, provide, testInfo) => {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+    await provide(async (client, appPath = '/', options = {}) => {
+      const storageState = client ? await signedInState(client) : undefined;
+      const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
+      contexts.push(context);
+      watchForFaults(context, server.url, faults);
+      const page = await context.newPage();
+      await page.goto(`/app${appPath}`);
+      return page;
+    });
+    try {
+      expect(faults).toEqual([]);
+      if (testInfo.status !== 'passed') return;
+      for (const page of contexts.flatMap((context) => context.pages())) await expectAccessible(page);
+    } finally {
+      await Promise.all(contexts.map((context) => context.close()));
+    }
+  },
+
+  person: async ({ server, open }, provide) => {
+    await provide(async (fields, appPath) => {
+      const client = await server.person(fields);
+      return Object.assign(client, { page: await open(client, appPath) });
+    });
+  },
+});
+
+/** Text on the screen in front. The screens under it are still in the page. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}

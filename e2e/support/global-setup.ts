@@ -1,0 +1,1 @@
+export { prepareTestDatabase as default } from '../../server/test/database.ts';
