@@ -4,6 +4,8 @@ const overPictures = {
   /** With plum, the gradient of a cover that has no picture. */
   orchid: '#DD88CF',
   onPicture: '#FFFFFF',
+  /** Behind videos and the viewer. */
+  stage: '#000000',
   /** Dims the page behind a sheet, and backs text laid over a picture. */
   scrim: 'rgba(0, 0, 0, 0.6)',
 };

@@ -1,3 +1,16 @@
 import type { Feature } from '@/shared/routes';
+import { Viewer } from './containers/viewer/Viewer';
 
-export const mediaFeature: Feature = { screens: {} };
+export { DocumentCard } from './components/DocumentCard';
+export { MediaCarousel } from './components/MediaCarousel';
+export { MediaThumbnail } from './components/MediaThumbnail';
+export { Picture } from './components/Picture';
+export { AttachmentsField } from './containers/attachments/AttachmentsField';
+export { PictureField } from './containers/attachments/PictureField';
+export { describeMedia } from './services/labels';
+export { tileRatio } from './services/shape';
+export { savedUploads, type SavedUpload, type Upload } from './services/uploadQueue';
+export { useUploads, type Uploads } from './services/useUploads';
+export { openViewer } from './services/viewer';
+
+export const mediaFeature: Feature = { screens: {}, Background: Viewer };

@@ -1,4 +1,5 @@
 import type { IncomingMessage } from 'node:http';
+import querystring from 'node:querystring';
 import { api, LIMITS, MB } from '@creative-network/contract';
 import multipart, { type MultipartFile } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -32,7 +33,8 @@ async function fileIn(request: FastifyRequest): Promise<IncomingFile> {
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'file')
     throw fieldRefusal('file', 'Send the file as multipart form data, in a field named "file"');
-  return { name: part.filename ?? '', chunks: chunksOf(part) };
+  // React Native percent-encodes a file's name.
+  return { name: querystring.unescape(part.filename ?? ''), chunks: chunksOf(part) };
 }
 
 /** Many clients read no answer until they have sent everything, so the rest is taken in and dropped. */
