@@ -1,0 +1,1 @@
+export { GestureStage as Stage } from './GestureStage';
