@@ -1,12 +1,11 @@
-import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { migrations } from '../migrations/index.ts';
 import type { Config } from './config.ts';
 import type { AppEvent, Context } from './context.ts';
-import { notFound } from './errors.ts';
-import { replyWithError } from './http/error-replies.ts';
 import { serveOpenApi } from './http/openapi.ts';
 import { createRouter } from './http/router.ts';
+import { createHttpServer } from './http/server.ts';
 import { useContractSchemas } from './http/validation.ts';
 import { serveSignIn } from './identity/routes.ts';
 import { createAuthenticator } from './modules/accounts/authenticator.ts';
@@ -57,17 +56,11 @@ export async function buildApp(
     if (event.type === 'eventsMissed') authenticator.forget();
   });
 
-  const server = fastify({
-    loggerInstance: log as FastifyBaseLogger,
-    logController: new LogController({ disableRequestLogging: true }),
-    frameworkErrors: replyWithError,
-  });
+  const server = await createHttpServer(config, log);
   server.addHook('onClose', async () => {
     await events.close();
     await database.close();
   });
-  server.setErrorHandler(replyWithError);
-  server.setNotFoundHandler((request, reply) => replyWithError(notFound('address'), request, reply));
   useContractSchemas(server, checkReplies);
   await serveOpenApi(server, config.publicUrl);
 

@@ -49,7 +49,10 @@ export async function startTestServer(overrides: TestServerOptions = {}) {
     dataDir,
     database: database.location,
     oidc: null,
+    s3: null,
     rateLimits: false,
+    trustedProxies: ['loopback'],
+    demo: false,
     ...overrides,
   };
   const { server, ctx } = await buildApp(config, {

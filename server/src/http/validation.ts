@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import { notFound, Refusal } from '../errors.ts';
+import { HTTP_LIMITS, isNestedTooDeeply } from './limits.ts';
 
 /** Turns a schema's complaints into one refusal with a message for each field. */
 export function invalidInput(error: z.ZodError): Refusal {
@@ -41,7 +42,9 @@ export function useContractSchemas(server: FastifyInstance, checkReplies: boolea
 
   // Many clients label every request as JSON, including those without a body.
   const parseJson = server.getDefaultJsonParser('error', 'error');
-  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  server.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null, undefined);
+    if (!isNestedTooDeeply(body)) return parseJson(request, body, done);
+    done(new Refusal('too_large', `JSON can be nested at most ${HTTP_LIMITS.nesting} deep`));
+  });
 }
