@@ -1,3 +1,4 @@
+import { jobRoutes } from './jobs/routes.ts';
 import type { Context } from '../context.ts';
 import type { Route } from '../http/router.ts';
 import { accountRoutes } from './accounts/routes.ts';
@@ -12,6 +13,7 @@ import { safetyRoutes } from './safety/routes.ts';
 
 export function moduleRoutes(route: Route, ctx: Context): void {
   accountRoutes(route, ctx);
+  jobRoutes(route, ctx);
   chatRoutes(route, ctx);
   discoveryRoutes(route, ctx);
   groupRoutes(route, ctx);
