@@ -4,6 +4,7 @@ import { chatEndpoints } from './chat.ts';
 import { connectionEndpoints } from './connections.ts';
 import { discoveryEndpoints } from './discovery.ts';
 import { groupEndpoints } from './groups.ts';
+import { hiringEndpoints } from './hiring.ts';
 import { jobEndpoints } from './jobs.ts';
 import { mediaEndpoints } from './media.ts';
 import { notificationEndpoints } from './notifications.ts';
@@ -26,6 +27,7 @@ export const api = {
   ...searchEndpoints,
   ...jobEndpoints,
   ...applicationEndpoints,
+  ...hiringEndpoints,
   ...groupEndpoints,
   ...chatEndpoints,
   ...notificationEndpoints,

@@ -1,5 +1,6 @@
 export * from './account.ts';
 export * from './api.ts';
+export * from './application-status.ts';
 export * from './applications.ts';
 export * from './chat.ts';
 export * from './connections.ts';
@@ -8,6 +9,7 @@ export * from './endpoint.ts';
 export * from './errors.ts';
 export * from './fields.ts';
 export * from './groups.ts';
+export * from './hiring.ts';
 export * from './job-input.ts';
 export * from './job-search.ts';
 export * from './jobs.ts';

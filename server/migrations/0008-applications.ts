@@ -74,6 +74,7 @@ export default /* sql */ `
     -- The sender's account, which the daily limit binds.
     account_id uuid not null references accounts on delete cascade,
     created_at timestamptz(3) not null,
+    dismissed boolean not null default false,
     unique (job_id, invitee_id)
   );
   create index job_invitations_invitee on job_invitations (invitee_id, created_at desc, id desc);

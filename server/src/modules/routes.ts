@@ -2,6 +2,7 @@ import { jobRoutes } from './jobs/routes.ts';
 import type { Context } from '../context.ts';
 import type { Route } from '../http/router.ts';
 import { accountRoutes } from './accounts/routes.ts';
+import { applicationRoutes } from './applications/routes.ts';
 import { connectionRoutes } from './connections/routes.ts';
 import { chatRoutes } from './chat/routes.ts';
 import { discoveryRoutes } from './discovery/routes.ts';
@@ -13,6 +14,7 @@ import { safetyRoutes } from './safety/routes.ts';
 
 export function moduleRoutes(route: Route, ctx: Context): void {
   accountRoutes(route, ctx);
+  applicationRoutes(route, ctx);
   jobRoutes(route, ctx);
   chatRoutes(route, ctx);
   discoveryRoutes(route, ctx);
