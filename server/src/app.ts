@@ -15,7 +15,7 @@ import { serveMedia } from './modules/media/routes.ts';
 import { moduleRoutes } from './modules/routes.ts';
 import { systemClock, type Clock } from './platform/clock.ts';
 import { openDatabase } from './platform/database/index.ts';
-import { openEventBus } from './platform/events.ts';
+import { openEventBus, type EventBus, type EventsMissed } from './platform/events.ts';
 import { serveSocket } from './socket/serve.ts';
 import { openFileStore } from './platform/files/index.ts';
 import type { Tables } from './tables.ts';
@@ -33,10 +33,17 @@ export interface App {
   ctx: Context;
 }
 
-export async function buildApp(
+export interface OpenContext {
+  ctx: Context;
+  events: EventBus<AppEvent | EventsMissed>;
+  close(): Promise<void>;
+}
+
+/** What services need, with no HTTP server. */
+export async function openContext(
   config: Config,
-  { log, clock = systemClock, checkReplies = false }: AppOptions,
-): Promise<App> {
+  { log, clock = systemClock }: AppOptions,
+): Promise<OpenContext> {
   const database = await openDatabase<Tables>(config.database, { migrations, log });
   const events = await openEventBus<AppEvent>(config.database, log);
   const { db } = database;
@@ -49,6 +56,12 @@ export async function buildApp(
     mediaLinks: createMediaLinks(config.publicUrl, await loadSecret(db, 'media-links'), clock),
     emit: (event) => events.publish(event),
   };
+  return { ctx, events, close: () => events.close().then(database.close) };
+}
+
+export async function buildApp(config: Config, options: AppOptions): Promise<App> {
+  const { log, checkReplies = false } = options;
+  const { ctx, events, close } = await openContext(config, options);
 
   const authenticator = createAuthenticator(ctx);
   events.subscribe((event) => {
@@ -57,10 +70,7 @@ export async function buildApp(
   });
 
   const server = await createHttpServer(config, log);
-  server.addHook('onClose', async () => {
-    await events.close();
-    await database.close();
-  });
+  server.addHook('onClose', close);
   useContractSchemas(server, checkReplies);
   await serveOpenApi(server, config.publicUrl);
 

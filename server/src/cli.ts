@@ -2,8 +2,11 @@
 import path from 'node:path';
 import { program } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { operate, restoreFrom } from './commands/operate.ts';
+import { OPERATIONS } from './commands/operations.ts';
 import { serve } from './commands/serve.ts';
 import { SETTING_DESCRIPTIONS } from './config.ts';
+import { Refusal } from './errors.ts';
 import { OperatorError } from './platform/operator-error.ts';
 
 // The same from server/src and from the bundle in server/dist.
@@ -29,11 +32,26 @@ program
   .description('serve generated sample content with one-tap accounts, from DATA_DIR/demo')
   .action(() => serve({ webAppDir, demo: true }));
 
+for (const [name, { description, argument }] of Object.entries(OPERATIONS)) {
+  const command = program.command(name).description(description);
+  if (argument) command.argument(`<${argument.name}>`, argument.description, argument.parse ?? String);
+  command.action(() => operate(name, String(command.processedArgs[0] ?? '')));
+}
+
+program
+  .command('restore')
+  .description('fill a new DATA_DIR or an empty database from a backup')
+  .argument('<folder>', 'a folder that backup wrote')
+  .action(restoreFrom);
+
 try {
   await program.parseAsync();
 } catch (error) {
   // A failed system call, such as making a folder, names its own cause and path.
-  const isForOperator = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  const isForOperator =
+    error instanceof OperatorError ||
+    error instanceof Refusal ||
+    (error instanceof Error && 'syscall' in error);
   console.error(isForOperator ? error.message : error);
   process.exit(1);
 }

@@ -8,6 +8,7 @@ import { createLog } from '../platform/log.ts';
 import { OperatorError } from '../platform/operator-error.ts';
 import { tasks } from '../tasks/index.ts';
 import { startTasks } from '../tasks/runner.ts';
+import { openOperatorChannel } from './operator-channel.ts';
 
 const DRAIN_WITHIN_MS = 25_000;
 
@@ -48,10 +49,11 @@ export async function serve({ webAppDir, demo }: { webAppDir: string; demo: bool
   await server
     .listen({ host: settings.host, port: settings.port })
     .catch((error: Error) => Promise.reject(cannotListen(settings, error)));
+  const closeChannel = settings.database.kind === 'embedded' ? await openOperatorChannel(ctx) : undefined;
   const stopTasks = startTasks(ctx, tasks);
   console.error(`Creative Network is running at ${settings.publicUrl}/app/`);
 
   log.info({ signal: await stopRequested }, 'stopping');
-  await stopTasks();
+  await Promise.all([stopTasks(), closeChannel?.()]);
   await drain(server);
 }

@@ -139,12 +139,17 @@ export function deletePost(ctx: Context, actor: Actor, postId: string): Promise<
     const post = await visiblePost(tx, actor, postId);
     if (!post.can_delete)
       throw new Refusal('forbidden', "Only its author or the group's admin can delete a post");
-    await tx.db
-      .updateTable('posts')
-      .set({ deleted_at: tx.clock.now(), search: '' })
-      .where('id', '=', postId)
-      .execute();
-    await clearAttachments(tx, postId);
-    tx.emit({ type: 'changed', profileId: post.author_id, topics: ['posts', 'notifications'] });
+    await takeDownPost(tx, postId, post.author_id);
   });
+}
+
+/** Deletes a post without asking who may. */
+export async function takeDownPost(tx: Context, postId: string, authorId: string): Promise<void> {
+  await tx.db
+    .updateTable('posts')
+    .set({ deleted_at: tx.clock.now(), search: '' })
+    .where('id', '=', postId)
+    .execute();
+  await clearAttachments(tx, postId);
+  tx.emit({ type: 'changed', profileId: authorId, topics: ['posts', 'notifications'] });
 }

@@ -13,15 +13,17 @@ export interface OpenDatabase<Tables> {
   close(): Promise<void>;
 }
 
+/** Leaves the schema as it is. */
+export function connectToDatabase<Tables>(location: DatabaseLocation, log: Logger): Promise<Kysely<Tables>> {
+  return location.kind === 'postgres' ? connectToPostgres(location.url, log) : startEmbedded(location, log);
+}
+
 /** Connects and brings the schema up to date. */
 export async function openDatabase<Tables>(
   location: DatabaseLocation,
   { migrations, log }: { migrations: Migrations; log: Logger },
 ): Promise<OpenDatabase<Tables>> {
-  const db =
-    location.kind === 'postgres'
-      ? await connectToPostgres<Tables>(location.url, log)
-      : await startEmbedded<Tables>(location, log);
+  const db = await connectToDatabase<Tables>(location, log);
   try {
     await db.transaction().execute((tx) => migrate(tx, migrations, log));
   } catch (error) {

@@ -7,6 +7,16 @@ import { valueParsers } from './values.ts';
 
 const POOL_SIZE = 10;
 
+/** The database could not be reached, or dropped the connection. A retry may well work. */
+export class DatabaseUnavailableError extends Error {}
+
+const CONNECTION_STATES = /^(08|53300|57P)/;
+
+function markOutage(error: unknown): never {
+  const isOutage = !(error instanceof pg.DatabaseError) || CONNECTION_STATES.test(error.code ?? '');
+  throw isOutage ? new DatabaseUnavailableError('The database cannot be reached', { cause: error }) : error;
+}
+
 export function connectionSettings(url: string): pg.ClientConfig {
   return {
     connectionString: url,
@@ -39,8 +49,11 @@ export async function connectToPostgres<Tables>(url: string, log: Logger): Promi
     dialect: new PostgresDialect({
       pool: {
         async connect() {
-          const client = await pool.connect();
-          return kyselyClient((text, values) => statements.run(client, text, values), client.release);
+          const client = await pool.connect().catch(markOutage);
+          return kyselyClient(
+            (text, values) => statements.run(client, text, values).catch(markOutage),
+            client.release,
+          );
         },
         end: () => pool.end(),
       },
