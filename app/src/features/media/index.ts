@@ -5,6 +5,7 @@ export { DocumentCard } from './components/DocumentCard';
 export { MediaCarousel } from './components/MediaCarousel';
 export { MediaThumbnail } from './components/MediaThumbnail';
 export { Picture } from './components/Picture';
+export { Pill } from './components/Pill';
 export { AttachmentsField } from './containers/attachments/AttachmentsField';
 export { PictureField } from './containers/attachments/PictureField';
 export { describeMedia } from './services/labels';

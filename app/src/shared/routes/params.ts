@@ -56,7 +56,10 @@ export type ScreenName = keyof ScreenParams;
 
 export interface ScreenProps<Name extends ScreenName> {
   route: { params: ScreenParams[Name] };
-  navigation: { setParams: (params: Partial<NonNullable<ScreenParams[Name]>>) => void };
+  navigation: {
+    setParams: (params: Partial<NonNullable<ScreenParams[Name]>>) => void;
+    isFocused: () => boolean;
+  };
 }
 
 /** What a feature adds to the app. */

@@ -1,4 +1,5 @@
 export { countUnsent, createAccountStore } from './accountStore';
+export * from './amounts';
 export { call, type Args } from './apiClient';
 export * from './apiError';
 export * from './clientId';

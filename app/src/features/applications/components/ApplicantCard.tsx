@@ -1,0 +1,153 @@
+import type { Application, Decision } from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar, Icon, Tappable, Text } from '@/shared/components';
+import { joinFacts } from '@/shared/services';
+import { makeStyles, radius, size, space } from '@/styles';
+import { formatAnswer, formatQuote } from '../services/wording';
+import { DecisionButtons } from './DecisionButtons';
+import { StandingMarks } from './StandingMarks';
+import { useColumnWidth } from './useColumnWidth';
+import { WorkStrip } from './WorkStrip';
+
+interface ApplicantCardProps {
+  application: Application;
+  selected: boolean;
+  sending: Decision | undefined;
+  onOpen: () => void;
+  onOpenProfile: () => void;
+  onSelect: () => void;
+  onDecide: (decision: Decision) => void;
+}
+
+function Summary({ application }: { application: Application }): ReactElement {
+  const styles = useStyles();
+  const { coverNote, quote, answers, privateNote } = application;
+  return (
+    <>
+      <View style={styles.marks}>
+        <StandingMarks application={application} />
+        <Text variant="small" weight="bold" align="right" style={styles.fill}>
+          {quote && formatQuote(quote)}
+        </Text>
+        <Icon name="chevron-forward" size={16} color="secondary" />
+      </View>
+      {coverNote ? (
+        <Text variant="small" numberOfLines={2}>
+          {coverNote}
+        </Text>
+      ) : null}
+      {answers
+        .filter(({ value }) => typeof value === 'boolean')
+        .map((answer) => (
+          <View key={answer.questionId} style={styles.line}>
+            <Text variant="detail" color="secondary" numberOfLines={1} style={styles.shrink}>
+              {answer.question}
+            </Text>
+            <Text variant="detail" weight="bold">
+              {formatAnswer(answer)}
+            </Text>
+          </View>
+        ))}
+      {privateNote ? (
+        <View style={styles.line}>
+          <Icon name="lock-closed-outline" size={14} color="brand" />
+          <Text variant="detail" color="brand" numberOfLines={1} style={styles.shrink}>
+            {privateNote}
+          </Text>
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+export function ApplicantCard(props: ApplicantCardProps): ReactElement {
+  const { application, selected, sending, onOpen, onOpenProfile, onSelect, onDecide } = props;
+  const styles = useStyles();
+  const { applicant, samples, profileWork, status } = application;
+  const width = useColumnWidth(space.sm);
+  const name = applicant.displayName;
+  const work = samples.length > 0 ? samples : profileWork;
+  const isWithdrawn = status === 'withdrawn';
+
+  return (
+    <View role="article" aria-label={name} style={[styles.card, selected && styles.selected]}>
+      {work.length > 0 && (
+        <Tappable label={`See the work of ${name}`} onPress={onOpen}>
+          <WorkStrip
+            work={work}
+            width={width}
+            caption={samples.length > 0 ? undefined : 'From their profile'}
+          />
+        </Tappable>
+      )}
+      <View style={styles.head}>
+        <Tappable label={`Open the profile of ${name}`} onPress={onOpenProfile} style={styles.person}>
+          <Avatar profile={applicant} size="post" />
+          <View style={styles.fill}>
+            <Text weight="bold" numberOfLines={1}>
+              {name}
+            </Text>
+            <Text variant="detail" color="secondary" numberOfLines={1}>
+              {joinFacts(applicant.headline ?? `@${applicant.handle}`, applicant.location)}
+            </Text>
+          </View>
+        </Tappable>
+        {!isWithdrawn && (
+          <Tappable
+            role="checkbox"
+            aria-checked={selected}
+            label={`Select ${name}`}
+            onPress={onSelect}
+            style={styles.tick}
+          >
+            <Icon
+              name={selected ? 'checkmark-circle' : 'ellipse-outline'}
+              size={28}
+              color={selected ? 'brand' : 'outline'}
+            />
+          </Tappable>
+        )}
+      </View>
+      <Tappable accessibilityHint="Opens the application" onPress={onOpen} style={styles.summary}>
+        <Summary application={application} />
+      </Tappable>
+      {!isWithdrawn && (
+        <View style={styles.foot}>
+          <DecisionButtons name={name} status={status} sending={sending} onDecide={onDecide} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    overflow: 'hidden',
+    paddingBottom: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.brandSoft },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  tick: { width: size.target, height: size.target, alignItems: 'center', justifyContent: 'center' },
+  summary: {
+    gap: space.xs,
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  foot: { flexDirection: 'row', paddingHorizontal: space.md, paddingBottom: space.xs },
+  fill: { flexGrow: 1, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+}));

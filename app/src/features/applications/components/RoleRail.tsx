@@ -1,0 +1,88 @@
+import type { RoleProgress } from '@creative-network/contract';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Badge, Icon, Tappable, Text } from '@/shared/components';
+import { makeStyles, radius, space } from '@/styles';
+import { isFinished, undecidedCount } from '../services/wording';
+
+const ROLE_WIDTH = 160;
+
+interface RoleRailProps {
+  roles: RoleProgress[];
+  currentId: string;
+  onChoose: (jobId: string) => void;
+}
+
+export function progressOf(role: RoleProgress): string {
+  const hired = `${role.counts.hired}/${role.openings} hired`;
+  return isFinished(role) ? `${hired} · Finished` : `${hired} · ${undecidedCount(role)} waiting`;
+}
+
+/** A project's roles side by side, each with how far its hiring has come. */
+export function RoleRail({ roles, currentId, onChoose }: RoleRailProps): ReactElement {
+  const styles = useStyles();
+  const rail = useRef<ScrollView>(null);
+  const index = roles.findIndex(({ id }) => id === currentId);
+  useEffect(() => {
+    rail.current?.scrollTo({ x: Math.max(0, (index - 0.6) * (ROLE_WIDTH + space.sm)) });
+  }, [index]);
+
+  return (
+    <ScrollView
+      ref={rail}
+      horizontal
+      role="tablist"
+      aria-label="Roles"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.rail}
+    >
+      {roles.map((role) => {
+        const isCurrent = role.id === currentId;
+        return (
+          <Tappable
+            key={role.id}
+            role="tab"
+            aria-selected={isCurrent}
+            label={`${role.title}, ${progressOf(role)}, ${role.unseen} new`}
+            onPress={() => onChoose(role.id)}
+            style={[styles.role, isCurrent && styles.current]}
+          >
+            <View style={styles.title}>
+              <Text
+                variant="small"
+                weight="bold"
+                color={isCurrent ? 'onBrand' : 'text'}
+                numberOfLines={1}
+                style={styles.name}
+              >
+                {role.title}
+              </Text>
+              {isFinished(role) ? (
+                <Icon name="checkmark-circle" size={18} color={isCurrent ? 'onBrand' : 'success'} />
+              ) : (
+                <Badge count={role.unseen} />
+              )}
+            </View>
+            <Text variant="detail" color={isCurrent ? 'onBrand' : 'secondary'}>
+              {progressOf(role)}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  rail: { gap: space.sm, paddingHorizontal: space.sm },
+  role: {
+    width: ROLE_WIDTH,
+    gap: 2,
+    padding: space.sm,
+    borderRadius: radius.field,
+    backgroundColor: colors.card,
+  },
+  current: { backgroundColor: colors.brand },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flex: 1 },
+}));

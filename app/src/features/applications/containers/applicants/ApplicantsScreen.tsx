@@ -1,0 +1,137 @@
+import type { Application } from '@creative-network/contract';
+import { useState, type ReactElement } from 'react';
+import { EmptyState, IconButton, PagedList, QueryView, Screen, showMenu } from '@/shared/components';
+import { linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { shareLink } from '@/shared/services';
+import { ApplicantCard } from '../../components/ApplicantCard';
+import { NextStepCard } from '../../components/NextStepCard';
+import { SelectionBar } from '../../components/SelectionBar';
+import { openFromList } from '../../services/reviewQueue';
+import { useDecisions } from '../../services/useDecisions';
+import { chooseMany, chooseOne, isFinished } from '../../services/wording';
+import { DecisionSheet } from '../decide/DecisionSheet';
+import { FinishHiringSheet } from '../decide/FinishHiringSheet';
+import { ApplicantsHeader } from './ApplicantsHeader';
+import { EVERYONE, useApplicants } from './useApplicants';
+
+export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'>): ReactElement {
+  const { jobId } = route.params;
+  const applicants = useApplicants(jobId);
+  const { overview, list, view, filter, changeView, selection } = applicants;
+  const decisions = useDecisions({ onDecided: applicants.deselect });
+  const [isFinishing, setIsFinishing] = useState(false);
+  const role = overview.data?.roles.find(({ id }) => id === jobId);
+
+  function chooseRole(id: string): void {
+    changeView({ ...EVERYONE, status: view.status });
+    navigation.setParams({ jobId: id });
+  }
+
+  function showActions(): void {
+    if (!role) return;
+    const hasRows = list.items.length > 0;
+    showMenu(role.title, [
+      hasRows &&
+        view.status !== 'withdrawn' && {
+          label: 'Select all in this list',
+          icon: 'checkmark-done-outline',
+          onPress: applicants.selectAll,
+        },
+      hasRows && {
+        label: 'Export this list as CSV',
+        icon: 'download-outline',
+        onPress: () => applicants.exportList(role.title),
+      },
+      { label: 'View the job', icon: 'briefcase-outline', onPress: () => openScreen('JobDetail', { jobId }) },
+      !isFinished(role) && {
+        label: 'Finish hiring',
+        icon: 'flag-outline',
+        onPress: () => setIsFinishing(true),
+      },
+    ]);
+  }
+
+  function renderApplicant(application: Application): ReactElement {
+    const { id, applicantId } = application;
+    return (
+      <ApplicantCard
+        application={application}
+        selected={selection.has(id)}
+        sending={decisions.sendingFor(id)}
+        onOpen={() => openFromList(id, filter)}
+        onOpenProfile={() => openScreen('Profile', { profileId: applicantId })}
+        onSelect={() => applicants.toggle(id)}
+        onDecide={(status) => decisions.decide({ chosen: chooseOne(jobId, application), status })}
+      />
+    );
+  }
+
+  const empty = Object.values(role?.counts ?? {}).some((count) => count > 0) ? (
+    <EmptyState
+      icon="funnel-outline"
+      title="Nobody here"
+      message="No applicant matches this status, search or filter."
+      action={{ label: 'Show everyone', onPress: () => changeView(EVERYONE) }}
+    />
+  ) : (
+    <EmptyState
+      icon="people-outline"
+      title="No applicants yet"
+      message="Share the job, or open a creator's profile and invite them to apply."
+      action={{
+        label: 'Share the job',
+        onPress: () => shareLink(linkTo('JobDetail', { jobId }), role?.title ?? ''),
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title="Applicants"
+      actions={role && <IconButton icon="md:more-vert" label="More actions" onPress={showActions} />}
+      footer={
+        selection.size > 0 && (
+          <SelectionBar
+            count={selection.size}
+            isSelectingAll={applicants.isSelectingAll}
+            onSelectAll={applicants.selectAll}
+            onClear={() => applicants.deselect(selection)}
+            onDecide={(status) => decisions.propose({ chosen: chooseMany(jobId, [...selection]), status })}
+          />
+        )
+      }
+    >
+      <QueryView query={overview}>
+        {(loaded) =>
+          role && (
+            <>
+              <NextStepCard
+                role={role}
+                roles={loaded.roles}
+                onFinish={() => setIsFinishing(true)}
+                onChooseRole={chooseRole}
+              />
+              <PagedList
+                query={list}
+                header={
+                  <ApplicantsHeader
+                    overview={loaded}
+                    role={role}
+                    view={view}
+                    onChangeView={changeView}
+                    onChooseRole={chooseRole}
+                  />
+                }
+                renderItem={renderApplicant}
+                empty={empty}
+                onRefresh={overview.refetch}
+              />
+            </>
+          )
+        }
+      </QueryView>
+      <DecisionSheet decisions={decisions} />
+      <FinishHiringSheet jobId={jobId} visible={isFinishing} onClose={() => setIsFinishing(false)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import {
+  api,
+  type ApplicantFilter,
+  type Application,
+  type ApplicationStatus,
+  type HiringOverview,
+} from '@creative-network/contract';
+import { useState } from 'react';
+import {
+  call,
+  shareFile,
+  showError,
+  useApiQuery,
+  usePagedQuery,
+  type ApiQuery,
+  type PagedQuery,
+} from '@/shared/services';
+import { NO_ANSWER_FILTER, type AnswerFilter } from '../../components/AnswerFilterSheet';
+
+export interface ApplicantView extends AnswerFilter {
+  q: string;
+  status: ApplicationStatus | 'all';
+}
+
+export const EVERYONE: ApplicantView = { ...NO_ANSWER_FILTER, q: '', status: 'all' };
+
+const SELECTABLE: ApplicationStatus[] = ['submitted', 'shortlisted', 'hired', 'rejected'];
+
+function toFilter({ q, status, unseen, answers }: ApplicantView): ApplicantFilter {
+  const answered = (wanted: boolean): string[] | undefined => {
+    const ids = Object.keys(answers).filter((id) => answers[id] === wanted);
+    return ids.length > 0 ? ids : undefined;
+  };
+  return {
+    q: q || undefined,
+    status: status === 'all' ? undefined : [status],
+    unseen: unseen || undefined,
+    yes: answered(true),
+    no: answered(false),
+  };
+}
+
+export interface Applicants {
+  overview: ApiQuery<HiringOverview>;
+  list: PagedQuery<Application>;
+  view: ApplicantView;
+  filter: ApplicantFilter;
+  /** Also empties the selection, so that nobody out of sight stays selected. */
+  changeView: (change: Partial<ApplicantView>) => void;
+  selection: ReadonlySet<string>;
+  toggle: (applicationId: string) => void;
+  deselect: (applicationIds: Iterable<string>) => void;
+  /** Everyone who passes the filter, loaded or not. */
+  selectAll: () => Promise<void>;
+  isSelectingAll: boolean;
+  exportList: (title: string) => Promise<void>;
+}
+
+export function useApplicants(jobId: string): Applicants {
+  const params = { id: jobId };
+  const [view, setView] = useState(EVERYONE);
+  const [selection, setSelection] = useState<ReadonlySet<string>>(new Set());
+  const [isSelectingAll, setIsSelectingAll] = useState(false);
+  const filter = toFilter(view);
+
+  async function selectAll(): Promise<void> {
+    setIsSelectingAll(true);
+    const query = { ...filter, status: filter.status ?? SELECTABLE };
+    await call(api.listApplicantIds, { params, query }).then(
+      // If the view changed meanwhile, that emptied the selection, and these ids are no longer wanted.
+      ({ ids }) => setSelection((current) => (current === selection ? new Set(ids) : current)),
+      (error: unknown) => showError(error, () => void selectAll()),
+    );
+    setIsSelectingAll(false);
+  }
+
+  function exportList(title: string): Promise<void> {
+    return call(api.exportApplicants, { params, query: filter }).then(
+      (text) => shareFile({ name: `${title} applicants.csv`, mime: 'text/csv', text }),
+      (error: unknown) => showError(error, () => void exportList(title)),
+    );
+  }
+
+  return {
+    overview: useApiQuery(api.getHiringOverview, { params }, { keepPrevious: true }),
+    list: usePagedQuery(api.listApplicants, { params, query: filter }, { keepPrevious: view.q !== '' }),
+    view,
+    filter,
+    changeView(change) {
+      setView((current) => ({ ...current, ...change }));
+      setSelection(new Set());
+    },
+    selection,
+    toggle: (id) =>
+      setSelection((current) => (current.has(id) ? without(current, [id]) : new Set(current).add(id))),
+    deselect: (ids) => setSelection((current) => without(current, ids)),
+    selectAll,
+    isSelectingAll,
+    exportList,
+  };
+}
+
+function without(selection: ReadonlySet<string>, ids: Iterable<string>): Set<string> {
+  const rest = new Set(selection);
+  for (const id of ids) rest.delete(id);
+  return rest;
+}

@@ -1,0 +1,47 @@
+import { api, isUndecided, type Application } from '@creative-network/contract';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { Button, ErrorState, OfflineState, ScrollBody, Skeleton, Text } from '@/shared/components';
+import { usePagedQuery } from '@/shared/services';
+import { Timeline } from '../../components/Timeline';
+
+function outlook({ side, status, job, lapsedAt, canMessage }: Application): string | null {
+  if (side === 'poster')
+    return canMessage ? 'The applicant sees all of this, and can reply once you have written.' : null;
+  if (!job || !isUndecided(status)) return null;
+  if (lapsedAt) return 'The job closed, and the poster did not answer.';
+  return `You will be notified of each step.${canMessage ? '' : ' If the poster writes to you, you can reply here.'}`;
+}
+
+export function TimelineTab({ application }: { application: Application }): ReactElement {
+  const events = usePagedQuery(api.listTimeline, { params: { id: application.id } });
+  const body = useRef<ScrollView>(null);
+  const newestId = events.items[0]?.id;
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => body.current?.scrollToEnd({ animated: false }));
+    return () => cancelAnimationFrame(frame);
+  }, [newestId]);
+
+  if (events.error && !newestId) return <ErrorState error={events.error} onRetry={events.retry} />;
+  if (events.isPending) return events.isPaused ? <OfflineState /> : <Skeleton />;
+  const note = outlook(application);
+
+  return (
+    <ScrollBody ref={body}>
+      {events.hasMore && (
+        <Button
+          variant="text"
+          label="Show earlier"
+          loading={events.isLoadingMore}
+          onPress={events.error ? events.retry : events.loadMore}
+        />
+      )}
+      <Timeline application={application} events={[...events.items].reverse()} />
+      {note && (
+        <Text variant="small" color="secondary">
+          {note}
+        </Text>
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,96 @@
+import { HIRING_LIMITS, LIMITS, type Job, type Media } from '@creative-network/contract';
+import { useState, type ReactElement } from 'react';
+import { AttachmentsField, savedUploads } from '@/features/media';
+import { ActingAsRow } from '@/features/switcher';
+import { Button, FormText, Section, Sheet } from '@/shared/components';
+import { isolate, showError } from '@/shared/services';
+import { QuestionField } from './QuestionField';
+import { QuoteFields } from './QuoteFields';
+import { SamplePicker } from './SamplePicker';
+import { useApply } from './useApply';
+
+export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
+  const { control, samples, document, submit, isSending } = useApply(job, onClose);
+  const [isPicking, setIsPicking] = useState(false);
+  const stopPicking = (): void => setIsPicking(false);
+
+  function toggleSample(media: Media): void {
+    const chosen = samples.items.find((item) => item.media?.id === media.id);
+    if (chosen) return samples.remove(chosen.key);
+    if (samples.items.length >= samples.max) return showError(`You can send at most ${samples.max} samples`);
+    // Its link expires, so a draft has to ask for a fresh one, as it does for an upload.
+    samples.reset([
+      ...samples.saved,
+      ...savedUploads([media]).map((saved) => ({ ...saved, attached: false })),
+    ]);
+  }
+
+  if (isPicking) {
+    return (
+      <Sheet
+        visible
+        fill
+        title="Choose samples"
+        onClose={stopPicking}
+        footer={
+          <Button grow label={`Done (${samples.items.length} of ${samples.max})`} onPress={stopPicking} />
+        }
+      >
+        <SamplePicker
+          chosenIds={samples.items.map(({ media }) => media?.id)}
+          onToggle={toggleSample}
+          onUpload={() => {
+            stopPicking();
+            void samples.pick('library');
+          }}
+        />
+      </Sheet>
+    );
+  }
+
+  const isUploading = samples.busy || document.busy;
+  return (
+    <Sheet
+      visible
+      title={`Apply: ${isolate(job.title)}`}
+      onClose={onClose}
+      footer={
+        <Button
+          grow
+          label={isUploading ? 'Uploading…' : 'Submit application'}
+          disabled={isUploading}
+          loading={isSending}
+          onPress={submit}
+        />
+      }
+    >
+      <ActingAsRow label="Applying as" />
+      <Section
+        title="Work samples"
+        hint={`Up to ${HIRING_LIMITS.samples}. They are the first thing that the poster sees.`}
+      >
+        <Button
+          variant="outline"
+          icon="albums-outline"
+          label="Choose from my work"
+          onPress={() => setIsPicking(true)}
+        />
+        <AttachmentsField uploads={samples} />
+      </Section>
+      <FormText
+        control={control}
+        name="coverNote"
+        label="Cover note"
+        optional
+        lines={4}
+        max={LIMITS.coverNote}
+        placeholder="Why you, for this job?"
+      />
+      {job.questions.map((question) => (
+        <QuestionField key={question.id} question={question} control={control} />
+      ))}
+      <QuoteFields job={job} control={control} />
+      <AttachmentsField uploads={document} label="CV or other document" optional />
+    </Sheet>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  answerInput,
+  answerProblem,
+  newApplication,
+  parseAmount,
+  type BodyInput,
+  type BudgetPeriod,
+  type Job,
+  type api,
+} from '@creative-network/contract';
+import { set, type FieldErrors, type ResolverResult } from 'react-hook-form';
+import type { SavedUpload } from '@/features/media';
+import { amountFormat } from '@/shared/services';
+
+export interface ApplyValues {
+  coverNote: string;
+  /** By question id. An empty text is no answer. */
+  answers: Record<string, string | boolean>;
+  /** The amount is as typed. */
+  quote: { amount: string; currency: string; period: BudgetPeriod };
+  samples: SavedUpload[];
+  document: SavedUpload[];
+}
+
+type ApplyField = 'coverNote' | 'quote.amount' | `answers.${string}`;
+
+export function blankApplication({ questions, currency, budgetPeriod }: Job): ApplyValues {
+  return {
+    coverNote: '',
+    answers: Object.fromEntries(questions.map(({ id }) => [id, ''])),
+    quote: { amount: '', currency, period: budgetPeriod },
+    samples: [],
+    document: [],
+  };
+}
+
+type Written = Pick<BodyInput<typeof api.applyToJob>, 'coverNote' | 'answers' | 'quote'>;
+
+/** Turns the form into a request, by the server's own rules. Answers to questions no longer asked are left out. */
+export function readApplication(
+  job: Job,
+  values: ApplyValues,
+): { written: Written; problems: [ApplyField, string][] } {
+  const problems: [ApplyField, string][] = [];
+  function note(field: ApplyField, problem: string | null | undefined): void {
+    if (problem) problems.push([field, problem]);
+  }
+
+  note('coverNote', newApplication.shape.coverNote.safeParse(values.coverNote).error?.issues[0]?.message);
+  const answers = job.questions.map((question) => {
+    const answer = { questionId: question.id, value: values.answers[question.id] ?? '' };
+    const { data, error } = answerInput.safeParse(answer);
+    note(`answers.${question.id}`, error?.issues[0]?.message ?? answerProblem(question, data?.value));
+    return answer;
+  });
+  const { amount, error } = parseAmount(values.quote.amount, amountFormat(values.quote.currency));
+  note('quote.amount', error);
+
+  const quote = typeof amount === 'number' ? { ...values.quote, amount } : null;
+  return { written: { coverNote: values.coverNote, answers, quote }, problems };
+}
+
+export function check(job: Job, values: ApplyValues): ResolverResult<ApplyValues> {
+  const { problems } = readApplication(job, values);
+  if (problems.length === 0) return { values, errors: {} };
+  const errors: FieldErrors<ApplyValues> = {};
+  for (const [field, message] of problems) set(errors, field, { type: 'validate', message });
+  return { values: {}, errors };
+}

@@ -1,0 +1,96 @@
+import { api, HIRING_LIMITS, type Job } from '@creative-network/contract';
+import { useEffect, useEffectEvent } from 'react';
+import { useForm, type Control } from 'react-hook-form';
+import { useUploads, type Uploads } from '@/features/media';
+import {
+  refreshTopics,
+  showError,
+  showToast,
+  useActiveProfile,
+  useApiMutation,
+  useFormDraft,
+} from '@/shared/services';
+import { blankApplication, check, readApplication, type ApplyValues } from './applyForm';
+
+export interface Applying {
+  control: Control<ApplyValues>;
+  samples: Uploads;
+  document: Uploads;
+  submit: () => Promise<void>;
+  isSending: boolean;
+}
+
+export function useApply(job: Job, onDone: () => void): Applying {
+  const form = useForm<ApplyValues>({
+    defaultValues: blankApplication(job),
+    resolver: (values) => check(job, values),
+  });
+  const draft = useFormDraft(`apply/${job.id}`, form);
+  const samples = useUploads({
+    max: HIRING_LIMITS.samples,
+    onChange: (saved) => form.setValue('samples', saved),
+  });
+  const document = useUploads({
+    max: 1,
+    kinds: ['document'],
+    onChange: (saved) => form.setValue('document', saved),
+  });
+
+  const restoreFiles = useEffectEvent(() => {
+    const values = form.getValues();
+    samples.reset(values.samples);
+    document.reset(values.document);
+  });
+  const profileId = useActiveProfile().id;
+  useEffect(() => restoreFiles(), [profileId]);
+
+  const application = useApiMutation(api.applyToJob, {
+    form,
+    refresh: ['jobs'],
+    onSuccess: async () => {
+      // The button behind the sheet must read "Applied" by the time that it shows.
+      await refreshTopics('jobs');
+      draft.clear();
+      showToast('Application sent');
+      onDone();
+    },
+    onAlreadyCreated: () => {
+      const values = form.getValues();
+      draft.clear();
+      form.reset(values, { keepDefaultValues: true });
+      showToast(
+        'Your first try did arrive, without your later changes. They are kept in case you withdraw and apply again.',
+      );
+      onDone();
+    },
+    onError: (error) => {
+      const isFinal = error.code === 'job_closed' || error.code === 'already_applied';
+      if (!isFinal && !error.fields.answers) return false;
+      void refreshTopics('jobs');
+      showError(error);
+      if (isFinal) onDone();
+      return true;
+    },
+  });
+
+  function send(values: ApplyValues): void {
+    if (!samples.ready || !document.ready) return showError('A file did not upload. Retry it, or remove it.');
+    application.mutate({
+      params: { id: job.id },
+      body: {
+        ...readApplication(job, values).written,
+        clientId: draft.clientId,
+        sampleMediaIds: samples.mediaIds,
+        documentMediaId: document.mediaIds[0],
+      },
+    });
+  }
+
+  return {
+    control: form.control,
+    samples,
+    document,
+    submit: form.handleSubmit(send, () => showError('Check the fields marked in red')),
+    isSending: application.isPending,
+  };
+}
