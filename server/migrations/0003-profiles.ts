@@ -21,10 +21,13 @@ export default /* sql */ `
     hidden_at timestamptz(3),
     -- Name, handle, headline and skills.
     search tsvector not null default '',
+    -- Name and handle alone.
+    name_search tsvector not null default '',
     place tsvector not null default '',
     check (num_nulls(rate_amount, rate_currency, rate_period) in (0, 3))
   );
   create index profiles_search on profiles using gin (search) with (fastupdate = off);
+  create index profiles_name on profiles using gin (name_search) with (fastupdate = off);
   create index profiles_place on profiles using gin (place) with (fastupdate = off);
   create index profiles_disciplines on profiles using gin (disciplines) with (fastupdate = off);
   create index profiles_newest on profiles (created_at desc, id desc);
@@ -48,6 +51,7 @@ export default /* sql */ `
     search tsvector not null default ''
   );
   create index portfolio_projects_search on portfolio_projects using gin (search) with (fastupdate = off);
+  create index portfolio_projects_newest on portfolio_projects (created_at desc, id desc);
   create index portfolio_projects_profile on portfolio_projects (profile_id, position);
   create trigger forget after delete on portfolio_projects for each row execute function forget_subject();
 

@@ -25,7 +25,7 @@ export default /* sql */ `
   create index posts_author on posts (author_id, created_at desc, id desc);
   create index posts_group on posts (group_id, created_at desc, id desc) where group_id is not null;
   create index posts_time on posts (created_at desc, id desc) include (author_id, group_id);
-  create index posts_search on posts using gin (search);
+  create index posts_search on posts using gin (search, discipline);
   create trigger forget after delete on posts for each row execute function forget_subject();
 
   create table likes (

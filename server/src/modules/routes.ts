@@ -11,6 +11,7 @@ import { notificationRoutes } from './notifications/routes.ts';
 import { postRoutes } from './posts/routes.ts';
 import { profileRoutes } from './profiles/routes.ts';
 import { safetyRoutes } from './safety/routes.ts';
+import { searchRoutes } from './search/routes.ts';
 
 export function moduleRoutes(route: Route, ctx: Context): void {
   accountRoutes(route, ctx);
@@ -24,4 +25,5 @@ export function moduleRoutes(route: Route, ctx: Context): void {
   profileRoutes(route, ctx);
   connectionRoutes(route, ctx);
   safetyRoutes(route, ctx);
+  searchRoutes(route, ctx);
 }

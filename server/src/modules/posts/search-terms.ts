@@ -11,7 +11,7 @@ export function tagTerms(text: string): string[] {
     .map((name) => `'#${name}'`);
 }
 
-/** The value of `posts.search`. */
+/** The value of `posts.search`, and of `portfolio_projects.search`. */
 export function postSearchVector(text: string, alts: (string | null | undefined)[]): string {
   return [searchVector(text, ...alts), ...tagTerms(text)].join(' ');
 }

@@ -33,6 +33,7 @@ export async function reindexProfile(tx: Context, profileId: string): Promise<vo
     .updateTable('profiles')
     .set({
       search: searchVector(profile.display_name, profile.handle, profile.headline, ...profile.skills),
+      name_search: searchVector(profile.display_name, profile.handle),
       place: searchVector(profile.location),
     })
     .where('id', '=', profileId)

@@ -13,8 +13,9 @@ import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { fieldRefusal, notFound, Refusal } from '../../errors.ts';
-import { fold, searchVector } from '../../platform/text-search.ts';
+import { fold } from '../../platform/text-search.ts';
 import { setAttachments } from '../media/attachments.ts';
+import { postSearchVector } from '../posts/search-terms.ts';
 import { editOwnProfile, reindexProfile } from './editing.ts';
 import { getOwnItem, type SectionItem } from './section-views.ts';
 import { SECTION_TABLES } from './tables.ts';
@@ -40,7 +41,10 @@ const PREPARE: { [Section in ProfileSection]: Prepare<Inputs[Section]> } = {
       alts,
       field: 'mediaIds',
     });
-    const search = searchVector(title, description, ...mediaIds.map((mediaId) => alts?.[mediaId]));
+    const search = postSearchVector(
+      `${title} ${description ?? ''}`,
+      mediaIds.map((mediaId) => alts?.[mediaId]),
+    );
     return { title, description, year, search };
   },
   async gallery(tx, actor, id, { mediaId, caption }) {

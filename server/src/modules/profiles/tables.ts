@@ -22,6 +22,7 @@ export interface ProfileTables {
     created_at: Date;
     hidden_at: Date | null;
     search: Generated<string>;
+    name_search: Generated<string>;
     place: Generated<string>;
   };
   portfolio_projects: {
