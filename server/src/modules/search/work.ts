@@ -37,7 +37,7 @@ interface Source extends Wanted {
 
 function pageOf(source: Source, query: WorkQuery, keyset: TimeKeyset): RawBuilder<unknown> {
   const { table, matches, creator, creatorColumn } = source;
-  const allowed = sql`${madeBy(creator, creatorColumn)} and ${source.allowed}`;
+  const allowed: Predicate = sql`${madeBy(creator, creatorColumn)} and ${source.allowed}`;
   const newest = (
     narrowed: Predicate,
   ): RawBuilder<unknown> => sql`(select hit.id, hit.created_at from ${sql.table(table)} hit
