@@ -7,12 +7,15 @@ import path from 'node:path';
 import { pino } from 'pino';
 import { buildApp } from '../src/app.ts';
 import type { Config } from '../src/config.ts';
+import { serveWebApp } from '../src/http/web-app.ts';
 import { startSession } from '../src/modules/accounts/sessions.ts';
 import { tasks } from '../src/tasks/index.ts';
 import { Client } from './client.ts';
 import { testDatabase } from './database.ts';
 
-export type TestServerOptions = Partial<Config>;
+export type TestServerOptions = Partial<Config> & {
+  /** The folder of a web build to serve. */ webApp?: string;
+};
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 export async function freePort(): Promise<number> {
@@ -38,7 +41,7 @@ function movableClock() {
 }
 
 /** The real server on loopback, with a database and a data folder of its own. Background tasks run only when asked. */
-export async function startTestServer(overrides: TestServerOptions = {}) {
+export async function startTestServer({ webApp, ...overrides }: TestServerOptions = {}) {
   const database = await testDatabase();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'creative-network-'));
   const port = await freePort();
@@ -60,6 +63,7 @@ export async function startTestServer(overrides: TestServerOptions = {}) {
     clock,
     checkReplies: true,
   });
+  if (webApp) await serveWebApp(server, config, webApp);
   await server.listen({ host: '127.0.0.1', port });
 
   /** A session with no profile. The same subject is the same account. */

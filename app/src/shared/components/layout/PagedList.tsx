@@ -10,6 +10,7 @@ import {
   type ReactElement,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
 import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { size, space, useTheme } from '@/styles';
@@ -18,7 +19,7 @@ import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { ErrorState, OfflineState } from '../states/EmptyState';
 import { Skeleton } from '../states/Skeleton';
-import { useBottomClearance } from './clearance';
+import { useBottomClearance, useIsInTab } from './clearance';
 import { RefreshSlot } from './refreshSlot';
 
 type ListQuery<Item> = Omit<PagedQuery<Item>, 'firstPage'>;
@@ -68,7 +69,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const clearance = useBottomClearance() + (underFloatingButton ? size.floatingButton + space.md : 0);
   const list = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => list.current as FlashListRef<Item>);
-  useScrollToTop(list);
+  const isInTab = useIsInTab();
 
   const pull = usePullToRefresh(() => Promise.all([query.refresh(), onRefresh?.()]));
   const fillSlot = use(RefreshSlot);
@@ -104,6 +105,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       ListHeaderComponent={
         <View style={edgeToEdge}>
           {pull.refreshing && Platform.OS === 'web' && <Spinner label="Refreshing" />}
+          {isInTab && <ScrollToTopOnTabPress list={list} />}
           {header}
         </View>
       }
@@ -122,6 +124,12 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
 }
 
 const KEEP_TOP_IN_VIEW = { disabled: true };
+
+/** Apart from the list, because the hook throws outside a screen, as in a sheet that a `Background` holds. */
+function ScrollToTopOnTabPress<Item>({ list }: { list: RefObject<FlashListRef<Item> | null> }): null {
+  useScrollToTop(list);
+  return null;
+}
 
 function Spinner({ label }: { label: string }): ReactElement {
   return <ActivityIndicator aria-label={label} color={useTheme().colors.brand} style={styles.foot} />;
