@@ -37,6 +37,8 @@ export interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedT
   empty: ReactElement;
   /** Scrolls with the list, from edge to edge, and shows in every state. */
   header?: ReactNode;
+  /** Follows the last item, from edge to edge, once there is no more to load. */
+  footer?: ReactNode;
   skeleton?: ReactElement;
   columns?: number;
   /** Space at the sides, and between items. Both are 10 unless set. */
@@ -63,7 +65,18 @@ function usePullToRefresh(reload: () => Promise<unknown>): { refreshing: boolean
 }
 
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { query, renderItem, keyOf = idOf, empty, header, skeleton, columns = 1, ref, ...more } = props;
+  const {
+    query,
+    renderItem,
+    keyOf = idOf,
+    empty,
+    header,
+    footer,
+    skeleton,
+    columns = 1,
+    ref,
+    ...more
+  } = props;
   const { inset = space.sm, gap = space.sm, underFloatingButton, onRefresh, ...flashList } = more;
   const { colors } = useTheme();
   const clearance = useBottomClearance() + (underFloatingButton ? size.floatingButton + space.md : 0);
@@ -110,7 +123,14 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         </View>
       }
       ListEmptyComponent={<View style={edgeToEdge}>{placeholder()}</View>}
-      ListFooterComponent={query.items.length > 0 ? <ListFoot query={query} /> : null}
+      ListFooterComponent={
+        query.items.length > 0 ? (
+          <View style={edgeToEdge}>
+            <ListFoot query={query} />
+            {!query.hasMore && footer}
+          </View>
+        ) : null
+      }
       onEndReached={query.loadMore}
       onEndReachedThreshold={1.5}
       refreshControl={<RefreshControl {...pull} tintColor={colors.brand} colors={[colors.plum]} />}
