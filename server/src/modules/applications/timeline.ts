@@ -144,5 +144,6 @@ export function viewApplication(ctx: Context, actor: Actor, id: string): Promise
       refreshHiring(tx, [actor.profileId]);
     }
     await markTargetRead(tx, actor.profileId, id);
+    if (isPoster && application.jobId) await markTargetRead(tx, actor.profileId, application.jobId);
   });
 }

@@ -1,11 +1,12 @@
 import type { RoleProgress } from '@creative-network/contract';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Badge, Icon, Tappable, Text } from '@/shared/components';
 import { makeStyles, radius, space } from '@/styles';
 import { isFinished, undecidedCount } from '../services/wording';
 
-const ROLE_WIDTH = 160;
+/** How much of the role before the current one stays in view. */
+const PEEK = 60;
 
 interface RoleRailProps {
   roles: RoleProgress[];
@@ -22,10 +23,11 @@ export function progressOf(role: RoleProgress): string {
 export function RoleRail({ roles, currentId, onChoose }: RoleRailProps): ReactElement {
   const styles = useStyles();
   const rail = useRef<ScrollView>(null);
-  const index = roles.findIndex(({ id }) => id === currentId);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const offset = offsets[currentId] ?? 0;
   useEffect(() => {
-    rail.current?.scrollTo({ x: Math.max(0, (index - 0.6) * (ROLE_WIDTH + space.sm)) });
-  }, [index]);
+    rail.current?.scrollTo({ x: Math.max(0, offset - PEEK) });
+  }, [offset]);
 
   return (
     <ScrollView
@@ -44,6 +46,9 @@ export function RoleRail({ roles, currentId, onChoose }: RoleRailProps): ReactEl
             role="tab"
             aria-selected={isCurrent}
             label={`${role.title}, ${progressOf(role)}, ${role.unseen} new`}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((known) => ({ ...known, [role.id]: layout.x }))
+            }
             onPress={() => onChoose(role.id)}
             style={[styles.role, isCurrent && styles.current]}
           >
@@ -76,7 +81,8 @@ export function RoleRail({ roles, currentId, onChoose }: RoleRailProps): ReactEl
 const useStyles = makeStyles(({ colors }) => ({
   rail: { gap: space.sm, paddingHorizontal: space.sm },
   role: {
-    width: ROLE_WIDTH,
+    minWidth: 150,
+    maxWidth: 260,
     gap: 2,
     padding: space.sm,
     borderRadius: radius.field,
@@ -84,5 +90,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   current: { backgroundColor: colors.brand },
   title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flex: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 }));

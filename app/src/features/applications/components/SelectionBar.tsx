@@ -6,6 +6,7 @@ import { DecisionButtons } from './DecisionButtons';
 
 interface SelectionBarProps {
   count: number;
+  selectAllLabel: string;
   isSelectingAll: boolean;
   onSelectAll: () => void;
   onClear: () => void;
@@ -14,6 +15,7 @@ interface SelectionBarProps {
 
 export function SelectionBar({
   count,
+  selectAllLabel,
   isSelectingAll,
   onSelectAll,
   onClear,
@@ -27,7 +29,7 @@ export function SelectionBar({
           aria-live="polite"
           style={styles.fill}
         >{`${count.toLocaleString('en-US')} selected`}</Text>
-        <Button small variant="text" label="Select all" loading={isSelectingAll} onPress={onSelectAll} />
+        <Button small variant="text" label={selectAllLabel} loading={isSelectingAll} onPress={onSelectAll} />
         <Button small variant="text" label="Clear" onPress={onClear} />
       </View>
       <DecisionButtons name="the selection" onDecide={onDecide} />

@@ -1,6 +1,7 @@
 import { api, type Application, type Decision } from '@creative-network/contract';
 import { useState } from 'react';
 import { tapFeedback } from '@/shared/device';
+import { openScreen } from '@/shared/routes';
 import { newClientId, showError, showToast, updateCached, useApiMutation } from '@/shared/services';
 import { DECISION_WORDS, type Chosen } from './wording';
 
@@ -70,6 +71,12 @@ export function useDecisions({ onDecided, onUndone }: DecisionListeners): Decisi
         },
       });
       onDecided(applicationIds);
+    },
+    onError: ({ code, message }, { params }) => {
+      if (code !== 'limit_reached') return false;
+      setProposal(null);
+      showToast(message, { label: 'Edit job', onPress: () => openScreen('JobForm', { jobId: params.id }) });
+      return true;
     },
   });
 

@@ -33,7 +33,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
     showMenu(role.title, [
       hasRows &&
         view.status !== 'withdrawn' && {
-          label: 'Select all in this list',
+          label: applicants.selectAllLabel,
           icon: 'checkmark-done-outline',
           onPress: applicants.selectAll,
         },
@@ -93,6 +93,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
         selection.size > 0 && (
           <SelectionBar
             count={selection.size}
+            selectAllLabel={applicants.selectAllLabel}
             isSelectingAll={applicants.isSelectingAll}
             onSelectAll={applicants.selectAll}
             onClear={() => applicants.deselect(selection)}

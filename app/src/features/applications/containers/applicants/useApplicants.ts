@@ -1,5 +1,7 @@
 import {
   api,
+  APPLICATION_STATUSES,
+  isUndecided,
   type ApplicantFilter,
   type Application,
   type ApplicationStatus,
@@ -10,6 +12,7 @@ import {
   call,
   shareFile,
   showError,
+  showToast,
   useApiQuery,
   usePagedQuery,
   type ApiQuery,
@@ -24,7 +27,8 @@ export interface ApplicantView extends AnswerFilter {
 
 export const EVERYONE: ApplicantView = { ...NO_ANSWER_FILTER, q: '', status: 'all' };
 
-const SELECTABLE: ApplicationStatus[] = ['submitted', 'shortlisted', 'hired', 'rejected'];
+/** What "Select all" takes from a mixed list, so that rejecting the rest cannot take back a hire. */
+const UNDECIDED = APPLICATION_STATUSES.filter(isUndecided);
 
 function toFilter({ q, status, unseen, answers }: ApplicantView): ApplicantFilter {
   const answered = (wanted: boolean): string[] | undefined => {
@@ -52,6 +56,7 @@ export interface Applicants {
   deselect: (applicationIds: Iterable<string>) => void;
   /** Everyone who passes the filter, loaded or not. */
   selectAll: () => Promise<void>;
+  selectAllLabel: string;
   isSelectingAll: boolean;
   exportList: (title: string) => Promise<void>;
 }
@@ -65,10 +70,13 @@ export function useApplicants(jobId: string): Applicants {
 
   async function selectAll(): Promise<void> {
     setIsSelectingAll(true);
-    const query = { ...filter, status: filter.status ?? SELECTABLE };
+    const query = { ...filter, status: filter.status ?? UNDECIDED };
     await call(api.listApplicantIds, { params, query }).then(
       // If the view changed meanwhile, that emptied the selection, and these ids are no longer wanted.
-      ({ ids }) => setSelection((current) => (current === selection ? new Set(ids) : current)),
+      ({ ids }) =>
+        ids.length === 0
+          ? showToast('Everyone in this list has an answer')
+          : setSelection((current) => (current === selection ? new Set(ids) : current)),
       (error: unknown) => showError(error, () => void selectAll()),
     );
     setIsSelectingAll(false);
@@ -95,6 +103,7 @@ export function useApplicants(jobId: string): Applicants {
       setSelection((current) => (current.has(id) ? without(current, [id]) : new Set(current).add(id))),
     deselect: (ids) => setSelection((current) => without(current, ids)),
     selectAll,
+    selectAllLabel: view.status === 'all' ? 'Select undecided' : 'Select all',
     isSelectingAll,
     exportList,
   };

@@ -1,13 +1,14 @@
 import type { Application } from '@creative-network/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ActionBar, Avatar, Row, ScrollBody, Tabs } from '@/shared/components';
+import { ActionBar, Avatar, Row, ScrollBody, Tabs, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
-import { joinFacts } from '@/shared/services';
+import { isolate, joinFacts } from '@/shared/services';
 import { space } from '@/styles';
 import { ApplicationContents } from '../../components/ApplicationContents';
 import { JobBriefCard } from '../../components/JobBriefCard';
 import { StandingMarks } from '../../components/StandingMarks';
+import { useIsKeyboardOpen } from '../../components/useIsKeyboardOpen';
 import { PrivateNote } from './PrivateNote';
 import { TimelineComposer } from './TimelineComposer';
 import { TimelineTab } from './TimelineTab';
@@ -36,7 +37,12 @@ function OtherParty({ application }: { application: Application }): ReactElement
       leading={<Avatar profile={applicant} />}
       onPress={() => openScreen('Profile', { profileId: applicant.id })}
     >
-      <View style={styles.marks}>{marks}</View>
+      <View style={styles.marks}>
+        {marks}
+        <Text variant="detail" color="secondary" numberOfLines={1}>
+          {job && `for ${isolate(job.title)}`}
+        </Text>
+      </View>
     </Row>
   );
 }
@@ -46,13 +52,16 @@ export function ApplicationBody({ application, actions }: ApplicationBodyProps):
   const [tab, setTab] = useState<'contents' | 'timeline'>(
     side === 'applicant' || hasNewMessage ? 'timeline' : 'contents',
   );
+  const isKeyboardOpen = useIsKeyboardOpen();
   const footer = tab === 'timeline' && canMessage ? <TimelineComposer applicationId={id} /> : actions;
 
   return (
     <>
-      <View style={styles.party}>
-        <OtherParty application={application} />
-      </View>
+      {!isKeyboardOpen && (
+        <View style={styles.party}>
+          <OtherParty application={application} />
+        </View>
+      )}
       <Tabs
         value={tab}
         onChange={setTab}
@@ -77,7 +86,7 @@ export function ApplicationBody({ application, actions }: ApplicationBodyProps):
 }
 
 const styles = StyleSheet.create({
-  party: { paddingHorizontal: space.sm },
+  party: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

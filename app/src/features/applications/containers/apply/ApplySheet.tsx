@@ -75,7 +75,7 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
           label="Choose from my work"
           onPress={() => setIsPicking(true)}
         />
-        <AttachmentsField uploads={samples} />
+        <AttachmentsField uploads={samples} label="Your samples" hideLabel={samples.items.length === 0} />
       </Section>
       <FormText
         control={control}

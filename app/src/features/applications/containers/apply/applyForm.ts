@@ -10,7 +10,7 @@ import {
 } from '@creative-network/contract';
 import { set, type FieldErrors, type ResolverResult } from 'react-hook-form';
 import type { SavedUpload } from '@/features/media';
-import { amountFormat } from '@/shared/services';
+import { amountFormat, isolate } from '@/shared/services';
 
 export interface ApplyValues {
   coverNote: string;
@@ -23,6 +23,13 @@ export interface ApplyValues {
 }
 
 type ApplyField = 'coverNote' | 'quote.amount' | `answers.${string}`;
+
+interface Problem {
+  field: ApplyField;
+  message: string;
+  /** Says which field it is, for a toast, since the field may be out of sight. */
+  summary: string;
+}
 
 export function blankApplication({ questions, currency, budgetPeriod }: Job): ApplyValues {
   return {
@@ -37,24 +44,29 @@ export function blankApplication({ questions, currency, budgetPeriod }: Job): Ap
 type Written = Pick<BodyInput<typeof api.applyToJob>, 'coverNote' | 'answers' | 'quote'>;
 
 /** Turns the form into a request, by the server's own rules. Answers to questions no longer asked are left out. */
-export function readApplication(
-  job: Job,
-  values: ApplyValues,
-): { written: Written; problems: [ApplyField, string][] } {
-  const problems: [ApplyField, string][] = [];
-  function note(field: ApplyField, problem: string | null | undefined): void {
-    if (problem) problems.push([field, problem]);
+export function readApplication(job: Job, values: ApplyValues): { written: Written; problems: Problem[] } {
+  const problems: Problem[] = [];
+  function note(field: ApplyField, label: string, message: string | null | undefined): void {
+    if (message) problems.push({ field, message, summary: `${message}: ${isolate(label)}` });
   }
 
-  note('coverNote', newApplication.shape.coverNote.safeParse(values.coverNote).error?.issues[0]?.message);
+  note(
+    'coverNote',
+    'Cover note',
+    newApplication.shape.coverNote.safeParse(values.coverNote).error?.issues[0]?.message,
+  );
   const answers = job.questions.map((question) => {
     const answer = { questionId: question.id, value: values.answers[question.id] ?? '' };
     const { data, error } = answerInput.safeParse(answer);
-    note(`answers.${question.id}`, error?.issues[0]?.message ?? answerProblem(question, data?.value));
+    note(
+      `answers.${question.id}`,
+      question.text,
+      error?.issues[0]?.message ?? answerProblem(question, data?.value),
+    );
     return answer;
   });
   const { amount, error } = parseAmount(values.quote.amount, amountFormat(values.quote.currency));
-  note('quote.amount', error);
+  note('quote.amount', 'Your quote', error);
 
   const quote = typeof amount === 'number' ? { ...values.quote, amount } : null;
   return { written: { coverNote: values.coverNote, answers, quote }, problems };
@@ -64,6 +76,6 @@ export function check(job: Job, values: ApplyValues): ResolverResult<ApplyValues
   const { problems } = readApplication(job, values);
   if (problems.length === 0) return { values, errors: {} };
   const errors: FieldErrors<ApplyValues> = {};
-  for (const [field, message] of problems) set(errors, field, { type: 'validate', message });
+  for (const { field, message } of problems) set(errors, field, { type: 'validate', message });
   return { values: {}, errors };
 }

@@ -90,7 +90,9 @@ export function useApply(job: Job, onDone: () => void): Applying {
     control: form.control,
     samples,
     document,
-    submit: form.handleSubmit(send, () => showError('Check the fields marked in red')),
+    submit: form.handleSubmit(send, () =>
+      showError(readApplication(job, form.getValues()).problems[0]?.summary),
+    ),
     isSending: application.isPending,
   };
 }
