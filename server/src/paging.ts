@@ -11,7 +11,7 @@ export const cursorTime = z
   .min(0)
   .max(Date.UTC(9999, 0))
   .transform((milliseconds) => new Date(milliseconds));
-const timeAndId = z.tuple([cursorTime, id]);
+export const timeAndId = z.tuple([cursorTime, id]);
 
 export function encodeCursor(keys: CursorKeys): string {
   const plain = keys.map((key) => (key instanceof Date ? key.getTime() : key));

@@ -6,25 +6,43 @@ import { canSeeProfile, connectionIds, type Predicate } from '../../access/profi
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found, Refusal } from '../../errors.ts';
-import { byTime } from '../../paging.ts';
+import { byTime, decodeCursor, timeAndId, toPage } from '../../paging.ts';
+import { compileOnce, type Statement } from '../../platform/database/compile-once.ts';
 import { groupAccess } from './service.ts';
-import { postOf, postRow, toPostPage, type TimedPostRow } from './view.ts';
+import { postOf, postRow, toPost, type PostRow } from './view.ts';
 
 /** How many of everyone's posts can be skimmed for the price of looking one author up. */
 const SKIMMED_PER_AUTHOR = 20;
 const MAX_SKIMMED = 6_000;
 
+interface Row {
+  post: PostRow;
+}
+
+type FeedValues = Actor & { beforeTime: string; beforeId: string };
+
+function toPostPage(ctx: Context, reader: Actor, rows: Row[], limit: number): Page<Post> {
+  const posts = rows.map(({ post }) => toPost(ctx, reader, post));
+  return toPage(
+    posts,
+    limit,
+    (post) => [new Date(post.createdAt), post.id],
+    (post) => post,
+  );
+}
+
 /**
  * With many connections a page is found soonest by skimming everyone's newest posts, and with few by asking each
  * author and group for theirs. The statement skims for as long as asking would take, and asks only if that fell short.
  */
-export async function getFeed(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Post>> {
-  const { after, order, limit } = byTime(query, 'p.created_at', 'p.id');
+function feedStatement({ beforeTime, beforeId, ...actor }: FeedValues, size: number): RawBuilder<Row> {
+  const { order, limit } = byTime({ limit: size }, 'p.created_at', 'p.id');
+  const after = sql`(p.created_at, p.id) < (${beforeTime}::timestamptz, ${beforeId}::uuid)`;
   const newest = (source: Predicate): RawBuilder<unknown> => sql`
     select p.id, p.created_at from posts p where ${source} and ${after} and ${canSeePost(actor, 'p')}
     order by ${order} limit ${limit}`;
 
-  const { rows } = await sql<TimedPostRow>`
+  return sql`
     with authors as materialized (select ${actor.profileId}::uuid as id union all ${connectionIds(actor.profileId)}),
     joined as materialized ${joinedGroupIds(actor)},
     skimmed as materialized (
@@ -39,10 +57,26 @@ export async function getFeed(ctx: Context, actor: Actor, query: PageQuery): Pro
       select p.* from authors, lateral (${newest(sql`p.author_id = authors.id`)}) p
       union select p.* from joined, lateral (${newest(sql`p.group_id = joined.group_id`)}) p
     )
-    select ${postOf(actor, 'p.id')} as post, p.created_at as time from (
+    select ${postOf(actor, 'p.id')} as post from (
       select * from skimmed where (select count(*) from skimmed) = ${limit}
       union all (select * from asked p where (select count(*) from skimmed) < ${limit} order by ${order} limit ${limit})
-    ) p order by ${order}`.execute(ctx.db);
+    ) p order by ${order}`;
+}
+
+const feedStatementsBySize: Statement<keyof FeedValues, Row>[] = [];
+
+export async function getFeed(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Post>> {
+  const [time, id] = decodeCursor(query.cursor, timeAndId) ?? [];
+  const select = (feedStatementsBySize[query.limit] ??= compileOnce((values) =>
+    feedStatement(values, query.limit),
+  ));
+  const rows = await select(ctx.db, {
+    accountId: actor.accountId,
+    profileId: actor.profileId,
+    beforeTime: time?.toISOString() ?? 'infinity',
+    // On the first page any id will do.
+    beforeId: id ?? actor.profileId,
+  });
   return toPostPage(ctx, actor, rows, query.limit);
 }
 
@@ -53,8 +87,8 @@ async function listPosts(
   query: PageQuery,
 ): Promise<Page<Post>> {
   const keyset = byTime(query, 'posts.created_at', 'posts.id');
-  const { rows } = await sql<TimedPostRow>`
-    select ${postRow(actor, 'posts')} as post, created_at as time from posts
+  const { rows } = await sql<Row>`
+    select ${postRow(actor, 'posts')} as post from posts
     where ${source} and ${keyset.after} and ${canSeePost(actor, 'posts')}
     order by ${keyset.order} limit ${keyset.limit}`.execute(ctx.db);
   return toPostPage(ctx, actor, rows, query.limit);

@@ -9,7 +9,7 @@ import { byTime, toPage } from '../../paging.ts';
 import { announce, notificationInsert, type Written } from '../notifications/notify.ts';
 import { cardOf, toCard } from '../profiles/card.ts';
 import { visiblePost } from './service.ts';
-import { postRow, toPostPage, type TimedPostRow } from './view.ts';
+import { postRow, toPost, type PostRow } from './view.ts';
 
 /** Every writer locks the post first, which rules out deadlocks and makes `like_count` the latest. */
 function lockedPost(actor: Actor, postId: string): RawBuilder<unknown> {
@@ -70,10 +70,15 @@ export async function listLikers(
 
 export async function listLiked(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Post>> {
   const keyset = byTime(query, 'likes.created_at', 'likes.post_id');
-  const { rows } = await sql<TimedPostRow>`
-    select ${postRow(actor, 'posts')} as post, likes.created_at as time
+  const { rows } = await sql<{ post: PostRow; post_id: string; created_at: Date }>`
+    select ${postRow(actor, 'posts')} as post, likes.post_id, likes.created_at
     from likes join posts on posts.id = likes.post_id
     where likes.profile_id = ${actor.profileId} and ${canSeePost(actor, 'posts')} and ${keyset.after}
     order by ${keyset.order} limit ${keyset.limit}`.execute(ctx.db);
-  return toPostPage(ctx, actor, rows, query.limit);
+  return toPage(
+    rows,
+    query.limit,
+    (row) => [row.created_at, row.post_id],
+    (row) => toPost(ctx, actor, row.post),
+  );
 }

@@ -1,9 +1,8 @@
-import type { Page, Post, SharedPost } from '@creative-network/contract';
+import type { Post, SharedPost } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { canDeletePost, canSeePost } from '../../access/posts.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
-import { toPage } from '../../paging.ts';
 import { attachedMedia, toMedia, type MediaRow } from '../media/view.ts';
 import { cardOf, toCard, type CardRow } from '../profiles/card.ts';
 
@@ -25,10 +24,14 @@ export type PostRow = [
   editedAt: string | null,
 ];
 
+function isoTime(column: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 function contentRow(alias: string): RawBuilder<ContentRow> {
   const post = sql.table(alias);
   return sql`json_build_array(${post}.id, ${cardOf(`${alias}.author_id`)}, ${post}.text,
-    ${attachedMedia(`${alias}.id`, 'post.media')}, ${post}.created_at)`;
+    ${attachedMedia(`${alias}.id`, 'post.media')}, ${isoTime(`${alias}.created_at`)})`;
 }
 
 /**
@@ -49,7 +52,7 @@ export function postRow(reader: Actor, alias: string): RawBuilder<PostRow> {
     ${post}.like_count, ${post}.comment_count, ${post}.share_count,
     (select true from likes mine where mine.post_id = ${post}.id and mine.profile_id = ${reader.profileId}) is true,
     (select true from saved_posts mine where mine.post_id = ${post}.id and mine.profile_id = ${reader.profileId}) is true,
-    ${post}.account_id = ${reader.accountId}, ${canDeletePost(reader, alias)}, ${post}.edited_at)`;
+    ${post}.account_id = ${reader.accountId}, ${canDeletePost(reader, alias)}, ${isoTime(`${alias}.edited_at`)})`;
 }
 
 /** Selects, for `toPost`, the post whose id is in `idColumn`. The caller has checked that it may be seen. */
@@ -66,7 +69,7 @@ function toContent(ctx: Context, row: ContentRow, privateTo?: Actor): SharedPost
     text,
     mediaIds: media.map(([mediaId]) => mediaId),
     media: media.map((upload) => toMedia(ctx, upload, privateTo)),
-    createdAt: new Date(createdAt).toISOString(),
+    createdAt,
   };
 }
 
@@ -99,21 +102,6 @@ export function toPost(ctx: Context, reader: Actor, row: PostRow): Post {
     saved,
     isOwn,
     canDelete,
-    editedAt: editedAt && new Date(editedAt).toISOString(),
+    editedAt,
   });
-}
-
-/** A row of a list that is ordered by a time, then the post's id. */
-export interface TimedPostRow {
-  post: PostRow;
-  time: Date;
-}
-
-export function toPostPage(ctx: Context, reader: Actor, rows: TimedPostRow[], limit: number): Page<Post> {
-  return toPage(
-    rows,
-    limit,
-    ({ post: [[id]], time }) => [time, id],
-    ({ post }) => toPost(ctx, reader, post),
-  );
 }
