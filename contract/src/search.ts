@@ -8,10 +8,12 @@ import { portfolioPage } from './profile-sections.ts';
 import { discipline } from './rules/disciplines.ts';
 import { text } from './rules/text.ts';
 
+export const searchPlace = text('Location', LIMITS.location);
+
 const peopleQuery = pageQuery.extend({
   q: searchQuery.optional(),
   discipline: discipline.optional(),
-  location: text('Location', LIMITS.location).optional(),
+  location: searchPlace.optional(),
   /** Only creators who are available for freelance or full-time work. */
   available: queryFlag.optional(),
 });

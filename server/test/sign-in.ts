@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { APP_SCHEME, SIGN_IN_PATH } from '@creative-network/contract';
+import { APP_SCHEME, SIGN_IN_PATH, type api, type Reply } from '@creative-network/contract';
 
 export interface SignInAttempt {
   email: string;
@@ -17,13 +17,19 @@ export function signInBrowser(serverUrl: string, reach = (url: string) => url) {
       headers: { cookie: [...cookies.values()].join('; ') },
       ...(form && { method: 'POST', body: new URLSearchParams(form) }),
     });
-    for (const line of response.headers.getSetCookie()) cookies.set(line.split('=')[0], line.split(';')[0]);
+    for (const line of response.headers.getSetCookie())
+      cookies.set(line.replace(/=.*/, ''), line.replace(/;.*/, ''));
     return response;
   }
 
   async function begin(changes: Record<string, string> = {}) {
-    const { issuer, clientIds } = await (await visit('/auth/options')).json();
-    const discovery = await (await visit(`${issuer}/.well-known/openid-configuration`)).json();
+    const { issuer, clientIds } = (await (await visit('/auth/options')).json()) as Reply<
+      typeof api.getSignInOptions
+    >;
+    const discovery = (await (await visit(`${issuer}/.well-known/openid-configuration`)).json()) as Record<
+      'authorization_endpoint' | 'token_endpoint',
+      string
+    >;
     const verifier = randomBytes(32).toString('base64url');
     const client = { client_id: clientIds.native, redirect_uri: `${APP_SCHEME}://${SIGN_IN_PATH}` };
     const query = new URLSearchParams({
@@ -37,7 +43,12 @@ export function signInBrowser(serverUrl: string, reach = (url: string) => url) {
     });
     const response = await visit(`${discovery.authorization_endpoint}?${query}`);
     const exchange = (code: string, codeVerifier = verifier) =>
-      visit(discovery.token_endpoint, { ...client, grant_type: 'authorization_code', code, code_verifier: codeVerifier });
+      visit(discovery.token_endpoint, {
+        ...client,
+        grant_type: 'authorization_code',
+        code,
+        code_verifier: codeVerifier,
+      });
     return { response, formUrl: response.headers.get('location'), exchange };
   }
 
@@ -45,15 +56,21 @@ export function signInBrowser(serverUrl: string, reach = (url: string) => url) {
   async function submit({ email, password, register }: SignInAttempt) {
     const { formUrl, exchange } = await begin();
     const response = await visit(formUrl + (register ? '?register' : ''), { email, password });
-    const back = response.status === 303 && (await visit(response.headers.get('location')));
-    const code = back ? new URL(back.headers.get('location')).searchParams.get('code') : null;
-    return { status: response.status, headers: response.headers, page: await response.text(), code, exchange };
+    const back = response.status === 303 && (await visit(String(response.headers.get('location'))));
+    const code = back ? new URL(String(back.headers.get('location'))).searchParams.get('code') : null;
+    return {
+      status: response.status,
+      headers: response.headers,
+      page: await response.text(),
+      code,
+      exchange,
+    };
   }
 
   async function idToken(attempt: SignInAttempt): Promise<string> {
     const { status, code, exchange } = await submit(attempt);
     if (!code) throw new Error(`The sign-in form answered ${status}`);
-    return (await (await exchange(code)).json()).id_token;
+    return ((await (await exchange(code)).json()) as { id_token: string }).id_token;
   }
 
   return { visit, begin, submit, idToken };

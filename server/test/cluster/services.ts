@@ -17,12 +17,12 @@ function unprivilegedOwner(folder: string) {
   return { uid: nobody, gid: nobody };
 }
 
-export async function startPostgres() {
+export async function startPostgres(tuning = ['fsync=off']) {
   const folder = mkdtempSync(path.join(tmpdir(), 'postgres-'));
   const options = { env, cwd: folder, ...unprivilegedOwner(folder) };
   const [port] = await freePorts(1);
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
-  const settings = ['listen_addresses=127.0.0.1', `port=${port}`, 'unix_socket_directories=', 'fsync=off'];
+  const settings = ['listen_addresses=127.0.0.1', `port=${port}`, 'unix_socket_directories=', ...tuning];
   execFileSync(
     'initdb',
     ['-D', folder, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '-N'],
