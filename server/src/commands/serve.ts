@@ -9,6 +9,7 @@ import { OperatorError } from '../platform/operator-error.ts';
 import { tasks } from '../tasks/index.ts';
 import { startTasks } from '../tasks/runner.ts';
 import { openOperatorChannel } from './operator-channel.ts';
+import { seedWithProgress } from './seed-demo.ts';
 
 const DRAIN_WITHIN_MS = 25_000;
 
@@ -42,6 +43,7 @@ export async function serve({ webAppDir, demo }: { webAppDir: string; demo: bool
   const settings = demo ? demoSettings(given) : given;
   const log = createLog(settings.logLevel);
   const { server, ctx } = await buildApp(settings, { log });
+  if (demo) await seedWithProgress(ctx);
   await serveWebApp(server, settings, webAppDir);
 
   // Under npm, Ctrl+C arrives twice, so the handlers stay for the second one.
