@@ -1,5 +1,4 @@
 import type { IncomingMessage } from 'node:http';
-import querystring from 'node:querystring';
 import { api, LIMITS, MB } from '@creative-network/contract';
 import multipart, { type MultipartFile } from '@fastify/multipart';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -27,14 +26,22 @@ async function* chunksOf({ file }: MultipartFile): AsyncGenerator<Buffer> {
   if (file.truncated) throw cutOff();
 }
 
+/** React Native percent-encodes a file's name, and browsers do not. */
+function decodedName(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
+}
+
 async function fileIn(request: FastifyRequest): Promise<IncomingFile> {
   if (Number(request.headers['content-length']) > LARGEST_BODY)
     throw fieldRefusal('file', `A file can be at most ${LIMITS.videoBytes / MB} MB`, 'too_large');
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== 'file')
     throw fieldRefusal('file', 'Send the file as multipart form data, in a field named "file"');
-  // React Native percent-encodes a file's name.
-  return { name: querystring.unescape(part.filename ?? ''), chunks: chunksOf(part) };
+  return { name: decodedName(part.filename ?? ''), chunks: chunksOf(part) };
 }
 
 /** Many clients read no answer until they have sent everything, so the rest is taken in and dropped. */

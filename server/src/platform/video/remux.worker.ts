@@ -38,20 +38,16 @@ function unplayable(): UnusableFile {
   });
 }
 
-function openVideo(file: string): Input {
-  return new Input({
-    source: new FilePathSource(file, { maxCacheSize: BUFFER_BYTES }),
-    formats: [MP4, QTFF, WEBM],
-  });
-}
-
 async function remux({ from, to }: RemuxJob): Promise<VideoFacts> {
-  using input = openVideo(from);
+  const source = new FilePathSource(from, { maxCacheSize: BUFFER_BYTES });
+  using input = new Input({ source, formats: [MP4, QTFF, WEBM] });
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new UnusableFile({ kind: 'unreadable', message: 'This video has no picture' });
   if (!PLAYABLE_CODECS.includes((await track.getCodec()) ?? '')) throw unplayable();
   const seconds = await input.computeDuration();
   checkLimit(brokenUploadLimit('video', { seconds }));
+  // A file that was cut short still states its whole length.
+  if (((await input.getDurationFromMetadata()) ?? 0) > seconds + 1) throw damaged('video');
 
   const format =
     (await input.getFormat()) === WEBM
@@ -68,10 +64,6 @@ async function remux({ from, to }: RemuxJob): Promise<VideoFacts> {
   if (!conversion.isValid || conversion.discardedTracks.length > 0) throw unplayable();
   await conversion.execute();
 
-  // A file that was cut short still has its whole index, and is copied as far as it goes.
-  using copy = openVideo(to);
-  if ((await copy.computeDuration()) < (await track.computeDuration()) - (await track.getFirstTimestamp()) - 1)
-    throw damaged('video');
   return {
     mime: format.mimeType,
     width: await track.getDisplayWidth(),
