@@ -382,7 +382,7 @@ describe('invitations', () => {
     await block(blocker, owner);
     expect((await invite(studio, job, blocker)).status).toBe(404);
     expect((await invite(studio, job, owner)).status).toBe(403);
-    expect((await invite(blocker, await postJob(mira), await server.person())).status).toBe(403);
+    expect((await invite(blocker, await postJob(mira), await server.person())).status).toBe(404);
 
     const params = { id: (await invite(studio, job, mira)).body.id };
     expect((await studio.attempt(api.dismissJobInvitation, { params })).status).toBe(404);

@@ -48,12 +48,10 @@ export async function postedJob(ctx: Context, actor: Actor, jobId: string): Prom
       sql<boolean>`${jobIsOpen('jobs', ctx.clock.now())}`.as('is_open'),
     ])
     .where('id', '=', jobId)
-    .where(canSeeJob(actor, 'jobs'))
+    .where('poster_id', '=', actor.profileId)
     .$if(ctx.db.isTransaction, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
-  const job = found(row, 'job');
-  if (job.poster_id !== actor.profileId) throw new Refusal('forbidden', "Only the job's poster can do this");
-  return job;
+  return found(row, 'list of applicants');
 }
 
 export function jobClosed(): Refusal {

@@ -47,7 +47,7 @@ describe('the list of applicants', () => {
       ].map((endpoint) => person.attempt(endpoint, { params })),
       person.attempt(api.decide, { params, body: { applicationIds: [id], status: 'hired' } }),
     ]);
-    expect(replies.map((reply) => reply.status)).toEqual(replies.map(() => 403));
+    expect(replies.map((reply) => reply.status)).toEqual(replies.map(() => 404));
   });
 
   test('pages in the same order as its ids', async () => {
