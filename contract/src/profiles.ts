@@ -7,11 +7,25 @@ import { AVAILABILITIES, PROFILE_KINDS, profileCard } from './profile-card.ts';
 import { disciplines } from './rules/disciplines.ts';
 import { handle } from './rules/handle.ts';
 import { webLink } from './rules/link.ts';
+import { amount, currencyCode, placesProblem } from './rules/money.ts';
+import { BUDGET_PERIODS } from './rules/pay.ts';
 import { optionalText, requiredText } from './rules/text.ts';
 
 export const LINK_LIMIT = 5;
 /** How far back Viewers goes. */
 export const VIEWER_DAYS = 90;
+
+export const rate = z.object({
+  amount: amount.gt(0, 'A rate must be more than 0'),
+  currency: currencyCode,
+  period: z.enum(BUDGET_PERIODS, 'Choose what the rate is for'),
+});
+export type Rate = z.infer<typeof rate>;
+
+const exactRate = rate.superRefine((given, context) => {
+  const message = placesProblem(given.amount, given.currency);
+  if (message) context.addIssue({ code: 'custom', path: ['amount'], message });
+});
 
 /** What is left out stays as it is, and null clears. */
 export const profileChanges = z.object({
@@ -27,6 +41,7 @@ export const profileChanges = z.object({
     .overwrite((links) => [...new Set(links)])
     .optional(),
   availability: z.enum(AVAILABILITIES).nullish(),
+  rate: exactRate.nullish(),
   avatarMediaId: id.nullish(),
   coverMediaId: id.nullish(),
 });
@@ -45,6 +60,7 @@ export const profile = profileCard.extend({
   bio: z.string().nullable(),
   disciplines: z.array(z.string()),
   links: z.array(z.string()),
+  rate: z.object({ amount: z.number(), currency: z.string(), period: z.enum(BUDGET_PERIODS) }).nullable(),
   coverUrl: z.url().nullable(),
   createdAt: timestamp,
   relationship,

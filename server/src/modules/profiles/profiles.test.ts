@@ -23,17 +23,20 @@ describe('the header', () => {
   it('changes what is sent, keeps what is left out and clears what is null or blank', async () => {
     const me = await server.person({ headline: 'Painter', bio: 'Oils', location: 'Porto' });
     const [avatar, cover] = [await me.upload(), await me.upload('panorama.jpg')];
-    await edit(me, { avatarMediaId: avatar.id, coverMediaId: cover.id, availability: 'freelance' });
+    const rate = { amount: 25.5, currency: 'USD', period: 'hourly' };
+    await edit(me, { avatarMediaId: avatar.id, coverMediaId: cover.id, availability: 'freelance', rate });
     const { body } = await edit(me, { headline: ' ', location: 'São Paulo', avatarMediaId: null });
 
     expect(body).toMatchObject({
       headline: null,
       bio: 'Oils',
       availability: 'freelance',
+      rate,
       avatarUrl: null,
     });
     expect((await fetch(body.coverUrl)).status).toBe(200);
     expect((await edit(me, {})).body).toEqual(body);
+    expect((await edit(me, { rate: null })).body.rate).toBeNull();
     expect(await isFoundBy('profiles', me, 'place', 'sao paulo')).toBe(true);
     expect(await isFoundBy('profiles', me, 'search', 'painter')).toBe(false);
   });
@@ -75,6 +78,11 @@ describe('the header', () => {
     const { handle } = await read(me, other);
     expect((await edit(me, { handle: `@${handle.toUpperCase()}` })).body.fields).toEqual({
       handle: 'Handle taken',
+    });
+    expect(
+      (await edit(me, { rate: { amount: 10.5, currency: 'JPY', period: 'daily' } })).body.fields,
+    ).toEqual({
+      'rate.amount': 'JPY has no decimal places',
     });
     expect((await edit(me, { coverMediaId: (await other.upload()).id })).status).toBe(400);
     const foreign = await me.attempt(api.updateProfile, { params: { id: other.id }, body: { bio: 'Mine' } });

@@ -36,7 +36,7 @@ function explainTakenHandle(error: unknown): never {
 }
 
 /** Undefined columns are left out of the statement. */
-function columnsOf(changes: ProfileChanges): Updateable<ProfileTables['profiles']> {
+function columnsOf({ rate, ...changes }: ProfileChanges): Updateable<ProfileTables['profiles']> {
   return {
     handle: changes.handle,
     display_name: changes.displayName,
@@ -46,6 +46,9 @@ function columnsOf(changes: ProfileChanges): Updateable<ProfileTables['profiles'
     disciplines: changes.disciplines,
     links: changes.links,
     availability: changes.availability,
+    rate_amount: rate && String(rate.amount),
+    rate_currency: rate && rate.currency,
+    rate_period: rate && rate.period,
     avatar_media_id: changes.avatarMediaId,
     cover_media_id: changes.coverMediaId,
   };

@@ -9,7 +9,7 @@ import { isLiveBetween } from '../connections/pair.ts';
 import { lastingUrl } from '../media/view.ts';
 import { cardRow, toCard, type CardRow } from './card.ts';
 
-interface Row extends Pick<Profile, 'bio' | 'disciplines' | 'links'> {
+interface Row extends Pick<Profile, 'bio' | 'disciplines' | 'links' | 'rate'> {
   card: CardRow;
   cover_media_id: string | null;
   created_at: Date;
@@ -46,6 +46,8 @@ function relationshipOf(actor: Actor, row: Row): Relationship {
 export async function getProfile(ctx: Context, actor: Actor, profileId: string): Promise<Profile> {
   const { rows } = await sql<Row>`
     select ${cardRow('p')} as card, bio, disciplines, links, cover_media_id, created_at,
+      case when rate_amount is not null
+        then json_build_object('amount', rate_amount, 'currency', rate_currency, 'period', rate_period) end as rate,
       account_id = ${actor.accountId} as is_own, ${connectionWith(actor)} as connection,
       totals.posts, totals.likes, totals.originals + ${UNPOSTED_WORKS} as works,
       (select count(*) from ${connectionIds(sql`p.id`)} friend where ${profileIsLive('friend.id')}) as connections,
@@ -59,6 +61,7 @@ export async function getProfile(ctx: Context, actor: Actor, profileId: string):
     bio: row.bio,
     disciplines: row.disciplines,
     links: row.links,
+    rate: row.rate,
     coverUrl: lastingUrl(ctx, row.cover_media_id),
     createdAt: row.created_at.toISOString(),
     relationship: relationshipOf(actor, row),
