@@ -1,14 +1,21 @@
-import { DECISIONS, type Application } from '@creative-network/contract';
+import { api, DECISIONS, type Application } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Button, EmptyState, IconButton, QueryView, Screen, showMenu } from '@/shared/components';
 import { openScreen, type ScreenProps } from '@/shared/routes';
+import { useApiQuery } from '@/shared/services';
 import { DecisionButtons } from '../../components/DecisionButtons';
 import { useReviewQueue } from '../../services/reviewQueue';
 import { useDecisions } from '../../services/useDecisions';
 import { chooseOne, DECISION_WORDS } from '../../services/wording';
+import { ApplyAction } from '../apply/ApplyAction';
 import { DecisionSheet } from '../decide/DecisionSheet';
 import { ApplicationBody } from './ApplicationBody';
 import { useApplication } from './useApplication';
+
+function ApplyAgain({ jobId }: { jobId: string }): ReactNode {
+  const job = useApiQuery(api.getJob, { params: { id: jobId } }).data;
+  return job && <ApplyAction job={job} />;
+}
 
 export function ApplicationScreen({ route, navigation }: ScreenProps<'Application'>): ReactElement {
   const { applicationId } = route.params;
@@ -24,14 +31,7 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
   function actionsFor(application: Application): ReactNode {
     const { job, side, status, applicant } = application;
     if (!job) return null;
-    if (side === 'applicant') {
-      const canApplyAgain = status === 'withdrawn' && job.isOpen;
-      return (
-        canApplyAgain && (
-          <Button grow label="Apply again" onPress={() => openScreen('JobDetail', { jobId: job.id })} />
-        )
-      );
-    }
+    if (side === 'applicant') return status === 'withdrawn' && job.isOpen && <ApplyAgain jobId={job.id} />;
     if (status === 'withdrawn') return null;
 
     const chosen = chooseOne(job.id, application);

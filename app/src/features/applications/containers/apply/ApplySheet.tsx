@@ -1,15 +1,22 @@
 import { HIRING_LIMITS, LIMITS, type Job, type Media } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
-import { AttachmentsField, savedUploads } from '@/features/media';
+import { AttachmentsField } from '@/features/media';
 import { ActingAsRow } from '@/features/switcher';
 import { Button, FormText, Section, Sheet } from '@/shared/components';
 import { isolate, showError } from '@/shared/services';
+import { draftUploads } from './applyForm';
 import { QuestionField } from './QuestionField';
 import { QuoteFields } from './QuoteFields';
 import { SamplePicker } from './SamplePicker';
 import { useApply } from './useApply';
 
-export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }): ReactElement {
+interface ApplySheetProps {
+  job: Job;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ApplySheet({ job, visible, onClose }: ApplySheetProps): ReactElement {
   const { control, samples, document, submit, isSending } = useApply(job, onClose);
   const [isPicking, setIsPicking] = useState(false);
   const stopPicking = (): void => setIsPicking(false);
@@ -18,17 +25,13 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
     const chosen = samples.items.find((item) => item.media?.id === media.id);
     if (chosen) return samples.remove(chosen.key);
     if (samples.items.length >= samples.max) return showError(`You can send at most ${samples.max} samples`);
-    // Its link expires, so a draft has to ask for a fresh one, as it does for an upload.
-    samples.reset([
-      ...samples.saved,
-      ...savedUploads([media]).map((saved) => ({ ...saved, attached: false })),
-    ]);
+    samples.reset([...samples.saved, ...draftUploads([media])]);
   }
 
   if (isPicking) {
     return (
       <Sheet
-        visible
+        visible={visible}
         fill
         title="Choose samples"
         onClose={stopPicking}
@@ -51,7 +54,7 @@ export function ApplySheet({ job, onClose }: { job: Job; onClose: () => void }):
   const isUploading = samples.busy || document.busy;
   return (
     <Sheet
-      visible
+      visible={visible}
       title={`Apply: ${isolate(job.title)}`}
       onClose={onClose}
       footer={

@@ -1,15 +1,18 @@
 import {
+  amountToTyped,
   answerInput,
   answerProblem,
   newApplication,
   parseAmount,
+  type Application,
   type BodyInput,
   type BudgetPeriod,
   type Job,
+  type Media,
   type api,
 } from '@creative-network/contract';
 import { set, type FieldErrors, type ResolverResult } from 'react-hook-form';
-import type { SavedUpload } from '@/features/media';
+import { savedUploads, type SavedUpload } from '@/features/media';
 import { amountFormat, isolate } from '@/shared/services';
 
 export interface ApplyValues {
@@ -38,6 +41,31 @@ export function blankApplication({ questions, currency, budgetPeriod }: Job): Ap
     quote: { amount: '', currency, period: budgetPeriod },
     samples: [],
     document: [],
+  };
+}
+
+/** Their links expire, so a draft has to ask for fresh ones, as it does for a new upload. */
+export function draftUploads(media: Media[]): SavedUpload[] {
+  return savedUploads(media).map((saved) => ({ ...saved, attached: false }));
+}
+
+/** A withdrawn application, as the start of a new one. */
+export function fromWithdrawn(
+  job: Job,
+  { coverNote, answers, quote, samples, document }: Application,
+): ApplyValues {
+  const blank = blankApplication(job);
+  return {
+    coverNote: coverNote ?? '',
+    answers: {
+      ...blank.answers,
+      ...Object.fromEntries(answers.map(({ questionId, value }) => [questionId, value])),
+    },
+    quote: quote
+      ? { ...quote, amount: amountToTyped(quote.amount, amountFormat(quote.currency)) }
+      : blank.quote,
+    samples: draftUploads(samples),
+    document: draftUploads(document ? [document] : []),
   };
 }
 

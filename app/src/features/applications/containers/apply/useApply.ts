@@ -8,9 +8,10 @@ import {
   showToast,
   useActiveProfile,
   useApiMutation,
+  useApiQuery,
   useFormDraft,
 } from '@/shared/services';
-import { blankApplication, check, readApplication, type ApplyValues } from './applyForm';
+import { blankApplication, check, fromWithdrawn, readApplication, type ApplyValues } from './applyForm';
 
 export interface Applying {
   control: Control<ApplyValues>;
@@ -43,6 +44,21 @@ export function useApply(job: Job, onDone: () => void): Applying {
   });
   const profileId = useActiveProfile().id;
   useEffect(() => restoreFiles(), [profileId]);
+
+  const earlier = job.myApplication?.applicantId === profileId ? job.myApplication : null;
+  const withdrawn = useApiQuery(
+    api.getApplication,
+    earlier?.status === 'withdrawn' ? { params: { id: earlier.id } } : null,
+  ).data;
+  const startFromWithdrawn = useEffectEvent(() => {
+    const isUntouched = JSON.stringify(form.getValues()) === JSON.stringify(blankApplication(job));
+    if (!withdrawn || !isUntouched) return false;
+    form.reset(fromWithdrawn(job, withdrawn), { keepDefaultValues: true });
+    return true;
+  });
+  useEffect(() => {
+    if (startFromWithdrawn()) restoreFiles();
+  }, [withdrawn?.id]);
 
   const application = useApiMutation(api.applyToJob, {
     form,

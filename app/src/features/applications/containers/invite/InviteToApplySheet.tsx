@@ -1,4 +1,5 @@
 import { api, type InvitableJob, type ProfileCard } from '@creative-network/contract';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActingAsRow } from '@/features/switcher';
@@ -14,7 +15,12 @@ interface InviteToApplySheetProps {
 }
 
 export function InviteToApplySheet({ profile, visible, onClose }: InviteToApplySheetProps): ReactElement {
-  const jobs = usePagedQuery(api.listInvitableJobs, visible ? { params: { id: profile.id } } : null);
+  // It steps aside for a screen that it opens, such as the job form, and is back afterwards.
+  const isFocused = useIsFocused();
+  const jobs = usePagedQuery(
+    api.listInvitableJobs,
+    visible && isFocused ? { params: { id: profile.id } } : null,
+  );
   const invitation = useApiMutation(api.inviteToApply, {
     successMessage: `${isolate(profile.displayName)} is invited`,
   });
@@ -43,13 +49,13 @@ export function InviteToApplySheet({ profile, visible, onClose }: InviteToApplyS
     );
   }
 
-  function postJob(): void {
-    onClose();
-    openScreen('JobForm');
-  }
-
   return (
-    <Sheet fill visible={visible} title={`Invite ${isolate(profile.displayName)} to apply`} onClose={onClose}>
+    <Sheet
+      fill
+      visible={visible && isFocused}
+      title={`Invite ${isolate(profile.displayName)} to apply`}
+      onClose={onClose}
+    >
       <PagedList
         query={jobs}
         inset={space.lg}
@@ -72,7 +78,7 @@ export function InviteToApplySheet({ profile, visible, onClose }: InviteToApplyS
             icon="briefcase-outline"
             title="No open jobs"
             message="Post a job as this profile, then invite them to it."
-            action={{ label: 'Post a job', onPress: postJob }}
+            action={{ label: 'Post a job', onPress: () => openScreen('JobForm') }}
           />
         }
       />
