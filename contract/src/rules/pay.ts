@@ -45,3 +45,16 @@ export function formatPay(pay: Pay, locale?: string): string {
     .filter(Boolean)
     .join(' ');
 }
+
+/** One price, such as a profile's rate or an applicant's quote: "EUR 400 a day". */
+export function formatRate({
+  amount,
+  currency,
+  period,
+}: {
+  amount: number;
+  currency: string;
+  period: BudgetPeriod;
+}): string {
+  return formatPay({ budgetMin: amount, budgetMax: amount, currency, budgetPeriod: period });
+}

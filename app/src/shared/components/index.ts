@@ -12,6 +12,7 @@ export * from './fields/ChipsField';
 export * from './fields/DateField';
 export * from './fields/Field';
 export * from './fields/formFields';
+export * from './fields/FormRate';
 export * from './fields/SearchPill';
 export * from './fields/SelectField';
 export * from './fields/SwitchField';

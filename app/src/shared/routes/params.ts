@@ -27,7 +27,8 @@ export type StackParams = {
   Search: { q?: string; tab?: string } | undefined;
 
   Profile: { profileId: string; tab?: string };
-  EditProfile: { section?: string } | undefined;
+  /** `item` is the id of one of that section's items, or `new`. */
+  EditProfile: { section?: string; item?: string } | undefined;
   PortfolioProject: { projectId: string };
   Viewers: undefined;
   Network: { tab?: 'connections' | 'requests' | 'suggestions' } | undefined;

@@ -1,4 +1,4 @@
-import { CURRENCIES, type AmountFormat } from '@creative-network/contract';
+import { CURRENCIES, DEFAULT_CURRENCY, isCurrency, type AmountFormat } from '@creative-network/contract';
 import { getLocales } from 'expo-localization';
 
 /** How this device types amounts, for `parseAmount` and `amountToTyped`. */
@@ -10,3 +10,9 @@ export const CURRENCY_CHOICES = CURRENCIES.map(({ code, name }) => ({
   value: code,
   label: `${code} · ${name}`,
 }));
+
+/** The currency of the device's region. */
+export function deviceCurrency(): string {
+  const code = getLocales()[0].currencyCode;
+  return code && isCurrency(code) ? code : DEFAULT_CURRENCY;
+}

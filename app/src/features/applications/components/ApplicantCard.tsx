@@ -1,10 +1,10 @@
-import type { Application, Decision } from '@creative-network/contract';
+import { formatRate, type Application, type Decision } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar, Icon, Tappable, Text } from '@/shared/components';
 import { joinFacts } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
-import { formatAnswer, formatQuote } from '../services/wording';
+import { formatAnswer } from '../services/wording';
 import { DecisionButtons } from './DecisionButtons';
 import { StandingMarks } from './StandingMarks';
 import { useColumnWidth } from './useColumnWidth';
@@ -28,7 +28,7 @@ function Summary({ application }: { application: Application }): ReactElement {
       <View style={styles.marks}>
         <StandingMarks application={application} />
         <Text variant="small" weight="bold" align="right" style={styles.fill}>
-          {quote && formatQuote(quote)}
+          {quote && formatRate(quote)}
         </Text>
         <Icon name="chevron-forward" size={16} color="secondary" />
       </View>

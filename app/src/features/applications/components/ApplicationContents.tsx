@@ -1,10 +1,10 @@
-import type { Application } from '@creative-network/contract';
+import { formatRate, type Application } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DocumentCard, MediaCarousel } from '@/features/media';
 import { FactRow, Section, Text } from '@/shared/components';
 import { space } from '@/styles';
-import { formatAnswer, formatQuote } from '../services/wording';
+import { formatAnswer } from '../services/wording';
 import { useColumnWidth } from './useColumnWidth';
 
 export function ApplicationContents({ application }: { application: Application }): ReactElement {
@@ -37,7 +37,7 @@ export function ApplicationContents({ application }: { application: Application 
           </View>
         </View>
       )}
-      {quote && <FactRow icon="cash-outline" label="Quote" value={formatQuote(quote)} />}
+      {quote && <FactRow icon="cash-outline" label="Quote" value={formatRate(quote)} />}
       {coverNote ? (
         <Section title="Cover note">
           <Text selectable>{coverNote}</Text>

@@ -1,11 +1,9 @@
 import {
   APPLICATION_STATUS_LABELS,
-  formatPay,
   isUndecided,
   type Answer,
   type Application,
   type Decision,
-  type Quote,
   type RoleProgress,
 } from '@creative-network/contract';
 import type { IconName, Tone } from '@/shared/components';
@@ -58,10 +56,6 @@ export function chooseOne(jobId: string, { id, applicant }: Application): Chosen
 
 export function chooseMany(jobId: string, applicationIds: string[]): Chosen {
   return { jobId, applicationIds, name: plural(applicationIds.length, 'applicant') };
-}
-
-export function formatQuote({ amount, currency, period }: Quote): string {
-  return formatPay({ budgetMin: amount, budgetMax: amount, currency, budgetPeriod: period });
 }
 
 export function formatAnswer({ value }: Answer): string {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radius, size, space } from '@/styles';
 import { Badge } from './Badge';
@@ -20,8 +20,20 @@ export function Tabs<Value extends string>({
   onChange,
 }: TabsProps<Value, { badge?: number }>): ReactElement {
   const styles = useStyles();
+  const band = useRef<ScrollView>(null);
+  const [widths, setWidths] = useState({ band: 0, row: 0 });
+  // The further along the chosen tab is, the further the row scrolls, so that it and its neighbours show.
+  const middle = (tabs.findIndex((tab) => tab.value === value) + 0.5) / tabs.length;
+  const x = widths.row > widths.band ? Math.max(0, middle * widths.row - widths.band / 2) : 0;
+  useEffect(() => {
+    band.current?.scrollTo({ x, animated: false });
+  }, [x]);
+
   return (
     <ScrollView
+      ref={band}
+      onLayout={({ nativeEvent: { layout } }) => setWidths((known) => ({ ...known, band: layout.width }))}
+      onContentSizeChange={(row) => setWidths((known) => ({ ...known, row }))}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -1,12 +1,11 @@
-import { HIRING_LIMITS, LIMITS, type Job, type Media } from '@creative-network/contract';
+import { formatPay, HIRING_LIMITS, LIMITS, type Job, type Media } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { AttachmentsField } from '@/features/media';
 import { ActingAsRow } from '@/features/switcher';
-import { Button, FormText, Section, Sheet } from '@/shared/components';
+import { Button, FormRate, FormText, Section, Sheet } from '@/shared/components';
 import { isolate, showError } from '@/shared/services';
 import { draftUploads } from './applyForm';
 import { QuestionField } from './QuestionField';
-import { QuoteFields } from './QuoteFields';
 import { SamplePicker } from './SamplePicker';
 import { useApply } from './useApply';
 
@@ -92,7 +91,7 @@ export function ApplySheet({ job, visible, onClose }: ApplySheetProps): ReactEle
       {job.questions.map((question) => (
         <QuestionField key={question.id} question={question} control={control} />
       ))}
-      <QuoteFields job={job} control={control} />
+      <FormRate control={control} name="quote" label="Your quote" hint={`This job: ${formatPay(job)}`} />
       <AttachmentsField uploads={document} label="CV or other document" optional />
     </Sheet>
   );

@@ -1,0 +1,133 @@
+import { disciplineLabel, formatRate, type Profile, type ProfileCard } from '@creative-network/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Chip, ChipRow, CoverPicture, PageCover, StatusPill, Text } from '@/shared/components';
+import { joinFacts, plural } from '@/shared/services';
+import { avatarSize, makeStyles, radius, space } from '@/styles';
+import { AVAILABILITY_LABELS } from '../services/wording';
+import { Biography } from './Biography';
+import { Counts } from './Counts';
+
+export const COVER_HEIGHT = 150;
+const AVATAR_RIM = 4;
+
+interface ProfileHeroProps {
+  /** All that is known until `profile` arrives. */
+  card: ProfileCard;
+  profile: Profile | undefined;
+  actions: ReactNode;
+  onOpenConnections?: () => void;
+}
+
+function CreatorTop({
+  card,
+  coverUrl,
+}: {
+  card: ProfileCard;
+  coverUrl: string | null | undefined;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.top}>
+      <View style={styles.cover}>
+        <CoverPicture url={coverUrl} />
+      </View>
+      <View style={styles.rim}>
+        <Avatar profile={card} size="profile" />
+      </View>
+      <Text role="heading" variant="name" align="center" style={styles.inset}>
+        {card.displayName}
+      </Text>
+      <Text variant="small" color="secondary" align="center" style={styles.inset}>
+        {joinFacts(`@${card.handle}`, card.location)}
+      </Text>
+    </View>
+  );
+}
+
+function Standing({
+  card: { availability },
+  profile,
+}: Pick<ProfileHeroProps, 'card' | 'profile'>): ReactElement {
+  const styles = useStyles();
+  const isAvailable = availability !== 'not_now';
+  const label = joinFacts(
+    availability && AVAILABILITY_LABELS[availability],
+    isAvailable && profile?.rate && formatRate(profile.rate),
+  );
+  const openJobs = profile?.counts.openJobs ?? 0;
+  return (
+    <>
+      {label ? (
+        <StatusPill
+          label={label}
+          tone={isAvailable ? 'success' : 'neutral'}
+          icon={isAvailable ? 'checkmark-circle' : 'pause-circle'}
+          style={styles.pill}
+        />
+      ) : null}
+      {openJobs > 0 && (
+        <StatusPill
+          label={`Hiring · ${plural(openJobs, 'open job')}`}
+          tone="brand"
+          icon="briefcase"
+          style={styles.pill}
+        />
+      )}
+    </>
+  );
+}
+
+/** Everything above the tabs. A creator is centred under a cover; a studio has a name plate on it. */
+export function ProfileHero({ card, profile, actions, onOpenConnections }: ProfileHeroProps): ReactElement {
+  const styles = useStyles();
+  const isStudio = card.kind === 'business';
+  const align = isStudio ? 'left' : 'center';
+  return (
+    <View>
+      {isStudio ? (
+        <PageCover
+          url={profile?.coverUrl}
+          title={card.displayName}
+          subtitle={joinFacts(`@${card.handle}`, card.location)}
+          leading={<Avatar profile={card} />}
+        />
+      ) : (
+        <CreatorTop card={card} coverUrl={profile?.coverUrl} />
+      )}
+      <View style={[styles.inset, styles.details]}>
+        {card.headline ? (
+          <Text align={align} weight={isStudio ? 'semibold' : undefined}>
+            {card.headline}
+          </Text>
+        ) : null}
+        <ChipRow style={!isStudio && styles.centred}>
+          {profile?.disciplines.map((discipline) => (
+            <Chip key={discipline} label={disciplineLabel(discipline)} />
+          ))}
+          <Standing card={card} profile={profile} />
+        </ChipRow>
+        <Counts counts={profile?.counts} onOpenConnections={onOpenConnections} />
+        <View style={styles.actions}>{actions}</View>
+        {profile && <Biography bio={profile.bio} links={profile.links} align={align} />}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  top: { alignItems: 'center' },
+  cover: { alignSelf: 'stretch', height: COVER_HEIGHT },
+  rim: {
+    marginTop: -(avatarSize.profile / 2 + AVATAR_RIM + space.sm),
+    marginBottom: space.xs,
+    padding: AVATAR_RIM,
+    borderRadius: radius.pill,
+    backgroundColor: colors.page,
+  },
+  inset: { paddingHorizontal: space.lg },
+  details: { gap: 8, paddingVertical: space.sm },
+  centred: { justifyContent: 'center' },
+  pill: { alignSelf: 'center', minHeight: 28, marginVertical: 3 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, minHeight: 44 },
+}));

@@ -1,0 +1,109 @@
+import { api, ART_TYPE_LABELS, LIMITS, TOPICS, type Media, type Profile } from '@creative-network/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { PictureField } from '@/features/media';
+import {
+  Button,
+  choicesOf,
+  FormChips,
+  FormRate,
+  FormScreen,
+  FormSelect,
+  FormText,
+  Section,
+  useDiscardGuard,
+} from '@/shared/components';
+import { goBack } from '@/shared/routes';
+import { showError, updateCached, useApiMutation } from '@/shared/services';
+import { headerValuesOf, typedHeader } from '../../../services/headerForm';
+import { AVAILABILITY_LABELS } from '../../../services/wording';
+import { LinkFields } from './LinkFields';
+
+const DISCIPLINES = choicesOf(ART_TYPE_LABELS);
+const AVAILABILITY = choicesOf({ unsaid: 'Not shown', ...AVAILABILITY_LABELS });
+
+export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
+  const form = useForm({ resolver: zodResolver(typedHeader), defaultValues: headerValuesOf(profile) });
+  const { control } = form;
+  const { isDirty, errors } = useFormState({ control });
+  const [pictures, setPictures] = useState({ avatar: profile.avatarUrl, cover: profile.coverUrl });
+  const [uploading, setUploading] = useState({ avatar: false, cover: false });
+  const isUploading = uploading.avatar || uploading.cover;
+  const allowLeaving = useDiscardGuard(isDirty || isUploading);
+  const isStudio = profile.kind === 'business';
+
+  const update = useApiMutation(api.updateProfile, {
+    form,
+    // A name and a face appear in nearly every list.
+    refresh: TOPICS.filter((topic) => topic !== 'discovery'),
+    successMessage: 'Profile saved',
+    onSuccess(saved) {
+      updateCached(api.getProfile, (seen) => (seen.id === saved.id ? saved : seen));
+      allowLeaving();
+      goBack();
+    },
+  });
+  const save = form.handleSubmit(
+    (body) => update.mutate({ params: { id: profile.id }, body }),
+    () => showError('Check the fields marked in red'),
+  );
+
+  function pictureField(shape: 'avatar' | 'cover', label: string): ReactElement {
+    const name = `${shape}MediaId` as const;
+    function change(media: Media | null): void {
+      setPictures((shown) => ({ ...shown, [shape]: media?.url ?? null }));
+      form.setValue(name, media?.id ?? null, { shouldDirty: true });
+    }
+    return (
+      <PictureField
+        label={label}
+        shape={shape}
+        url={pictures[shape]}
+        error={errors[name]?.message}
+        onChange={change}
+        onBusyChange={(isBusy) => setUploading((busy) => ({ ...busy, [shape]: isBusy }))}
+      />
+    );
+  }
+
+  return (
+    <FormScreen
+      title="Header"
+      footer={<Button grow label="Save" disabled={isUploading} loading={update.isPending} onPress={save} />}
+    >
+      {pictureField('cover', 'Cover')}
+      {pictureField('avatar', isStudio ? 'Logo' : 'Photo')}
+      <FormText control={control} name="displayName" label="Name" max={LIMITS.name} />
+      <FormText
+        control={control}
+        name="handle"
+        label="Handle"
+        prefix="@"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormText
+        control={control}
+        name="headline"
+        label="Headline"
+        optional
+        placeholder="What you make, in a line"
+        max={LIMITS.headline}
+      />
+      <FormText control={control} name="location" label="Location" optional max={LIMITS.location} />
+      <FormChips control={control} name="disciplines" label="Disciplines" choices={DISCIPLINES} />
+      <FormText control={control} name="bio" label="Bio" optional lines={4} max={LIMITS.bio} />
+      <Section title="Work" hint="People who hire can search for those who are available.">
+        <FormSelect control={control} name="availability" label="Availability" choices={AVAILABILITY} />
+        <FormRate
+          control={control}
+          name="rate"
+          label="Rate"
+          hint="Shown on your profile, unless you are not available."
+        />
+      </Section>
+      <LinkFields control={control} />
+    </FormScreen>
+  );
+}
