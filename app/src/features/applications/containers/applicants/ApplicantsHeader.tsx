@@ -7,7 +7,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, IconButton, SearchPill, Tabs, Text, type Choice } from '@/shared/components';
-import { isolate } from '@/shared/services';
+import { isolate, joinFacts, plural } from '@/shared/services';
 import { space } from '@/styles';
 import { AnswerFilterSheet } from '../../components/AnswerFilterSheet';
 import { progressOf, RoleRail } from '../../components/RoleRail';
@@ -24,10 +24,12 @@ interface ApplicantsHeaderProps {
 function statusTabs({ counts }: RoleProgress): Choice<ApplicantView['status']>[] {
   const labels = { ...APPLICATION_STATUS_LABELS, submitted: 'To review' };
   const total = APPLICATION_STATUSES.reduce((sum, status) => sum + counts[status], 0);
-  const order = ['submitted', 'shortlisted', 'hired', 'rejected', 'withdrawn'] as const;
   return [
     { value: 'all', label: `All ${total}` },
-    ...order.map((status) => ({ value: status, label: `${labels[status]} ${counts[status]}` })),
+    ...APPLICATION_STATUSES.map((status) => ({
+      value: status,
+      label: `${labels[status]} ${counts[status]}`,
+    })),
   ];
 }
 
@@ -39,14 +41,19 @@ export function ApplicantsHeader({
   onChooseRole,
 }: ApplicantsHeaderProps): ReactElement {
   const [isFiltering, setIsFiltering] = useState(false);
-  const { roles, questions } = overview;
+  const { projectTitle, roles, questions } = overview;
   const answered = questions.filter(({ questionId }) => view.answers[questionId] !== undefined);
   const filterCount = answered.length + (view.unseen ? 1 : 0);
 
   return (
     <View style={styles.header}>
       {roles.length > 1 ? (
-        <RoleRail roles={roles} currentId={role.id} onChoose={onChooseRole} />
+        <>
+          <Text variant="small" weight="semibold" color="secondary" numberOfLines={1} style={styles.job}>
+            {joinFacts(projectTitle, plural(roles.length, 'role'))}
+          </Text>
+          <RoleRail roles={roles} currentId={role.id} onChoose={onChooseRole} />
+        </>
       ) : (
         <View style={styles.job}>
           <Text variant="heading">{role.title}</Text>

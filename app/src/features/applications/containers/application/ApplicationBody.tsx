@@ -52,6 +52,10 @@ export function ApplicationBody({ application, actions }: ApplicationBodyProps):
   const [tab, setTab] = useState<'contents' | 'timeline'>(
     side === 'applicant' || hasNewMessage ? 'timeline' : 'contents',
   );
+  // Having the screen open counts as reading, so a message that arrives under the other tab is marked here.
+  const [hasMissedMessage, setHasMissedMessage] = useState(false);
+  const isMissed = tab === 'contents' && (hasNewMessage || hasMissedMessage);
+  if (isMissed !== hasMissedMessage) setHasMissedMessage(isMissed);
   const isKeyboardOpen = useIsKeyboardOpen();
   const footer = tab === 'timeline' && canMessage ? <TimelineComposer applicationId={id} /> : actions;
 
@@ -67,7 +71,7 @@ export function ApplicationBody({ application, actions }: ApplicationBodyProps):
         onChange={setTab}
         tabs={[
           { value: 'contents', label: side === 'poster' ? 'Application' : 'What you sent' },
-          { value: 'timeline', label: 'Timeline' },
+          { value: 'timeline', label: 'Timeline', badge: isMissed ? 1 : 0 },
         ]}
       />
       <View style={styles.fill}>
