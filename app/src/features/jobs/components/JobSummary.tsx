@@ -1,0 +1,90 @@
+import {
+  ART_TYPE_LABELS,
+  formatPay,
+  JOB_TYPE_LABELS,
+  payKind,
+  type JobCard,
+  type PayKind,
+} from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, StatusPill, Text } from '@/shared/components';
+import { formatAgo, joinFacts, plural } from '@/shared/services';
+import { size, space, type ColorName } from '@/styles';
+import { describeClosing, describePlace } from '../services/wording';
+
+const PAY_COLORS: Record<PayKind, ColorName> = { paid: 'brand', unpaid: 'warning', not_stated: 'secondary' };
+
+export function StateMarks({ job }: { job: JobCard }): ReactElement {
+  const closing = job.status === 'open' && job.closesAt ? describeClosing(job.closesAt) : null;
+  const hasApplied = job.myApplication !== null && job.myApplication.status !== 'withdrawn';
+  return (
+    <View style={styles.marks}>
+      {hasApplied && <StatusPill tone="success" icon="checkmark" label="Applied" />}
+      {job.status === 'closed' && <StatusPill icon="lock-closed-outline" label="Closed" />}
+      {job.status === 'draft' && <StatusPill tone="warning" icon="create-outline" label="Draft" />}
+      {closing?.isSoon && <StatusPill tone="warning" icon="time-outline" label={closing.label} />}
+      <Text variant="detail" color="secondary" style={styles.shrink}>
+        {joinFacts(formatAgo(job.createdAt), closing && !closing.isSoon && closing.label)}
+      </Text>
+    </View>
+  );
+}
+
+interface JobSummaryProps {
+  job: JobCard;
+  /** Leaves out who is hiring, where the page already says so. */
+  hidePoster?: boolean;
+  hideProject?: boolean;
+}
+
+/** The inside of a job's card. Its first lines keep clear of a button in the corner. */
+export function JobSummary({ job, hidePoster, hideProject }: JobSummaryProps): ReactElement {
+  const byline = joinFacts(!hidePoster && job.poster.displayName, !hideProject && job.project?.title);
+  const pay = payKind(job);
+  return (
+    <>
+      <View style={styles.head}>
+        {!hidePoster && <Avatar profile={job.poster} size="post" />}
+        <View style={styles.names}>
+          <Text weight="bold" numberOfLines={3}>
+            {job.title}
+          </Text>
+          {byline ? (
+            <Text variant="small" color="secondary" numberOfLines={1}>
+              {byline}
+            </Text>
+          ) : null}
+        </View>
+      </View>
+      <View style={styles.facts}>
+        <Text weight={pay === 'not_stated' ? 'regular' : 'semibold'} color={PAY_COLORS[pay]}>
+          {formatPay(job)}
+        </Text>
+        <Text variant="small">
+          {joinFacts(
+            describePlace(job),
+            JOB_TYPE_LABELS[job.jobType],
+            ART_TYPE_LABELS[job.artType],
+            job.openings > 1 && plural(job.openings, 'opening'),
+          )}
+        </Text>
+      </View>
+      <StateMarks job={job} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingRight: size.target - space.sm },
+  names: { flex: 1 },
+  facts: { gap: 2 },
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  shrink: { flexShrink: 1 },
+});
