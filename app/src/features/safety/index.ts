@@ -1,6 +1,7 @@
 import type { Feature } from '@/shared/routes';
 import { BlockedScreen } from './containers/blocked/BlockedScreen';
 
+export { dropFromLists } from './services/cachedLists';
 export { useSafety } from './containers/useSafety';
 export type { SafetyTarget } from './services/hiding';
 

@@ -33,3 +33,8 @@ export function showError(error: unknown, retry?: () => void): void {
 export function hideToast(): void {
   useToast.setState({ current: null });
 }
+
+/** For a write that outlives the card that started it, and so cannot be that component's mutation. */
+export function withRetry(work: () => Promise<void>): void {
+  work().catch((error: unknown) => showError(error, () => withRetry(work)));
+}

@@ -1,6 +1,6 @@
 import { api, type ProfileCard, type ReportTarget, type Topic } from '@creative-network/contract';
 import { confirm } from '@/shared/components';
-import { activeProfileId, call, isolate, refreshTopics, showError, showToast } from '@/shared/services';
+import { activeProfileId, call, isolate, refreshTopics, showToast, withRetry } from '@/shared/services';
 import { dropFromLists } from './cachedLists';
 
 export interface SafetyTarget {
@@ -26,11 +26,6 @@ export const SHOWN_IN: Record<ReportTarget, Topic[]> = {
     'notifications',
   ],
 };
-
-/** These outlive the card that started them, so they are plain functions and not mutations of a component. */
-function withRetry(work: () => Promise<void>): void {
-  work().catch((error: unknown) => showError(error, () => withRetry(work)));
-}
 
 export function dismissPost(id: string, onHidden?: () => void): void {
   withRetry(async () => {
