@@ -27,6 +27,7 @@ export * from './layout/Person';
 export * from './layout/Row';
 export * from './layout/Screen';
 export * from './layout/Section';
+export * from './layout/useColumnWidth';
 export { confirm, showMenu, type MenuAction } from './overlays/dialogs';
 export * from './overlays/Overlays';
 export * from './overlays/Sheet';

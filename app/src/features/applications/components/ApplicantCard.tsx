@@ -1,13 +1,12 @@
 import { formatRate, type Application, type Decision } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Avatar, Icon, Tappable, Text } from '@/shared/components';
+import { Avatar, Icon, Tappable, Text, useColumnWidth } from '@/shared/components';
 import { joinFacts } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
 import { formatAnswer } from '../services/wording';
 import { DecisionButtons } from './DecisionButtons';
 import { StandingMarks } from './StandingMarks';
-import { useColumnWidth } from './useColumnWidth';
 import { WorkStrip } from './WorkStrip';
 
 interface ApplicantCardProps {

@@ -2,10 +2,9 @@ import { formatRate, type Application } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DocumentCard, MediaCarousel } from '@/features/media';
-import { FactRow, Section, Text } from '@/shared/components';
+import { FactRow, Section, Text, useColumnWidth } from '@/shared/components';
 import { space } from '@/styles';
 import { formatAnswer } from '../services/wording';
-import { useColumnWidth } from './useColumnWidth';
 
 export function ApplicationContents({ application }: { application: Application }): ReactElement {
   const { side, status, samples, profileWork, coverNote, quote, answers, document } = application;

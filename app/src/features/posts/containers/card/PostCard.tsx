@@ -25,8 +25,16 @@ export interface PostCardProps {
 function GroupLink({ group }: { group: NonNullable<Post['group']> }): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable label={`Group ${group.name}`} onPress={() => openScreen('GroupDetail', { groupId: group.id })} style={styles.group}>
-      <Icon name={group.privacy === 'private' ? 'lock-closed-outline' : 'people-outline'} size={15} color="brand" />
+    <Tappable
+      label={`Group ${group.name}`}
+      onPress={() => openScreen('GroupDetail', { groupId: group.id })}
+      style={styles.group}
+    >
+      <Icon
+        name={group.privacy === 'private' ? 'lock-closed-outline' : 'people-outline'}
+        size={15}
+        color="brand"
+      />
       <Text variant="detail" weight="semibold" color="brand" numberOfLines={2} style={styles.shrinks}>
         {group.name}
       </Text>
@@ -37,7 +45,7 @@ function GroupLink({ group }: { group: NonNullable<Post['group']> }): ReactEleme
 /** A post from edge to edge of the screen's column. */
 export const PostCard = memo(function PostCard({ post, hideGroup, detail }: PostCardProps): ReactElement {
   const styles = useStyles();
-  const width = useColumnWidth();
+  const width = useColumnWidth(0);
   const like = useLike(post);
   const menu = usePostMenu(post, detail?.onGone);
   const open = (): void => openScreen('PostDetail', { postId: post.id });
@@ -47,7 +55,11 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
   const shownText = detail ? post.text : excerptOf(post.text);
   const words = post.text !== '' && (
     <View style={styles.inset}>
-      <PostText text={shownText} variant={isCaption || isShare ? 'small' : 'body'} selectable={detail !== undefined} />
+      <PostText
+        text={shownText}
+        variant={isCaption || isShare ? 'small' : 'body'}
+        selectable={detail !== undefined}
+      />
       {shownText !== post.text && (
         <Tappable onPress={open} style={styles.more}>
           <Text variant="small" weight="semibold" color="secondary">
@@ -72,7 +84,9 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
       </View>
       <View style={styles.body}>
         {!isCaption && words}
-        {post.media.length > 0 && <MediaCarousel media={post.media} width={width} onDoubleTap={() => like.set(true)} />}
+        {post.media.length > 0 && (
+          <MediaCarousel media={post.media} width={width} onDoubleTap={() => like.set(true)} />
+        )}
         {isShare && (
           <View style={styles.inset}>
             <SharedPostCard post={post.sharedPost} width={width - 2 * space.sm} />
@@ -89,9 +103,21 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingBottom: space.sm, borderBottomWidth: 1, borderColor: colors.card },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm, paddingBottom: space.sm },
-  group: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '35%', minHeight: size.target, paddingLeft: space.sm },
+  group: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '35%',
+    minHeight: size.target,
+    paddingLeft: space.sm,
+  },
   shrinks: { flexShrink: 1 },
   body: { gap: space.sm, paddingBottom: 2 },
   inset: { paddingHorizontal: space.sm },
-  more: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: size.target, marginVertical: -space.sm },
+  more: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: size.target,
+    marginVertical: -space.sm,
+  },
 }));

@@ -1,8 +1,7 @@
 import { type ProfileSections } from '@creative-network/contract';
-import type { PagedListProps } from '@/shared/components';
+import { type PagedListProps, useColumnWidth } from '@/shared/components';
 import { type ApiQuery } from '@/shared/services';
 import type { ProfileTab } from '../../services/tabs';
-import { useColumnWidth } from '../../services/useColumnWidth';
 import { sectionRows, type ProfileRow } from './sectionRows';
 
 type Rows = PagedListProps<ProfileRow>['query'];
@@ -13,7 +12,7 @@ export function useTabContent(
   tab: ProfileTab | undefined,
   sections: ApiQuery<ProfileSections>,
 ): Rows {
-  const width = useColumnWidth();
+  const width = useColumnWidth(0);
   return {
     items:
       tab && tab !== 'posts' && tab !== 'jobs' && sections.data ? sectionRows(tab, sections.data, width) : [],

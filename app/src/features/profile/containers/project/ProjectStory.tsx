@@ -2,11 +2,10 @@ import type { Media, PortfolioPage } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DocumentCard, MediaThumbnail, openViewer, tileRatio } from '@/features/media';
-import { PersonRow, ScrollBody, Section, Tappable, Text } from '@/shared/components';
+import { PersonRow, ScrollBody, Section, Tappable, Text, useColumnWidth } from '@/shared/components';
 import { space } from '@/styles';
 import { ProjectTile } from '../../components/ProjectTile';
 import { useSections } from '../../services/queries';
-import { useColumnWidth } from '../../services/useColumnWidth';
 import { projectFacts } from '../../services/wording';
 
 const OTHER_PROJECTS = 8;
@@ -15,7 +14,7 @@ const OTHER_SIDE = 150;
 const TALLEST_RATIO = 1 / 3;
 
 function Piece({ media, viewable }: { media: Media; viewable: Media[] }): ReactElement {
-  const width = useColumnWidth();
+  const width = useColumnWidth(0);
   if (media.kind === 'document') {
     return (
       <View style={styles.document}>
