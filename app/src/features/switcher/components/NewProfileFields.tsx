@@ -1,5 +1,6 @@
 import { ART_TYPE_LABELS, LIMITS } from '@creative-network/contract';
 import type { ReactElement } from 'react';
+import { PictureField } from '@/features/media';
 import { choicesOf, FormChips, FormText } from '@/shared/components';
 import type { NewProfileForm } from '../services/useNewProfileForm';
 
@@ -10,6 +11,14 @@ export function NewProfileFields({ form }: { form: NewProfileForm }): ReactEleme
   const isBusiness = form.kind === 'business';
   return (
     <>
+      <PictureField
+        label={isBusiness ? 'Logo' : 'Photo'}
+        optional
+        shape="avatar"
+        url={form.avatarUrl}
+        onChange={form.setAvatar}
+        onBusyChange={form.setIsUploading}
+      />
       <FormText
         control={control}
         name="displayName"

@@ -1,0 +1,48 @@
+import { api } from '@creative-network/contract';
+import { request } from '../server/test/network.ts';
+import { commentOn, like, publish } from '../server/test/posts.ts';
+import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+
+test('notifications arrive live, are grouped, and open their subject', async ({ server, person }) => {
+  const mira = await person({}, '/notifications');
+  const { page } = mira;
+  const post = await publish(mira, { text: 'Harbour at dawn' });
+  await expect(shown(page, 'Nothing yet')).toBeVisible();
+
+  for (const displayName of ['Ada', 'Jun', 'Tomas']) await like(await server.person({ displayName }), post);
+  const row = page.getByRole('button', { name: /Tomas and 2 others liked your post “Harbour at dawn”/ });
+  await expect(row).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Notifications, 1 unread' })).toBeVisible();
+  await expectAccessible(page);
+
+  await row.click();
+  await expect(page).toHaveURL(`/app/posts/${post.id}`);
+  await page.goBack();
+  await expect(page.getByRole('tab', { name: 'Notifications', exact: true })).toBeVisible();
+});
+
+test("an alert for another of the account's profiles opens as that profile", async ({ server, open }) => {
+  const owner = await server.person();
+  const studio = await owner.studio({ displayName: 'Kiln Works' });
+  const page = await open(owner, '/menu');
+  await expect(page.getByRole('heading', { name: 'Menu' })).toBeVisible();
+  await page.waitForLoadState('networkidle');
+
+  await request(await server.person({ displayName: 'Omar Haddad' }), studio);
+  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await expect(page).toHaveURL('/app/network?tab=requests');
+  await expect(page.getByRole('button', { name: /Accept/ })).toBeVisible();
+});
+
+test('a kind that is turned off in Settings stops arriving', async ({ server, person }) => {
+  const mira = await person({}, '/settings');
+  const likes = mira.page.getByRole('switch', { name: 'Likes' });
+  await likes.click();
+  await expect(likes).not.toBeChecked();
+
+  const post = await publish(mira);
+  const fan = await server.person();
+  await like(fan, post);
+  await commentOn(fan, post);
+  expect(await mira.all(api.listNotifications)).toMatchObject([{ type: 'comment' }]);
+});

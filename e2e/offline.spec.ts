@@ -1,0 +1,55 @@
+import { api } from '@creative-network/contract';
+import { connect } from '../server/test/network.ts';
+import { publish } from '../server/test/posts.ts';
+import { expect, shown, test } from './support/fixtures.ts';
+
+test('after a cold start with no server, the last feed, profile and conversations still show', async ({
+  server,
+  open,
+}) => {
+  const mira = await server.person({ headline: 'Shoots harbours' });
+  const tomas = await server.person({ displayName: 'Tomas Reyes' });
+  await connect(mira, tomas);
+  await publish(tomas, { text: 'Model for act two' });
+  await mira.call(api.openConversation, { body: { profileId: tomas.id } });
+  const visits = [
+    ['/app/', 'Model for act two'],
+    [`/app/profiles/${mira.id}`, 'Shoots harbours'],
+    ['/app/inbox', 'Tomas Reyes'],
+  ];
+
+  const page = await open(mira);
+  for (const [address, text] of visits) {
+    await page.goto(address);
+    await expect(shown(page, text).first()).toBeVisible();
+    await expect.poll(() => page.evaluate(() => localStorage.getItem('offline-cache'))).toContain(text);
+  }
+
+  // A phone has the app installed, so only the app's own files still load.
+  const isApi = (url: URL) => !url.pathname.startsWith('/app');
+  await page.route(isApi, (route) => route.abort('internetdisconnected'));
+  await page.routeWebSocket('**/ws', (socket) => socket.close());
+  for (const [address, text] of visits) {
+    await page.goto(address);
+    await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+    await expect(shown(page, text).first()).toBeVisible();
+  }
+
+  await page.unroute(isApi);
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeHidden();
+});
+
+test('a save that fails offline keeps the form, and Retry completes it', async ({ person }) => {
+  const owner = await person({}, '/new-business-profile');
+  const { page } = owner;
+  await page.getByLabel('Business name').fill('Patchy Signal');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await page.getByRole('button', { name: 'Create and switch' }).click();
+  await expect(page.getByRole('alert')).toContainText("Can't reach the server");
+
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('tab', { name: 'Menu' })).toBeVisible();
+  expect((await owner.call(api.getMe)).profiles).toMatchObject([{}, { displayName: 'Patchy Signal' }]);
+});
