@@ -11,7 +11,9 @@ export async function freePorts(count: number) {
   return ports;
 }
 
-export const hasEnded = (child: ChildProcess) => child.exitCode !== null || child.signalCode !== null;
+export const freePort = async () => (await freePorts(1))[0];
+
+const hasEnded = (child: ChildProcess) => child.exitCode !== null || child.signalCode !== null;
 
 /** Signals a process that we started, waits for it to end, and returns its exit code. */
 export async function stopProcess(child: ChildProcess, signal: NodeJS.Signals) {

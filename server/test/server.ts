@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pino } from 'pino';
+import { pino, type Logger } from 'pino';
 import { buildApp } from '../src/app.ts';
 import type { Config } from '../src/config.ts';
 import { serveWebApp } from '../src/http/web-app.ts';
@@ -12,19 +10,14 @@ import { startSession } from '../src/modules/accounts/sessions.ts';
 import { tasks } from '../src/tasks/index.ts';
 import { Client } from './client.ts';
 import { testDatabase } from './database.ts';
+import { freePort } from './processes.ts';
 
 export type TestServerOptions = Partial<Config> & {
-  /** The folder of a web build to serve. */ webApp?: string;
+  /** The folder of a web build to serve. */
+  webApp?: string;
+  log?: Logger;
 };
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 /** Runs with the real time until it is moved; `set` also stops it. */
 function movableClock() {
@@ -41,7 +34,7 @@ function movableClock() {
 }
 
 /** The real server on loopback, with a database and a data folder of its own. Background tasks run only when asked. */
-export async function startTestServer({ webApp, ...overrides }: TestServerOptions = {}) {
+export async function startTestServer({ webApp, log = pino({ level: 'error' }), ...overrides }: TestServerOptions = {}) {
   const database = await testDatabase();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'creative-network-'));
   const port = await freePort();
@@ -59,7 +52,7 @@ export async function startTestServer({ webApp, ...overrides }: TestServerOption
     ...overrides,
   };
   const { server, ctx } = await buildApp(config, {
-    log: pino({ level: 'error' }),
+    log,
     clock,
     checkReplies: true,
   });

@@ -1,5 +1,5 @@
 import cors from '@fastify/cors';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config.ts';
 
 const LOCKED_DOWN = "default-src 'none'; frame-ancestors 'none'";
@@ -25,21 +25,21 @@ export function webAppPolicy({ publicUrl, oidc }: Config): string {
 }
 
 /** Sets the headers that every answer carries. A route that serves a page replaces the policy with its own. */
-export async function addCommonHeaders(server: FastifyInstance, { publicUrl }: Config): Promise<void> {
-  const headers = Object.entries({
-    'content-security-policy': LOCKED_DOWN,
-    'x-content-type-options': 'nosniff',
-    'referrer-policy': 'same-origin',
-    ...(publicUrl.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
-  });
-  server.addHook('onRequest', (request, { raw }, done) => {
-    // On the raw response, so that answers written past Fastify carry them too.
-    for (const [name, value] of headers) raw.setHeader(name, value);
-    raw.setHeader('x-request-id', request.id);
-    done();
-  });
+export function setCommonHeaders(
+  { publicUrl }: Config,
+  request: FastifyRequest,
+  { raw }: FastifyReply,
+): void {
+  // On the raw response, so that answers written past Fastify carry them too.
+  raw.setHeader('content-security-policy', LOCKED_DOWN);
+  raw.setHeader('x-content-type-options', 'nosniff');
+  raw.setHeader('referrer-policy', 'same-origin');
+  raw.setHeader('x-request-id', request.id);
+  if (publicUrl.startsWith('https:')) raw.setHeader('strict-transport-security', 'max-age=31536000');
+}
 
-  // The API takes bearer tokens and no cookies, so another origin gains nothing by calling it.
+/** The API takes bearer tokens and no cookies, so another origin gains nothing by calling it. */
+export async function allowAnyOrigin(server: FastifyInstance): Promise<void> {
   await server.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['retry-after', 'content-disposition', 'x-request-id'],

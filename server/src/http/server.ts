@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import type { Config } from '../config.ts';
 import { notFound } from '../errors.ts';
 import { replyWithError } from './error-replies.ts';
-import { addCommonHeaders } from './headers.ts';
+import { allowAnyOrigin, setCommonHeaders } from './headers.ts';
 import { HTTP_LIMITS, limitRates } from './limits.ts';
 
 /** Logs the route's pattern and never the address itself, whose query can hold a code or a signature. */
@@ -28,7 +28,10 @@ export async function createHttpServer(config: Config, log: Logger): Promise<Fas
     loggerInstance: log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => `${processTag}-${(++requests).toString(36)}`,
-    frameworkErrors: replyWithError,
+    frameworkErrors(error, request, reply) {
+      setCommonHeaders(config, request, reply);
+      replyWithError(error, request, reply);
+    },
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: HTTP_LIMITS.bodyBytes,
     connectionTimeout: HTTP_LIMITS.silentConnectionMs,
@@ -37,7 +40,11 @@ export async function createHttpServer(config: Config, log: Logger): Promise<Fas
   });
   server.setErrorHandler(replyWithError);
   server.setNotFoundHandler((request, reply) => replyWithError(notFound('address'), request, reply));
-  await addCommonHeaders(server, config);
+  server.addHook('onRequest', (request, reply, done) => {
+    setCommonHeaders(config, request, reply);
+    done();
+  });
+  await allowAnyOrigin(server);
   if (config.rateLimits) await limitRates(server);
   if (log.isLevelEnabled('debug')) logEveryRequest(server);
   return server;

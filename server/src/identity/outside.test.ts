@@ -5,7 +5,7 @@ import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
 import { afterAll, expect, test } from 'vitest';
 import { Client } from '../../test/client.ts';
 import { useServer } from '../../test/harness.ts';
-import { freePort } from '../../test/server.ts';
+import { freePort } from '../../test/processes.ts';
 
 const port = await freePort();
 const issuer = `http://127.0.0.1:${port}`;
@@ -19,7 +19,14 @@ const server = useServer({ oidc: { issuer: `${issuer}/`, clientIds: ['web', 'pho
 afterAll(() => void provider.close());
 
 const now = Math.floor(Date.now() / 1000);
-const usual = { iss: issuer, aud: 'phone', sub: 'mira', email: 'same@example.com', iat: now, exp: now + 3600 };
+const usual = {
+  iss: issuer,
+  aud: 'phone',
+  sub: 'mira',
+  email: 'same@example.com',
+  iat: now,
+  exp: now + 3600,
+};
 const token = (claims = {}, key = privateKey) =>
   new SignJWT({ ...usual, ...claims }).setProtectedHeader({ alg: 'RS256', kid: 'one' }).sign(key);
 const signIn = async (idToken: string | Promise<string>) =>

@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Libraries hang rows, headers and tokens on their errors, so only known fields are logged. */
 function describeError(error: unknown): object {
@@ -7,12 +7,15 @@ function describeError(error: unknown): object {
   return { name, message, code, constraint, stack, cause: cause ? describeError(cause) : undefined };
 }
 
-/** One JSON object a line, on standard output. */
-export function createLog(level: string): Logger {
-  return pino({
-    level,
-    timestamp: pino.stdTimeFunctions.isoTime,
-    formatters: { level: (label) => ({ level: label }) },
-    serializers: { err: describeError },
-  });
+/** One JSON object a line, by default on standard output. */
+export function createLog(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    {
+      level,
+      timestamp: pino.stdTimeFunctions.isoTime,
+      formatters: { level: (label) => ({ level: label }) },
+      serializers: { err: describeError },
+    },
+    destination,
+  );
 }

@@ -4,10 +4,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import pg from 'pg';
-import { freePorts, stopProcess, whenReady } from '../processes.ts';
+import { freePort, freePorts, stopProcess, whenReady } from '../processes.ts';
 
-// Debian keeps PostgreSQL's server programs off the PATH.
-const env = { ...process.env, PATH: `/usr/lib/postgresql/15/bin${path.delimiter}${process.env.PATH}` };
+// Where Debian keeps PostgreSQL's server programs, and where .ci/run installs SeaweedFS.
+const PROGRAM_FOLDERS = [
+  '/usr/lib/postgresql/15/bin',
+  path.join(import.meta.dirname, '../../../.cache/seaweedfs/bin'),
+];
+const env = { ...process.env, PATH: [...PROGRAM_FOLDERS, process.env.PATH].join(path.delimiter) };
 
 /** PostgreSQL refuses to run as root. */
 function unprivilegedOwner(folder: string) {
@@ -20,7 +24,7 @@ function unprivilegedOwner(folder: string) {
 export async function startPostgres(tuning = ['fsync=off']) {
   const folder = mkdtempSync(path.join(tmpdir(), 'postgres-'));
   const options = { env, cwd: folder, ...unprivilegedOwner(folder) };
-  const [port] = await freePorts(1);
+  const port = await freePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const settings = ['listen_addresses=127.0.0.1', `port=${port}`, 'unix_socket_directories=', ...tuning];
   execFileSync(
@@ -54,14 +58,15 @@ export async function startObjectStorage() {
   writeFileSync(path.join(folder, 's3.json'), JSON.stringify({ identities }));
 
   const ports = await freePorts(8);
-  const portFlags = ['s3', 'master', 'volume', 'filer'].flatMap((part, index) => [
+  const parts = ['s3', 'master', 'volume', 'filer'];
+  const portFlags = parts.flatMap((part, index) => [
     `-${part}.port=${ports[2 * index]}`,
     `-${part}.port.grpc=${ports[2 * index + 1]}`,
   ]);
   const flags = `-dir=. -ip=127.0.0.1 -ip.bind=127.0.0.1 -s3 -s3.config=s3.json -s3.port.iceberg=0
     -s3.localSocket=s3.sock -filer.localSocket=filer.sock -master.telemetry=false -master.peers=none
     -master.volumeSizeLimitMB=256 -volume.max=40 -volume.minFreeSpace=0`.split(/\s+/);
-  const child = spawn('weed', ['server', ...flags, ...portFlags], { cwd: folder });
+  const child = spawn('weed', ['server', ...flags, ...portFlags], { cwd: folder, env });
 
   const endpoint = `http://127.0.0.1:${ports[0]}`;
   const client = new AwsClient({
@@ -78,7 +83,16 @@ export async function startObjectStorage() {
   await client.fetch(`${endpoint}/${bucket}/ready`, { method: 'DELETE' });
 
   return {
-    access: { endpoint, bucket, accessKeyId, secretAccessKey },
-    stop: () => stopProcess(child, 'SIGKILL').then(() => rmSync(folder, { recursive: true })),
+    settings: {
+      S3_ENDPOINT: endpoint,
+      S3_BUCKET: bucket,
+      S3_ACCESS_KEY_ID: accessKeyId,
+      S3_SECRET_ACCESS_KEY: secretAccessKey,
+    },
+    async stop() {
+      await stopProcess(child, 'SIGKILL');
+      const sockets = parts.map((part, index) => `/tmp/seaweedfs-${part}-grpc-${ports[2 * index + 1]}.sock`);
+      for (const left of [folder, ...sockets]) rmSync(left, { recursive: true, force: true });
+    },
   };
 }

@@ -5,7 +5,7 @@ import { Refusal } from '../../errors.ts';
 import { deleteComment } from '../posts/comments.ts';
 import { takeDownPost } from '../posts/service.ts';
 import { deleteItem } from '../profiles/sections.ts';
-import { updateProfile } from '../profiles/service.ts';
+import { saveProfileChanges } from '../profiles/service.ts';
 import { closeReports, parseId } from './reports.ts';
 
 interface Removable {
@@ -37,7 +37,7 @@ const REMOVABLE: Removable[] = [
   {
     noun: "profile's headline, bio, links and pictures",
     table: 'profiles',
-    asOwner: { column: 'id', remove: (tx, owner, id) => updateProfile(tx, owner, id, BLANK_PROFILE) },
+    asOwner: { column: 'id', remove: (tx, owner) => saveProfileChanges(tx, owner, BLANK_PROFILE) },
   },
   { noun: 'job', table: 'jobs' },
   { noun: 'project and its roles', table: 'projects' },

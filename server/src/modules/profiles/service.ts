@@ -103,7 +103,13 @@ export async function updateProfile(
     throw new Refusal('forbidden', 'You can edit only the profile that you are using');
   if (Object.values(changes).every((value) => value === undefined)) return getProfile(ctx, actor, id);
 
-  await editOwnProfile(ctx, actor, async (tx) => {
+  await saveProfileChanges(ctx, actor, changes);
+  return getProfile(ctx, actor, id);
+}
+
+export function saveProfileChanges(ctx: Context, actor: Actor, changes: ProfileChanges): Promise<void> {
+  const id = actor.profileId;
+  return editOwnProfile(ctx, actor, async (tx) => {
     await attachPictures(tx, actor, changes);
     await tx.db
       .updateTable('profiles')
@@ -114,5 +120,4 @@ export async function updateProfile(
     await reindexProfile(tx, id);
     tx.emit({ type: 'changed', profileId: id, topics: ['account'] });
   });
-  return getProfile(ctx, actor, id);
 }

@@ -1,11 +1,10 @@
-import fs, { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import fs from 'node:fs';
 import { type Kysely, sql } from 'kysely';
 import { pino } from 'pino';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { migrations } from '../../../migrations/index.ts';
 import { testDatabase } from '../../../test/database.ts';
+import { useTemporaryPaths } from '../../../test/folders.ts';
 import { openDatabase } from './index.ts';
 import { startPGlite } from './pglite.ts';
 import { tidyDatabase } from './upkeep.ts';
@@ -75,11 +74,9 @@ describe('on either engine', () => {
 });
 
 describe('the embedded database', () => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'embedded-'));
-  const location = { kind: 'embedded' as const, directory: path.join(folder, 'database') };
+  const location = { kind: 'embedded' as const, directory: useTemporaryPaths()() };
   const first = { '001-things': { up: async (db: Kysely<Tables>) => void (await createThings(db)) } };
   const open = (known = {}) => openDatabase<Tables>(location, { migrations: { ...first, ...known }, log });
-  afterAll(() => rmSync(folder, { recursive: true }));
 
   describe('while open', () => {
     let db: Kysely<Tables>;
