@@ -23,8 +23,8 @@ program
   .addHelpText('after', `\nSettings, as environment variables:\n${settingsHelp.join('\n')}`);
 
 program
-  .command('serve', { isDefault: true })
-  .description('serve the API, the chat socket, sign-in and the web app')
+  .command('serve')
+  .description('serve the API, the chat socket, sign-in and the web app (the default)')
   .action(() => serve({ webAppDir, demo: false }));
 
 program
@@ -45,7 +45,8 @@ program
   .action(restoreFrom);
 
 try {
-  await program.parseAsync();
+  // Not commander's default command, which would take a mistyped command for an argument of serve.
+  await program.parseAsync(process.argv.length > 2 ? process.argv : [...process.argv, 'serve']);
 } catch (error) {
   // A failed system call, such as making a folder, names its own cause and path.
   const isForOperator =
