@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app.ts';
-import { demoSettings, readSettings, type Settings } from '../config.ts';
+import { demoSettings, isLoopback, readSettings, type Settings } from '../config.ts';
 import { serveWebApp } from '../http/web-app.ts';
 import { createLog } from '../platform/log.ts';
 import { OperatorError } from '../platform/operator-error.ts';
@@ -54,6 +54,9 @@ export async function serve({ webAppDir, demo }: { webAppDir: string; demo: bool
   const closeChannel = settings.database.kind === 'embedded' ? await openOperatorChannel(ctx) : undefined;
   const stopTasks = startTasks(ctx, tasks);
   console.error(`Creative Network is running at ${settings.publicUrl}/app/`);
+  if (demo && !isLoopback(settings.host)) {
+    console.error('Anyone who can reach this demo can sign in to its sample accounts.');
+  }
 
   log.info({ signal: await stopRequested }, 'stopping');
   await Promise.all([stopTasks(), closeChannel?.()]);
