@@ -7,3 +7,4 @@ export { SuggestionCard } from './containers/SuggestionCard';
 export { useRemoveConnection, useSuggestions } from './services/connections';
 
 export const networkFeature: Feature = { screens: { Network: NetworkScreen } };
+export { ConnectionPicker } from './containers/ConnectionPicker';

@@ -1,6 +1,6 @@
 import { HIRING_LIMITS, type JobBrief } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { canSeeJob, jobIsOpen } from '../../access/jobs.ts';
+import { jobIsOpen } from '../../access/jobs.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found, Refusal } from '../../errors.ts';

@@ -1,0 +1,60 @@
+import type { Conversation } from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Badge, Row, Text } from '@/shared/components';
+import { formatAgo, isolate, plural } from '@/shared/services';
+import { space } from '@/styles';
+import { faceOf } from '../services/naming';
+
+interface ConversationRowProps {
+  conversation: Conversation;
+  readerId: string;
+  onPress: () => void;
+}
+
+function previewOf({ lastMessage, kind }: Conversation, readerId: string): string {
+  if (!lastMessage) return 'No messages';
+  const words = isolate(lastMessage.text ?? 'Photo');
+  if (lastMessage.senderId === readerId) return `You: ${words}`;
+  return kind === 'group' ? `${isolate(lastMessage.sender.displayName)}: ${words}` : words;
+}
+
+export function ConversationRow({ conversation, readerId, onPress }: ConversationRowProps): ReactElement {
+  const { unreadCount, lastMessageAt } = conversation;
+  const face = faceOf(conversation);
+  const preview = previewOf(conversation, readerId);
+  const isUnread = unreadCount > 0;
+  return (
+    <Row
+      title={face.displayName}
+      label={[face.displayName, isUnread && plural(unreadCount, 'unread message'), preview]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<Avatar profile={face} />}
+      onPress={onPress}
+    >
+      <View style={styles.preview}>
+        <Text
+          variant="small"
+          color={isUnread ? 'text' : 'secondary'}
+          weight={isUnread ? 'semibold' : 'regular'}
+          numberOfLines={1}
+          style={styles.words}
+        >
+          {preview}
+        </Text>
+        {lastMessageAt && (
+          <Text variant="detail" color="secondary">
+            {formatAgo(lastMessageAt)}
+          </Text>
+        )}
+        <Badge count={unreadCount} />
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { api } from '@creative-network/contract';
+import { useState, type ReactElement } from 'react';
+import { ConnectionPicker } from '@/features/network';
+import { EmptyState, IconButton, PagedList, PersonRow, Screen } from '@/shared/components';
+import { openScreen } from '@/shared/routes';
+import { useActiveProfile, useApiMutation, usePagedQuery } from '@/shared/services';
+import { ConversationRow } from '../../components/ConversationRow';
+
+export function InboxScreen(): ReactElement {
+  const readerId = useActiveProfile().id;
+  const inbox = usePagedQuery(api.listConversations, {}, { offline: true });
+  const [isChoosing, setIsChoosing] = useState(false);
+  const start = useApiMutation(api.openConversation, {
+    onSuccess: ({ id }) => {
+      setIsChoosing(false);
+      openScreen('Chat', { conversationId: id });
+    },
+  });
+  const choose = (): void => setIsChoosing(true);
+
+  return (
+    <Screen title="Inbox" actions={<IconButton icon="md:add" label="New message" onPress={choose} />}>
+      <PagedList
+        query={inbox}
+        renderItem={(conversation) => (
+          <ConversationRow
+            conversation={conversation}
+            readerId={readerId}
+            onPress={() => openScreen('Chat', { conversationId: conversation.id })}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="chatbubbles-outline"
+            title="No messages yet"
+            message="You can write to your connections, and in the groups that you join."
+            action={{ label: 'Start a chat', onPress: choose }}
+          />
+        }
+      />
+      <ConnectionPicker
+        title="New message"
+        visible={isChoosing}
+        onClose={() => setIsChoosing(false)}
+        renderPerson={(profile) => (
+          <PersonRow profile={profile} onPress={() => start.mutate({ body: { profileId: profile.id } })} />
+        )}
+      />
+    </Screen>
+  );
+}
