@@ -6,7 +6,7 @@ import { backUp } from '../src/backup/back-up.ts';
 import { prepareTestDatabase } from './database.ts';
 import { buildSampleNetwork } from './sample-network.ts';
 import { startTestServer } from './server.ts';
-import { registerPerson } from './sign-in.ts';
+import { registerPerson } from './people.ts';
 
 await prepareTestDatabase();
 const server = await startTestServer();

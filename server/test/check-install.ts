@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { runCommand, startServerProcess } from './command.ts';
-import { registerPerson } from './sign-in.ts';
+import { registerPerson } from './people.ts';
 
 const checkout = path.join(import.meta.dirname, '../..');
 const folder = mkdtempSync(path.join(tmpdir(), 'creative-network-install-'));

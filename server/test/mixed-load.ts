@@ -9,7 +9,7 @@ import { startServerProcess } from './command.ts';
 import { postJob } from './jobs.ts';
 import { commentOn, like, publish } from './posts.ts';
 import { buildSampleNetwork, type SampleNetwork } from './sample-network.ts';
-import { registerPerson } from './sign-in.ts';
+import { registerPerson } from './people.ts';
 import { openSocket } from './socket.ts';
 
 const SECONDS = Number(process.argv[2] ?? 300);

@@ -11,7 +11,7 @@ import { useServer } from '../../test/harness.ts';
 import { like } from '../../test/posts.ts';
 import { AWKWARD_TEXT, buildSampleNetwork, type SampleNetwork } from '../../test/sample-network.ts';
 import { startTestServer } from '../../test/server.ts';
-import { credentialsOf, signInWithPassword } from '../../test/sign-in.ts';
+import { credentialsOf, signInWithPassword } from '../../test/people.ts';
 import { backUp } from './back-up.ts';
 import { manifestPath, tablePath } from './format.ts';
 import { restore } from './restore.ts';

@@ -11,7 +11,7 @@ import { useTemporaryPaths } from '../folders.ts';
 import { publish } from '../posts.ts';
 import { freePort } from '../processes.ts';
 import { AWKWARD_TEXT, buildSampleNetwork, type SampleNetwork } from '../sample-network.ts';
-import { credentialsOf, registerPerson, signInWithPassword } from '../sign-in.ts';
+import { credentialsOf, registerPerson, signInWithPassword } from '../people.ts';
 import { openSocket } from '../socket.ts';
 import { through } from './writers.ts';
 

@@ -10,7 +10,7 @@ import { startServerProcess, type ServerProcess } from '../command.ts';
 import { testDatabase } from '../database.ts';
 import { useTemporaryPaths } from '../folders.ts';
 import { freePort } from '../processes.ts';
-import { registerPerson } from '../sign-in.ts';
+import { registerPerson } from '../people.ts';
 import { openSocket } from '../socket.ts';
 import { connectedPair, startWriters, through } from './writers.ts';
 

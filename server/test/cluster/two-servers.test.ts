@@ -9,7 +9,8 @@ import { useTemporaryPaths } from '../folders.ts';
 import { postJob } from '../jobs.ts';
 import { like, publish } from '../posts.ts';
 import { freePorts } from '../processes.ts';
-import { credentialsOf, registerPerson, signInBrowser, signInWithPassword } from '../sign-in.ts';
+import { credentialsOf, registerPerson, signInWithPassword } from '../people.ts';
+import { signInBrowser } from '../sign-in.ts';
 import { openSocket } from '../socket.ts';
 import { connectedPair, startWriters, through } from './writers.ts';
 

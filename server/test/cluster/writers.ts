@@ -5,7 +5,7 @@ import { expect } from 'vitest';
 import { Client } from '../client.ts';
 import { connect } from '../network.ts';
 import { publish } from '../posts.ts';
-import { registerPerson } from '../sign-in.ts';
+import { registerPerson } from '../people.ts';
 import { openSocket } from '../socket.ts';
 
 /** The same session and profile, through another server. */

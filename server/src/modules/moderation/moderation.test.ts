@@ -4,7 +4,7 @@ import { useServer } from '../../../test/harness.ts';
 import { report } from '../../../test/network.ts';
 import { publish } from '../../../test/posts.ts';
 import { buildSampleNetwork } from '../../../test/sample-network.ts';
-import { credentialsOf, registerPerson, signInWithPassword } from '../../../test/sign-in.ts';
+import { credentialsOf, registerPerson, signInWithPassword } from '../../../test/people.ts';
 import { runOperation } from '../../commands/operations.ts';
 
 const server = useServer();
