@@ -7,6 +7,12 @@ export type ProfileKind = (typeof PROFILE_KINDS)[number];
 export const AVAILABILITIES = ['freelance', 'full_time', 'not_now'] as const;
 export type Availability = (typeof AVAILABILITIES)[number];
 
+export const AVAILABILITY_LABELS: Record<Availability, string> = {
+  freelance: 'Open to freelance',
+  full_time: 'Open to full-time',
+  not_now: 'Not available now',
+};
+
 /** A profile as it appears inside other things: an author, a poster, an applicant. */
 export const profileCard = z.object({
   id,

@@ -1,3 +1,6 @@
 import type { Feature } from '@/shared/routes';
+import { DiscoveryScreen } from './containers/discovery/DiscoveryScreen';
 
-export const discoveryFeature: Feature = { screens: {} };
+export { DisciplineChips } from './components/DisciplineChips';
+
+export const discoveryFeature: Feature = { screens: { Discovery: DiscoveryScreen } };

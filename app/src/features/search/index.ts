@@ -1,3 +1,4 @@
 import type { Feature } from '@/shared/routes';
+import { SearchScreen } from './containers/search/SearchScreen';
 
-export const searchFeature: Feature = { screens: {} };
+export const searchFeature: Feature = { screens: { Search: SearchScreen } };

@@ -1,10 +1,15 @@
-import { disciplineLabel, formatRate, type Profile, type ProfileCard } from '@creative-network/contract';
+import {
+  AVAILABILITY_LABELS,
+  disciplineLabel,
+  formatRate,
+  type Profile,
+  type ProfileCard,
+} from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Chip, ChipRow, CoverPicture, PageCover, StatusPill, Text } from '@/shared/components';
 import { joinFacts, plural } from '@/shared/services';
 import { avatarSize, makeStyles, radius, space } from '@/styles';
-import { AVAILABILITY_LABELS } from '../services/wording';
 import { Biography } from './Biography';
 import { Counts } from './Counts';
 

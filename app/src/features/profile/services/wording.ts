@@ -1,5 +1,4 @@
 import {
-  type Availability,
   type Education,
   type Experience,
   type PortfolioProject,
@@ -54,12 +53,6 @@ export const SECTIONS: Record<ProfileSection, SectionWords> = {
     emptyTitle: 'No skills listed',
     invitation: 'People who hire search by skill. Name your crafts and tools.',
   },
-};
-
-export const AVAILABILITY_LABELS: Record<Availability, string> = {
-  freelance: 'Open to freelance',
-  full_time: 'Open to full-time',
-  not_now: 'Not available now',
 };
 
 export function projectFacts({ year, media }: PortfolioProject): string {

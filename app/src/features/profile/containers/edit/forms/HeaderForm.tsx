@@ -1,4 +1,12 @@
-import { api, ART_TYPE_LABELS, LIMITS, TOPICS, type Media, type Profile } from '@creative-network/contract';
+import {
+  api,
+  AVAILABILITY_LABELS,
+  ART_TYPE_LABELS,
+  LIMITS,
+  TOPICS,
+  type Media,
+  type Profile,
+} from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -17,7 +25,6 @@ import {
 import { goBack } from '@/shared/routes';
 import { showError, updateCached, useApiMutation } from '@/shared/services';
 import { headerValuesOf, typedHeader } from '../../../services/headerForm';
-import { AVAILABILITY_LABELS } from '../../../services/wording';
 import { LinkFields } from './LinkFields';
 
 const DISCIPLINES = choicesOf(ART_TYPE_LABELS);

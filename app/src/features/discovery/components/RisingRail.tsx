@@ -1,0 +1,66 @@
+import type { ProfileCard } from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Avatar, Bone, Section, Skeleton, Tappable, Text } from '@/shared/components';
+import { avatarSize, radius, space } from '@/styles';
+
+const BONES = 6;
+
+interface RisingRailProps {
+  creators: ProfileCard[];
+  isPending: boolean;
+  onOpen: (creator: ProfileCard) => void;
+}
+
+function RailSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View style={styles.bones}>
+        {Array.from({ length: BONES }, (_, index) => (
+          <View key={index} style={styles.creator}>
+            <Bone width={avatarSize.rail} height={avatarSize.rail} borderRadius={radius.pill} />
+            {/* An empty name keeps the rail at its final height, at any text size. */}
+            <Text variant="tiny">{'\u00a0'}</Text>
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): ReactElement | null {
+  if (!isPending && creators.length === 0) return null;
+  return (
+    <View style={styles.rail}>
+      <Section title="Rising creators" style={styles.title} />
+      {isPending ? (
+        <RailSkeleton />
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
+          {creators.map((creator) => (
+            <Tappable
+              key={creator.id}
+              label={`${creator.displayName}, rising creator`}
+              onPress={() => onOpen(creator)}
+              style={styles.creator}
+            >
+              <Avatar profile={creator} size="rail" ring />
+              <Text variant="tiny" color="brand" numberOfLines={1} style={styles.name}>
+                {creator.displayName}
+              </Text>
+            </Tappable>
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rail: { gap: space.sm, paddingBottom: space.sm },
+  title: { paddingHorizontal: space.md },
+  line: { gap: space.xs, paddingHorizontal: space.sm },
+  bones: { flexDirection: 'row', gap: space.xs, overflow: 'hidden' },
+  creator: { alignItems: 'center', gap: space.xs, width: 72 },
+  name: { maxWidth: '100%' },
+});

@@ -1,0 +1,77 @@
+import type { DiscoveryLane, Post } from '@creative-network/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PostTile, TileGrid } from '@/features/posts';
+import { choicesOf, IconButton, Screen, SegmentSwitch, Text } from '@/shared/components';
+import { openScreen } from '@/shared/routes';
+import { space } from '@/styles';
+import { DisciplineChips } from '../../components/DisciplineChips';
+import { RisingRail } from '../../components/RisingRail';
+import { Onward } from './Onward';
+import { useDiscovery, type DiscoveryView } from './useDiscovery';
+
+const LANES = choicesOf<DiscoveryLane>({ trending: 'Trending', fresh: 'Fresh' });
+const LANE_HINTS: Record<DiscoveryLane, string> = {
+  trending: 'Most loved this week',
+  fresh: 'Least seen comes first',
+};
+
+export function DiscoveryScreen(): ReactElement {
+  const { view, setView, posts, creators } = useDiscovery();
+  const grid = useRef<FlashListRef<Post>>(null);
+
+  function showFromTop(next: DiscoveryView): void {
+    grid.current?.scrollToOffset({ offset: 0, animated: false });
+    setView(next);
+  }
+
+  return (
+    <Screen
+      wide
+      title="Discovery"
+      actions={<IconButton icon="md:search" label="Search" size={26} onPress={() => openScreen('Search')} />}
+    >
+      <TileGrid
+        ref={grid}
+        query={posts}
+        renderTile={(post, width) => <PostTile post={post} width={width} />}
+        onRefresh={creators.refresh}
+        header={
+          <View style={styles.header}>
+            <RisingRail
+              creators={creators.items}
+              isPending={creators.isPending}
+              onOpen={({ id }) => openScreen('Profile', { profileId: id })}
+            />
+            <View style={styles.lanes}>
+              <SegmentSwitch tabs={LANES} value={view.lane} onChange={(lane) => setView({ ...view, lane })} />
+              <Text variant="detail" color="secondary">
+                {LANE_HINTS[view.lane]}
+              </Text>
+            </View>
+            <DisciplineChips
+              value={view.discipline}
+              onChange={(discipline) => setView({ ...view, discipline })}
+            />
+          </View>
+        }
+        empty={<Onward isEmpty view={view} onShow={showFromTop} />}
+        footer={<Onward view={view} onShow={showFromTop} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingBottom: space.sm },
+  lanes: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
+  },
+});

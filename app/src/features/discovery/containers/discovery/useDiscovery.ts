@@ -1,0 +1,43 @@
+import {
+  api,
+  type ArtType,
+  type DiscoveryLane,
+  type Post,
+  type ProfileCard,
+} from '@creative-network/contract';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { usePagedQuery, type PagedQuery } from '@/shared/services';
+
+/** Only a refresh may change the order, so that going back finds every tile where it was. */
+const HOLD_STILL = { staleTime: Infinity };
+
+export interface DiscoveryView {
+  lane: DiscoveryLane;
+  discipline?: ArtType | undefined;
+}
+
+interface Discovery {
+  view: DiscoveryView;
+  setView: (view: DiscoveryView) => void;
+  posts: PagedQuery<Post>;
+  creators: PagedQuery<ProfileCard>;
+}
+
+export function useDiscovery(): Discovery {
+  const [view, setView] = useState<DiscoveryView>({ lane: 'trending' });
+  const posts = usePagedQuery(api.getDiscovery, { query: view }, HOLD_STILL);
+  // The rail ignores the chips below it, which would otherwise move when it emptied.
+  const creators = usePagedQuery(api.listRisingCreators, {}, HOLD_STILL);
+
+  // An empty list has no place to lose, so it looks again on each visit.
+  const isFocused = useIsFocused();
+  const refreshIfEmpty = useEffectEvent(() => {
+    for (const list of [posts, creators]) if (!list.isPending && list.items.length === 0) void list.refresh();
+  });
+  useEffect(() => {
+    if (isFocused) refreshIfEmpty();
+  }, [isFocused, view]);
+
+  return { view, setView, posts, creators };
+}

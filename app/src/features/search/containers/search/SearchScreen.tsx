@@ -1,0 +1,97 @@
+import type { FoundPerson, FoundWork } from '@creative-network/contract';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PostTile, TileGrid } from '@/features/posts';
+import { choicesOf, EmptyState, PagedList, Screen, SearchPill, Tabs } from '@/shared/components';
+import { openScreen, type ScreenProps } from '@/shared/routes';
+import { isolate } from '@/shared/services';
+import { space } from '@/styles';
+import { PersonResult } from '../../components/PersonResult';
+import { ProjectTile } from '../../components/ProjectTile';
+import { SearchFilters } from '../../components/SearchFilters';
+import { useSearch, type SearchTab } from './useSearch';
+
+const TABS = choicesOf<SearchTab>({ work: 'Work', people: 'People' });
+const OTHER_TAB = { work: 'people', people: 'work' } as const;
+const LOOKS_IN: Record<SearchTab, string> = {
+  work: 'Work is found by its words, #tags and alt text.',
+  people: 'People are found by name, handle, headline and skills.',
+};
+
+export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): ReactElement {
+  const typed = route.params?.q ?? '';
+  const tab = route.params?.tab === 'people' ? 'people' : 'work';
+  const { filters, setFilters, work, people } = useSearch(typed, tab);
+  const showTab = (next: SearchTab): void => navigation.setParams({ tab: next });
+
+  const workList = useRef<FlashListRef<FoundWork>>(null);
+  const peopleList = useRef<FlashListRef<FoundPerson>>(null);
+  useEffect(
+    () => (workList.current ?? peopleList.current)?.scrollToOffset({ offset: 0, animated: false }),
+    [typed],
+  );
+
+  function nextStep(): { label: string; onPress: () => void } {
+    if (Object.values(filters).some(Boolean))
+      return { label: 'Clear filters', onPress: () => setFilters({}) };
+    if (!typed) return { label: 'Post your work', onPress: () => openScreen('Composer') };
+    return { label: `Search ${OTHER_TAB[tab]} instead`, onPress: () => showTab(OTHER_TAB[tab]) };
+  }
+
+  const header = (
+    <View style={styles.filters}>
+      <SearchFilters value={filters} onChange={setFilters} />
+    </View>
+  );
+  const title = typed ? `No ${tab} found for “${isolate(typed)}”` : `No ${tab} found`;
+  const empty = (
+    <EmptyState icon="search-outline" title={title} message={LOOKS_IN[tab]} action={nextStep()} />
+  );
+
+  return (
+    <Screen
+      wide
+      title="Search"
+      center={
+        <SearchPill
+          label="Search work and people"
+          autoFocus={!typed}
+          value={typed}
+          onSearch={(q) => navigation.setParams({ q })}
+          style={styles.pill}
+        />
+      }
+    >
+      <Tabs tabs={TABS} value={tab} onChange={showTab} />
+      {tab === 'work' ? (
+        <TileGrid
+          ref={workList}
+          query={work}
+          header={header}
+          empty={empty}
+          renderTile={(found, width) =>
+            found.type === 'post' ? (
+              <PostTile post={found} width={width} />
+            ) : (
+              <ProjectTile project={found} width={width} />
+            )
+          }
+        />
+      ) : (
+        <PagedList
+          ref={peopleList}
+          query={people}
+          header={header}
+          empty={empty}
+          renderItem={(person) => <PersonResult person={person} />}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: { marginRight: space.xs },
+  filters: { paddingVertical: space.xs },
+});

@@ -1,0 +1,40 @@
+import { api, splitAtTags, type FoundPerson, type FoundWork } from '@creative-network/contract';
+import { useState } from 'react';
+import { usePagedQuery, type PagedQuery } from '@/shared/services';
+import type { Filters } from '../../components/SearchFilters';
+
+export type SearchTab = 'work' | 'people';
+
+interface Search {
+  filters: Filters;
+  setFilters: (filters: Filters) => void;
+  work: PagedQuery<FoundWork>;
+  people: PagedQuery<FoundPerson>;
+}
+
+function isOneTag(text: string): boolean {
+  const parts = splitAtTags(text);
+  return parts.length === 1 && parts.every((part) => part.isTag);
+}
+
+export function useSearch(typed: string, tab: SearchTab): Search {
+  const [filters, setFilters] = useState<Filters>({});
+  // A tag that was tapped means exactly that tag. One that is being typed may be half finished.
+  const [openedWith] = useState(typed);
+  const workWords = typed === openedWith && isOneTag(typed) ? { tag: typed } : { q: typed };
+
+  return {
+    filters,
+    setFilters,
+    work: usePagedQuery(
+      api.searchWork,
+      { query: { ...workWords, ...filters } },
+      { enabled: tab === 'work', keepPrevious: true },
+    ),
+    people: usePagedQuery(
+      api.searchPeople,
+      { query: { q: typed, ...filters } },
+      { enabled: tab === 'people', keepPrevious: true },
+    ),
+  };
+}
