@@ -34,8 +34,10 @@ export type StackParams = {
   Network: { tab?: 'connections' | 'requests' | 'suggestions' } | undefined;
   Blocked: undefined;
 
-  /** `jobId` edits that job; `projectId` adds a role to that project. */
-  JobForm: { jobId?: string; projectId?: string; copyJobId?: string } | undefined;
+  /** `jobId` edits that job; `projectId` adds a role to that project; `draftId` tells new postings apart. */
+  JobForm:
+    | { jobId?: string; projectId?: string; editProjectId?: string; copyJobId?: string; draftId?: string }
+    | undefined;
   JobDetail: { jobId: string };
   Project: { projectId: string };
   MyJobs: { tab?: 'applied' | 'posted' } | undefined;

@@ -64,6 +64,22 @@ export function useDraft<Value>(name: string, blank: Value): Draft<Value> {
   };
 }
 
+export interface ListedDraft<Value> {
+  name: string;
+  value: Value;
+  discard: () => void;
+}
+
+/** The active profile's drafts whose names start with `prefix`. */
+export function useDraftList<Value>(prefix: string): ListedDraft<Value>[] {
+  const start = useDraftKey(prefix);
+  return Object.entries(useDrafts((drafts) => drafts)).flatMap(([key, draft]) =>
+    draft && key.startsWith(start)
+      ? [{ name: prefix + key.slice(start.length), value: draft.value as Value, discard: () => remove(key) }]
+      : [],
+  );
+}
+
 export interface FormDraft {
   /** Lasts as long as the draft does, across restarts. */
   clientId: string;

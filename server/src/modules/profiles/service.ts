@@ -4,6 +4,7 @@ import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { fieldRefusal, Refusal, violates } from '../../errors.ts';
+import { reindexJobsOf } from '../jobs/search-index.ts';
 import { setAttachments } from '../media/attachments.ts';
 import { editOwnProfile, reindexProfile } from './editing.ts';
 import type { ProfileTables } from './tables.ts';
@@ -118,6 +119,7 @@ export function saveProfileChanges(ctx: Context, actor: Actor, changes: ProfileC
       .execute()
       .catch(explainTakenHandle);
     await reindexProfile(tx, id);
+    if (changes.displayName ?? changes.handle) await reindexJobsOf(tx, id);
     tx.emit({ type: 'changed', profileId: id, topics: ['account'] });
   });
 }

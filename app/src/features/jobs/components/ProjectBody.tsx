@@ -1,0 +1,31 @@
+import type { Project } from '@creative-network/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PageCover, Section, Text } from '@/shared/components';
+import { space } from '@/styles';
+import { SettingFacts } from './JobBody';
+
+interface ProjectBodyProps {
+  project: Pick<Project, 'title' | 'brief' | 'location' | 'remote' | 'startsOn' | 'endsOn'>;
+  coverUrl: string | undefined;
+  subtitle: string;
+  /** Who is hiring. */
+  byline: ReactNode;
+}
+
+export function ProjectBody({ project, coverUrl, subtitle, byline }: ProjectBodyProps): ReactElement {
+  return (
+    <>
+      <PageCover url={coverUrl} title={project.title} subtitle={subtitle} />
+      <View style={styles.facts}>
+        {byline}
+        <SettingFacts setting={project} />
+      </View>
+      <Section title="Brief">
+        <Text selectable>{project.brief}</Text>
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: space.sm } });

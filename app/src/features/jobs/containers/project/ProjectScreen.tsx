@@ -1,0 +1,84 @@
+import { api, type Project } from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { Button, IconButton, PersonRow, QueryView, Screen, ScrollBody, Section } from '@/shared/components';
+import { linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { plural, shareLink, useActiveProfile, useApiMutation, useApiQuery } from '@/shared/services';
+import { ProjectBody } from '../../components/ProjectBody';
+import { JobCard } from '../card/JobCard';
+
+function draftRoleOf(project: Project | undefined): string | undefined {
+  return project?.roles.find((role) => role.status === 'draft')?.id;
+}
+
+export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
+  const { projectId } = route.params;
+  const query = useApiQuery(api.getProject, { params: { id: projectId } });
+  const publish = useApiMutation(api.publishJob, {
+    refresh: ['applications'],
+    successMessage: 'Project published',
+  });
+  const title = query.data?.title;
+  const isPoster = useActiveProfile().id === query.data?.posterId;
+  const draftId = draftRoleOf(query.data);
+  const addRole = (
+    <Button
+      small
+      variant="outline"
+      icon="add"
+      label="Add role"
+      onPress={() => openScreen('JobForm', { projectId })}
+    />
+  );
+
+  return (
+    <Screen
+      title="Project"
+      actions={
+        <>
+          {title && !draftId && (
+            <IconButton
+              icon="md:share"
+              label="Share"
+              onPress={() => shareLink(linkTo('Project', { projectId }), title)}
+            />
+          )}
+          {isPoster && (
+            <IconButton
+              icon="md:edit"
+              label="Edit project"
+              onPress={() => openScreen('JobForm', { editProjectId: projectId })}
+            />
+          )}
+        </>
+      }
+      footer={
+        draftId && (
+          <Button
+            grow
+            label="Publish project"
+            loading={publish.isPending}
+            onPress={() => publish.mutate({ params: { id: draftId } })}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(project) => (
+          <ScrollBody>
+            <ProjectBody
+              project={project}
+              coverUrl={project.cover?.url}
+              subtitle={draftId ? 'Draft' : plural(project.openRoles, 'open role')}
+              byline={<PersonRow profile={project.poster} chevron />}
+            />
+            <Section title="Roles" action={isPoster && addRole}>
+              {project.roles.map((role) => (
+                <JobCard key={role.id} job={role} hidePoster hideProject />
+              ))}
+            </Section>
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

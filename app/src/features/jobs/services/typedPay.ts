@@ -1,0 +1,61 @@
+import {
+  amountToTyped,
+  DEFAULT_CURRENCY,
+  isCurrency,
+  parseAmount,
+  type BudgetPeriod,
+  type Pay,
+} from '@creative-network/contract';
+import { getLocales } from 'expo-localization';
+import { amountFormat, createAccountStore } from '@/shared/services';
+
+/** Pay as a form holds it. In a filter, a blank currency or period means any. */
+export interface TypedPay {
+  budgetMin: string;
+  budgetMax: string;
+  currency: string;
+  budgetPeriod: BudgetPeriod | '';
+}
+
+export interface Problem {
+  path: (string | number)[];
+  message: string;
+}
+
+const useLastCurrency = createAccountStore<{ currency?: string }>('last-currency', {});
+
+export function rememberCurrency(currency: string): void {
+  useLastCurrency.setState({ currency });
+}
+
+/** Starts in the currency last posted in, else the device's. */
+export function blankPay(): TypedPay {
+  const usual = useLastCurrency.getState().currency ?? getLocales()[0].currencyCode ?? '';
+  return {
+    budgetMin: '',
+    budgetMax: '',
+    currency: isCurrency(usual) ? usual : DEFAULT_CURRENCY,
+    budgetPeriod: 'fixed',
+  };
+}
+
+export function toTypedPay(pay: Pay): TypedPay {
+  const format = amountFormat(pay.currency);
+  return {
+    budgetMin: amountToTyped(pay.budgetMin, format),
+    budgetMax: amountToTyped(pay.budgetMax, format),
+    currency: pay.currency ?? '',
+    budgetPeriod: pay.budgetPeriod ?? '',
+  };
+}
+
+export function readPay(typed: TypedPay): { pay: Pay; problems: Problem[] } {
+  const pay: Pay = { currency: typed.currency || undefined, budgetPeriod: typed.budgetPeriod || undefined };
+  const problems: Problem[] = [];
+  for (const field of ['budgetMin', 'budgetMax'] as const) {
+    const { amount = null, error } = parseAmount(typed[field], amountFormat(pay.currency));
+    pay[field] = amount;
+    if (error) problems.push({ path: [field], message: error });
+  }
+  return { pay, problems };
+}
