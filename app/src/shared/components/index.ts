@@ -15,6 +15,7 @@ export * from './fields/formFields';
 export * from './fields/FormRate';
 export * from './fields/SearchPill';
 export * from './fields/SelectField';
+export * from './fields/SendField';
 export * from './fields/SwitchField';
 export * from './fields/TextField';
 export * from './layout/ActionBar';

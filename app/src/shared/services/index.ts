@@ -28,3 +28,4 @@ export { hideToast, offerToast, showError, showToast, withRetry } from './toast'
 export * from './useApiMutation';
 export * from './useApiQuery';
 export * from './useUnread';
+export * from './useMessageDraft';

@@ -1,5 +1,6 @@
 import type { Post, Topic } from '@creative-network/contract';
-import type { Query } from '@tanstack/react-query';
+import { notifyManager, type Query } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 import { queryClient } from '@/shared/services';
 
 const TOPICS_WITH_POSTS: readonly unknown[] = ['posts', 'discovery', 'search'] satisfies Topic[];
@@ -33,12 +34,21 @@ function changed(cached: Cached, postId: string, changes: Partial<Post>): Cached
   return cached.id === postId ? { ...cached, ...changes } : cached;
 }
 
-/** The post as one of this profile's lists already has it. */
-export function findCachedPost(profileId: string, postId: string): Post | undefined {
+function findCachedPost(profileId: string, postId: string): Post | undefined {
   return queriesWithPosts()
     .filter(({ queryKey }) => queryKey[2] === profileId)
     .map(({ state }) => postIn(state.data as Cached | undefined, postId))
     .find(Boolean);
+}
+
+function onCacheChange(listener: () => void): () => void {
+  // Batched, because the cache also changes while another component renders.
+  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
+}
+
+/** The post as one of this profile's lists has it. */
+export function useCachedPost(profileId: string, postId: string | null): Post | undefined {
+  return useSyncExternalStore(onCacheChange, () => (postId ? findCachedPost(profileId, postId) : undefined));
 }
 
 /** Changes a post wherever this profile has it cached, with no refetch to move a list under its reader. */

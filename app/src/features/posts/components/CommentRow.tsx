@@ -1,0 +1,57 @@
+import type { Comment } from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar, IconButton, Tappable, Text } from '@/shared/components';
+import { openScreen } from '@/shared/routes';
+import { formatAgo } from '@/shared/services';
+import { makeStyles, radius, size, space } from '@/styles';
+import { PostText } from './PostText';
+
+export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: () => void }): ReactElement {
+  const styles = useStyles();
+  const { author } = comment;
+  return (
+    <View style={styles.row}>
+      <Tappable
+        label={`${author.displayName}'s profile`}
+        onPress={() => openScreen('Profile', { profileId: author.id })}
+        style={styles.author}
+      >
+        <Avatar profile={author} size="chat" />
+      </Tappable>
+      <View style={styles.bubble}>
+        <Text variant="small" weight="semibold">
+          {author.displayName}
+          <Text
+            variant="detail"
+            weight="regular"
+            color="secondary"
+          >{`  ${formatAgo(comment.createdAt)}`}</Text>
+        </Text>
+        <PostText text={comment.text} selectable />
+      </View>
+      {comment.isOwn && (
+        <IconButton
+          icon="trash-outline"
+          label="Delete comment"
+          color="secondary"
+          size={18}
+          onPress={onDelete}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingLeft: 3, paddingRight: space.sm },
+  author: { alignItems: 'center', justifyContent: 'center', width: size.target, height: size.target },
+  bubble: {
+    flexShrink: 1,
+    gap: 2,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,155 @@
+import { ART_TYPES, disciplineLabel, LIMITS, type Post } from '@creative-network/contract';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AttachmentsField } from '@/features/media';
+import { ActingAsRow } from '@/features/switcher';
+import {
+  Button,
+  confirm,
+  FormScreen,
+  FormSelect,
+  FormText,
+  QueryView,
+  Screen,
+  Text,
+  useColumnWidth,
+  type Choice,
+} from '@/shared/components';
+import { goBack, type ScreenProps } from '@/shared/routes';
+import { space } from '@/styles';
+import { PostUnavailable } from '../../components/PostUnavailable';
+import { SharedPostCard } from '../../components/SharedPostCard';
+import { usePost } from '../../services/usePost';
+import { TargetField } from './TargetField';
+import { useComposer, type ComposerTask } from './useComposer';
+
+const WORDS = {
+  new: { title: 'New post', send: 'Publish', prompt: 'What are you working on? #tags help people find it.' },
+  share: { title: 'Share post', send: 'Share', prompt: 'Add a few words, if you like' },
+  edit: { title: 'Edit post', send: 'Save', prompt: 'What are you working on?' },
+};
+
+interface FormProps extends ComposerTask {
+  onDone: () => void;
+}
+
+function disciplineChoices(editing: Post | undefined): Choice[] {
+  const values = new Set([...ART_TYPES, ...(editing?.discipline ? [editing.discipline] : [])]);
+  return [
+    { value: '', label: 'As on my profile' },
+    ...[...values].map((value) => ({ value, label: disciplineLabel(value) })),
+  ];
+}
+
+function RestoredNotice({ onDiscard }: { onDiscard: () => void }): ReactElement {
+  async function discard(): Promise<void> {
+    const isSure = await confirm({
+      title: 'Discard this draft?',
+      message: "This can't be undone.",
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (isSure) onDiscard();
+  }
+  return (
+    <View style={styles.restored}>
+      <Text variant="small" color="secondary" style={styles.grow}>
+        Your draft was kept.
+      </Text>
+      <Button small variant="text" label="Discard draft" onPress={discard} />
+    </View>
+  );
+}
+
+function ComposerForm({ onDone, ...task }: FormProps): ReactElement {
+  const { editing, sharing } = task;
+  const composer = useComposer(task, onDone);
+  const { control, obstacle } = composer;
+  const width = useColumnWidth(space.lg);
+  const words = editing ? WORDS.edit : sharing ? WORDS.share : WORDS.new;
+  const isShare = Boolean(sharing ?? editing?.sharedPostId);
+
+  return (
+    <FormScreen
+      title={words.title}
+      footer={
+        <View style={styles.footer}>
+          {obstacle && (
+            <Text aria-live="polite" variant="detail" color="secondary" align="center">
+              {obstacle}
+            </Text>
+          )}
+          <Button
+            label={composer.hasFailed ? 'Retry' : words.send}
+            disabled={!composer.canSend}
+            loading={composer.isSending}
+            onPress={composer.send}
+          />
+        </View>
+      }
+    >
+      {!editing && <ActingAsRow label={sharing ? 'Sharing as' : 'Posting as'} />}
+      {composer.wasRestored && <RestoredNotice onDiscard={composer.discard} />}
+      <FormText
+        control={control}
+        name="text"
+        label="Text"
+        placeholder={words.prompt}
+        lines={isShare ? 2 : 5}
+        max={LIMITS.postText}
+      />
+      {!isShare && <AttachmentsField label="Attachments" uploads={composer.uploads} withAlt />}
+      {!editing && <TargetField control={control} />}
+      {isShare ? (
+        <SharedPostCard post={sharing ?? editing?.sharedPost ?? null} width={width} />
+      ) : (
+        <FormSelect
+          control={control}
+          name="discipline"
+          label="Discipline"
+          hint="Where it shows in Discovery"
+          choices={disciplineChoices(editing)}
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+function ComposerFor({
+  postId,
+  mode,
+  onDone,
+}: {
+  postId: string;
+  mode: 'edit' | 'share';
+  onDone: () => void;
+}): ReactElement {
+  const query = usePost(postId);
+  // Kept, so that a switch of profile, which asks for the post again, leaves the form in place.
+  const [post, setPost] = useState(query.data);
+  if (!post && query.data) setPost(query.data);
+  if (post)
+    return <ComposerForm {...(mode === 'edit' ? { editing: post } : { sharing: post })} onDone={onDone} />;
+  return (
+    <Screen title={WORDS[mode].title}>
+      <QueryView query={query} missing={<PostUnavailable />}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function ComposerScreen({ route, navigation }: ScreenProps<'Composer'>): ReactElement {
+  const { postId, sharePostId, groupId } = route.params ?? {};
+  // A slow reply must not close whatever was opened in the meantime.
+  const onDone = (): void => void (navigation.isFocused() && goBack());
+  if (postId) return <ComposerFor mode="edit" postId={postId} onDone={onDone} />;
+  if (sharePostId) return <ComposerFor mode="share" postId={sharePostId} onDone={onDone} />;
+  return <ComposerForm groupId={groupId} onDone={onDone} />;
+}
+
+const styles = StyleSheet.create({
+  footer: { flex: 1, gap: space.xs },
+  restored: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
+  grow: { flex: 1 },
+});
