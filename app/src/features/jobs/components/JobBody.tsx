@@ -6,7 +6,13 @@ import { MediaCarousel } from '@/features/media';
 import { Chip, ChipRow, FactRow, Section, Text } from '@/shared/components';
 import { joinFacts, plural } from '@/shared/services';
 import { space } from '@/styles';
-import { describeClosingTime, describePlace, describeWorkDates, TEST_TERM_LABELS } from '../services/wording';
+import {
+  describeClosingTime,
+  describePlace,
+  describeWorkDates,
+  TEST_TERM_LABELS,
+  type Setting,
+} from '../services/wording';
 
 /** What an applicant reads, which a form's preview can supply as well as the server. */
 export type JobContent = Omit<
@@ -27,11 +33,7 @@ export type JobContent = Omit<
   | 'questions'
 > & { questions: Omit<Job['questions'][number], 'id'>[] };
 
-export function SettingFacts({
-  setting,
-}: {
-  setting: Pick<Job, 'location' | 'remote' | 'startsOn' | 'endsOn'>;
-}): ReactElement {
+export function SettingFacts({ setting }: { setting: Setting }): ReactElement {
   const [place, dates] = [describePlace(setting), describeWorkDates(setting)];
   return (
     <>

@@ -1,4 +1,4 @@
-import type { Project } from '@creative-network/contract';
+import type { ProjectInput } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PageCover, Section, Text } from '@/shared/components';
@@ -6,7 +6,7 @@ import { space } from '@/styles';
 import { SettingFacts } from './JobBody';
 
 interface ProjectBodyProps {
-  project: Pick<Project, 'title' | 'brief' | 'location' | 'remote' | 'startsOn' | 'endsOn'>;
+  project: ProjectInput;
   coverUrl: string | undefined;
   subtitle: string;
   /** Who is hiring. */

@@ -2,7 +2,7 @@ import {
   ART_TYPE_LABELS,
   JOB_TYPE_LABELS,
   type BudgetPeriod,
-  type JobCard,
+  type ProjectInput,
   type JobCount,
   type TestTerms,
 } from '@creative-network/contract';
@@ -32,18 +32,15 @@ export const ART_TYPE_CHOICES = choicesOf(ART_TYPE_LABELS);
 export const JOB_TYPE_CHOICES = choicesOf(JOB_TYPE_LABELS);
 export const PERIOD_CHOICES = choicesOf(PERIOD_NAMES);
 
-export function describePlace({ location, remote }: Pick<JobCard, 'location' | 'remote'>): string | null {
+/** Where and when the work happens. */
+export type Setting = Pick<ProjectInput, 'location' | 'remote' | 'startsOn' | 'endsOn'>;
+
+export function describePlace({ location = null, remote }: Setting): string | null {
   if (!remote) return location;
   return location ? `${location} or remote` : 'Remote';
 }
 
-export function describeWorkDates({
-  startsOn,
-  endsOn,
-}: {
-  startsOn: string | null;
-  endsOn: string | null;
-}): string | null {
+export function describeWorkDates({ startsOn, endsOn = null }: Setting): string | null {
   if (startsOn && endsOn) return [...new Set([startsOn, endsOn])].map(formatDate).join(' – ');
   if (startsOn) return `From ${formatDate(startsOn)}`;
   return endsOn && `Until ${formatDate(endsOn)}`;
