@@ -78,3 +78,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 export function shown(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true });
 }
+
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}

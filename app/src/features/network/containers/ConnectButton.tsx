@@ -1,9 +1,8 @@
 import { api, type ProfileCard, type Relationship } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { Button, showMenu, type ButtonProps } from '@/shared/components';
-import { openScreen } from '@/shared/routes';
-import { newClientId, useApiMutation } from '@/shared/services';
-import { STRANGERS, useConnectionChange } from '../services/connections';
+import { newClientId } from '@/shared/services';
+import { STRANGERS, useChat, useConnectionChange } from '../services/connections';
 
 interface ActionProps extends Pick<ButtonProps, 'small' | 'grow'> {
   profile: ProfileCard;
@@ -73,17 +72,15 @@ function Answer({ profile, id, ...look }: RequestProps): ReactElement {
 }
 
 function Message({ profile, ...look }: ActionProps): ReactElement {
-  const conversation = useApiMutation(api.openConversation, {
-    onSuccess: ({ id }) => openScreen('Chat', { conversationId: id }),
-  });
+  const chat = useChat();
   return (
     <Button
       {...look}
       label="Message"
       icon="chatbubble-outline"
       accessibilityLabel={`Message ${profile.displayName}`}
-      loading={conversation.isPending}
-      onPress={() => conversation.mutate({ body: { profileId: profile.id } })}
+      loading={chat.isPending}
+      onPress={() => chat.mutate({ body: { profileId: profile.id } })}
     />
   );
 }

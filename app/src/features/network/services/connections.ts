@@ -6,6 +6,7 @@ import {
   type Suggestion,
 } from '@creative-network/contract';
 import { confirm } from '@/shared/components';
+import { openScreen } from '@/shared/routes';
 import {
   isolate,
   refreshTopics,
@@ -76,6 +77,12 @@ export function useRemoveConnection(): (connectionId: string, profile: ProfileCa
     });
     if (isSure) remove.mutate({ params: { id } });
   };
+}
+
+export function useChat(): ApiMutation<typeof api.openConversation> {
+  return useApiMutation(api.openConversation, {
+    onSuccess: ({ id }) => openScreen('Chat', { conversationId: id }),
+  });
 }
 
 export function useSuggestions(): PagedQuery<Suggestion> {

@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   count: {
     flexGrow: 1,
-    minWidth: 90,
+    flexBasis: 90,
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',

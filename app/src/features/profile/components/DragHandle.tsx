@@ -6,6 +6,7 @@ import type { DragHandleProps } from './DragHandle.types';
 export function DragHandle({ onDrag, onRelease, children }: DragHandleProps): ReactElement {
   // It starts within a point, before the scroll view around it can.
   const pan = Gesture.Pan()
+    .withTestId('drag-handle')
     .runOnJS(true)
     .minDistance(1)
     .onUpdate(({ translationY }) => onDrag(translationY))

@@ -58,7 +58,7 @@ function Standing({
   const isAvailable = availability !== 'not_now';
   const label = joinFacts(
     availability && AVAILABILITY_LABELS[availability],
-    isAvailable && profile?.rate && formatRate(profile.rate),
+    profile?.rate && formatRate(profile.rate),
   );
   const openJobs = profile?.counts.openJobs ?? 0;
   return (
@@ -131,7 +131,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   inset: { paddingHorizontal: space.lg },
-  details: { gap: 8, paddingVertical: space.sm },
+  details: { gap: space.sm, paddingVertical: space.sm },
   centred: { justifyContent: 'center' },
   pill: { alignSelf: 'center', minHeight: 28, marginVertical: 3 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, minHeight: 44 },

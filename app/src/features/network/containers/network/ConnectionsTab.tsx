@@ -5,19 +5,19 @@ import {
   EmptyState,
   IconButton,
   PagedList,
-  PersonCard,
+  PersonRow,
   SearchPill,
   showMenu,
   type ButtonProps,
 } from '@/shared/components';
-import { formatDate, usePagedQuery } from '@/shared/services';
+import { usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
-import { relationshipOf, useRemoveConnection } from '../../services/connections';
-import { ConnectButton } from '../ConnectButton';
+import { useChat, useRemoveConnection } from '../../services/connections';
 
 export function ConnectionsTab({ discover }: { discover: ButtonProps }): ReactElement {
   const [q, setQ] = useState('');
   const connections = usePagedQuery(api.listConnections, { query: { q } }, { keepPrevious: true });
+  const chat = useChat();
   const remove = useRemoveConnection();
 
   function openMenu({ id, profile }: Connection): void {
@@ -37,25 +37,27 @@ export function ConnectionsTab({ discover }: { discover: ButtonProps }): ReactEl
       <PagedList
         query={connections}
         renderItem={(connection) => (
-          <PersonCard
+          <PersonRow
             profile={connection.profile}
-            note={`Connected ${formatDate(connection.respondedAt ?? connection.createdAt)}`}
-            corner={
-              <IconButton
-                icon="ellipsis-horizontal"
-                color="secondary"
-                size={20}
-                label={`More for ${connection.profile.displayName}`}
-                onPress={() => openMenu(connection)}
-              />
-            }
-            actions={
-              <ConnectButton
-                small
-                grow
-                profile={connection.profile}
-                relationship={relationshipOf(connection)}
-              />
+            subtitle={connection.profile.headline}
+            trailing={
+              <>
+                <IconButton
+                  icon="chatbubble-outline"
+                  size={20}
+                  background="page"
+                  label={`Message ${connection.profile.displayName}`}
+                  disabled={chat.pendingArgs?.body.profileId === connection.profile.id}
+                  onPress={() => chat.mutate({ body: { profileId: connection.profile.id } })}
+                />
+                <IconButton
+                  icon="ellipsis-horizontal"
+                  color="secondary"
+                  size={20}
+                  label={`More for ${connection.profile.displayName}`}
+                  onPress={() => openMenu(connection)}
+                />
+              </>
             }
           />
         )}

@@ -44,7 +44,7 @@ export function SectionEditor({ section, sections }: SectionEditorProps): ReactE
       />
       {rows.length > 1 && (
         <Text variant="detail" color="secondary" align="center">
-          Drag a handle to reorder. Your profile shows them in this order.
+          Drag to set the order on your profile.
         </Text>
       )}
     </FormScreen>

@@ -2,6 +2,7 @@ import type { Profile, ProfileCard, ProfileSections } from '@creative-network/co
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ProfileProjects } from '@/features/jobs';
 import { useRemoveConnection } from '@/features/network';
 import { useSafety } from '@/features/safety';
 import { Bone, PagedList, showMenu, Skeleton, Tabs } from '@/shared/components';
@@ -91,6 +92,7 @@ export function ProfilePage({
         )}
       </View>
       {stage === 'pastTabs' ? <View style={{ height: tabsHeight }} /> : tabStrip}
+      {tab === 'jobs' && <ProfileProjects profileId={card.id} />}
     </View>
   );
 

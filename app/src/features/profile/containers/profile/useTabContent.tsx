@@ -1,6 +1,10 @@
-import { type ProfileSections } from '@creative-network/contract';
-import { type PagedListProps, useColumnWidth } from '@/shared/components';
-import { type ApiQuery } from '@/shared/services';
+import { api, type ProfileSections } from '@creative-network/contract';
+import { StyleSheet, View } from 'react-native';
+import { JobCard } from '@/features/jobs';
+import { PostCard } from '@/features/posts';
+import { useColumnWidth, type PagedListProps } from '@/shared/components';
+import { usePagedQuery, type ApiQuery } from '@/shared/services';
+import { space } from '@/styles';
 import type { ProfileTab } from '../../services/tabs';
 import { sectionRows, type ProfileRow } from './sectionRows';
 
@@ -8,14 +12,42 @@ type Rows = PagedListProps<ProfileRow>['query'];
 
 /** The rows of the chosen tab. With no tab chosen yet, the list is loading. */
 export function useTabContent(
-  _id: string,
+  id: string,
   tab: ProfileTab | undefined,
   sections: ApiQuery<ProfileSections>,
 ): Rows {
   const width = useColumnWidth(0);
+  const posts = usePagedQuery(
+    api.listProfilePosts,
+    { params: { id } },
+    { enabled: tab === 'posts', offline: true },
+  );
+  const jobs = usePagedQuery(api.listProfileJobs, { params: { id } }, { enabled: tab === 'jobs' });
+
+  if (tab === 'posts') {
+    const items = posts.items.map((post) => ({
+      id: post.id,
+      content: (
+        <View style={styles.post}>
+          <PostCard post={post} />
+        </View>
+      ),
+    }));
+    return { ...posts, items };
+  }
+  if (tab === 'jobs') {
+    const items = jobs.items.map((job) => ({
+      id: job.id,
+      content: (
+        <View style={styles.job}>
+          <JobCard job={job} hidePoster />
+        </View>
+      ),
+    }));
+    return { ...jobs, items };
+  }
   return {
-    items:
-      tab && tab !== 'posts' && tab !== 'jobs' && sections.data ? sectionRows(tab, sections.data, width) : [],
+    items: tab && sections.data ? sectionRows(tab, sections.data, width) : [],
     isPending: !tab || sections.isPending,
     isPaused: sections.isPaused,
     error: sections.data ? null : sections.error,
@@ -26,3 +58,8 @@ export function useTabContent(
     retry: () => void sections.refetch(),
   };
 }
+
+const styles = StyleSheet.create({
+  post: { paddingBottom: space.sm },
+  job: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+});

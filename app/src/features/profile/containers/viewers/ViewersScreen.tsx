@@ -18,7 +18,7 @@ export function ViewersScreen(): ReactElement {
           </Text>
         }
         renderItem={({ viewer, viewedAt }) => (
-          <PersonRow profile={viewer} chevron>
+          <PersonRow profile={viewer} subtitle={viewer.headline} chevron>
             <Text variant="detail" weight="semibold" color="brand">
               {formatDate(viewedAt)}
             </Text>

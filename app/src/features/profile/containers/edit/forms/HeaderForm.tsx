@@ -107,7 +107,7 @@ export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
           control={control}
           name="rate"
           label="Rate"
-          hint="Shown on your profile, unless you are not available."
+          hint="Anyone who opens your profile can see it."
         />
       </Section>
       <LinkFields control={control} />

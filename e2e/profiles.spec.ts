@@ -1,0 +1,213 @@
+import { api } from '@creative-network/contract';
+import type { Page } from '@playwright/test';
+import { button, expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+
+const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
+const tab = (page: Page, name: string) => page.getByRole('tab', { name });
+const sectionsOf = (me) => me.call(api.getProfileSections, { params: { id: me.id } });
+
+async function chooseFiles(page: Page, opener: string, ...names: string[]) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, opener).click()]);
+  await chooser.setFiles(names.map(inputPath));
+}
+
+test('acceptance check 5: a stranger has Connect and no Message', async ({ server, person }) => {
+  const b = await server.person({ displayName: 'Bea Stone' });
+  const { page } = await person({}, `/profiles/${b.id}`);
+  await expect(button(page, 'Connect with Bea Stone')).toBeVisible();
+  await expect(button(page, /^Message/)).toHaveCount(0);
+
+  await button(page, 'Connect with Bea Stone').click();
+  await expect(button(page, 'Pending')).toBeVisible();
+  await expect(button(page, /^Message/)).toHaveCount(0);
+
+  const [{ id }] = await b.all(api.listConnections, { query: { show: 'incoming' } });
+  await b.call(api.acceptConnection, { params: { id } });
+  await expect(button(page, 'Message Bea Stone')).toBeVisible();
+});
+
+test('acceptance check 6: two visits in a day show once in Viewers', async ({ server, open }) => {
+  const a = await server.person();
+  const page = await open(a, `/profiles/${a.id}`);
+  await button(page, 'Viewers').click();
+  await expect(shown(page, 'No views yet')).toBeVisible();
+  await button(page, 'Back').click();
+
+  const visitor = await open(await server.person({ displayName: 'Bea Stone' }));
+  for (const _visit of [1, 2]) {
+    await Promise.all([visitor.waitForResponse(/\/views$/), visitor.goto(`/app/profiles/${a.id}`)]);
+  }
+
+  await button(page, 'Viewers').click();
+  const today = new Date().toLocaleDateString('en-GB', { dateStyle: 'medium' });
+  await expect(button(page, /Bea Stone/)).toHaveText([new RegExp(today)]);
+});
+
+test('an artist edits their header, with each mistake shown at its field', async ({ server, open }) => {
+  const { handle: taken } = await (
+    await server.signIn()
+  ).call(api.createProfile, { body: { handle: 'already_here', displayName: 'First' } });
+  const me = await server.person();
+  const page = await open(me, `/profiles/${me.id}`);
+  await button(page, 'Headline').click();
+
+  await chooseFiles(page, 'Add cover', 'panorama.jpg');
+  await chooseFiles(page, 'Add photo', 'phone.heic');
+  await field(page, 'Name').fill('Mira Lens');
+  await field(page, 'Handle').fill(taken);
+  await field(page, 'Headline').fill('Set photographer');
+  await field(page, 'Availability').selectOption('freelance');
+  await field(page, 'Rate').fill('lots');
+  await field(page, 'Link 1').fill('Mira.example/reel');
+  await field(page, 'Link 2').fill('not a site');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Enter a web address, such as example.com')).toBeVisible();
+  await expect(shown(page, 'Type one amount in digits')).toBeVisible();
+  await expectAccessible(page);
+
+  await field(page, 'Link 2').clear();
+  await field(page, 'Rate').fill('$1,500');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Handle taken')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await field(page, 'Handle').fill('@Mira_Edits');
+  await button(page, 'Save').click();
+
+  await expect(page.getByRole('heading', { name: 'Mira Lens' })).toBeVisible();
+  await expect(shown(page, 'Open to freelance · USD 1,500 a day')).toBeVisible();
+  await expect(page.getByRole('link', { name: 'mira.example/reel' })).toBeVisible();
+  await expect(shown(page, '4 of 8 done')).toBeVisible();
+});
+
+test('an artist adds a project and gallery pieces, and posts the project', async ({ server, open }) => {
+  const me = await server.person();
+  const page = await open(me, `/profiles/${me.id}`);
+  await button(page, 'Add project').click();
+  await field(page, 'Title').fill('Tides');
+  await field(page, 'Year').fill('24');
+  await chooseFiles(page, 'Library', 'adobe-rgb.jpg', 'transparent.png');
+  await button(page, /^Move transparent/).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Year must be a year, such as 2024')).toBeVisible();
+  await field(page, 'Year').fill('2024');
+  await button(page, 'Save').click();
+
+  await button(page, 'Tides').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Description').fill('Ink on paper');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Ink on paper')).toBeVisible();
+  await button(page, 'Post to feed').click();
+  await expect(button(page, 'View post')).toBeVisible();
+  await expectAccessible(page);
+  expect(await me.all(api.getFeed)).toMatchObject([
+    {
+      text: 'Tides (2024)\n\nInk on paper',
+      media: [{ name: expect.stringMatching(/^transparent/) }, { name: 'adobe-rgb.jpg' }],
+    },
+  ]);
+  await button(page, 'Back').click();
+
+  await tab(page, 'Gallery').click();
+  await button(page, 'Add piece').click();
+  await chooseFiles(page, 'Library', 'sixteen-bit.png', 'animated.gif');
+  await button(page, 'Save').click();
+  await button(page, 'Piece 2 of 2').click();
+  await button(page, 'Close viewer').click();
+
+  await button(page, 'Edit profile').click();
+  await button(page, 'Gallery').click();
+  await button(page, /^Edit animated/).click();
+  await field(page, 'Caption').fill('A loop');
+  await button(page, 'Save').click();
+  await button(page, 'More for A loop').click();
+  await button(page, 'Move up').click();
+  await expect
+    .poll(async () => (await sectionsOf(me)).gallery.map(({ caption }) => caption))
+    .toEqual(['A loop', null]);
+});
+
+test('an artist adds, edits, reorders and deletes experience, education and skills', async ({ person }) => {
+  const me = await person({}, '/edit-profile');
+  const { page } = me;
+  await button(page, 'Experience').click();
+  await button(page, 'Add role').click();
+  await field(page, 'Role').fill('Gaffer');
+  await field(page, 'Organization').fill('Kiln Works');
+  await field(page, 'Start date').fill('2020-03-01');
+  await field(page, 'End date').fill('2019-01-01');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'The end cannot be before the start')).toBeVisible();
+  await field(page, 'End date').clear();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Kiln Works · Mar 2020 – Present')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Education').click();
+  await button(page, 'Add education').click();
+  await field(page, 'Institution').fill('Harbour School');
+  await field(page, 'Start year').fill('2015');
+  await button(page, 'Save').click();
+  await button(page, 'Edit Harbour School').click();
+  await field(page, 'End year').fill('2019');
+  await button(page, 'Save').click();
+  await expect(shown(page, '2015 – 2019')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Skills').click();
+  for (const name of ['Lighting', 'Rigging', 'Grading', 'lighting']) {
+    await expect(field(page, 'New skill')).toBeEmpty();
+    await field(page, 'New skill').fill(name);
+    await page.keyboard.press('Enter');
+  }
+  await expect(shown(page, 'You already list this skill')).toBeVisible();
+  const handles = page.getByTestId('drag-handle');
+  await handles.last().dragTo(handles.first());
+  await expect(button(page, /^Edit /)).toHaveText([/Grading/, /Lighting/, /Rigging/]);
+  await button(page, 'More for Lighting').click();
+  await button(page, 'Delete').click();
+  await page
+    .getByRole('dialog', { name: 'Delete Lighting?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect
+    .poll(async () => (await sectionsOf(me)).skills.map(({ name }) => name))
+    .toEqual(['Grading', 'Rigging']);
+  await expectAccessible(page);
+
+  // With no work to show, the profile opens on the first tab that has anything in it.
+  await page.goto(`/app/profiles/${me.id}`);
+  await expect(tab(page, 'Experience')).toHaveAttribute('aria-selected', 'true');
+  await expect(shown(page, 'Gaffer')).toBeVisible();
+});
+
+test("switching profile moves your own page along, and records no view on another's", async ({
+  server,
+  open,
+}) => {
+  const [me, artist] = [await server.person(), await server.person()];
+  await me.studio({ displayName: 'Northlight Studio' });
+  const page = await open(me, `/profiles/${me.id}`);
+  await button(page, 'Switch profile').click();
+  await page.getByRole('dialog').getByText('Northlight Studio').click();
+  await expect(page.getByRole('heading', { name: 'Northlight Studio' })).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveText([
+    'Portfolio',
+    'Jobs',
+    'Gallery',
+    'Posts',
+    'Skills',
+    'Experience',
+    'Education',
+  ]);
+
+  await page.goto(`/app/profiles/${artist.id}`);
+  await button(page, 'Invite to apply').click();
+  await button(page, /Inviting as/).click();
+  await page.getByRole('dialog').getByText(/^p_/).first().click();
+  await expect(button(page, /Inviting as p_/)).toBeVisible();
+  expect(await artist.all(api.listProfileViews)).toMatchObject([
+    { viewer: { displayName: 'Northlight Studio' } },
+  ]);
+});
