@@ -11,10 +11,10 @@ import {
   MP4,
   Mp4OutputFormat,
   Output,
+  type Rotation,
 } from 'mediabunny';
-import { inputPath } from './client.ts';
 
-export function fileForm(bytes: Uint8Array, name: string) {
+export function fileForm(bytes: Buffer<ArrayBuffer>, name: string) {
   const form = new FormData();
   form.set('file', new Blob([bytes]), name);
   return form;
@@ -41,19 +41,19 @@ export async function makeVideo({
   format = 'mp4',
   seconds = 2,
   bytes = 0,
-  rotation = 0,
+  rotation = 0 as Rotation,
   sound = false,
 } = {}) {
   const clip = new Input({
-    source: new BufferSource(await readFile(inputPath('clip-with-gps.mp4'))),
+    source: new BufferSource(await readFile(new URL('inputs/clip-with-gps.mp4', import.meta.url))),
     formats: [MP4],
   });
-  const track = await clip.getPrimaryVideoTrack();
-  const decoderConfig = await track.getDecoderConfig();
+  const track = (await clip.getPrimaryVideoTrack())!;
+  const decoderConfig = (await track.getDecoderConfig())!;
   const filler = Buffer.alloc(Math.max(8, Math.floor(bytes / (seconds * FRAME_RATE))), 0xff);
   filler.writeUInt32BE(filler.length - 4);
   [filler[4], filler[filler.length - 1]] = [12, 0x80];
-  const frame = Buffer.concat([(await new EncodedPacketSink(track).getFirstPacket()).data, filler]);
+  const frame = Buffer.concat([(await new EncodedPacketSink(track).getFirstPacket())!.data, filler]);
 
   const output = new Output({
     format: format === 'mov' ? new MovOutputFormat() : new Mp4OutputFormat(),
@@ -70,5 +70,5 @@ export async function makeVideo({
     await audio.add(new EncodedPacket(SILENCE, 'key', time, SILENCE_SECONDS), { decoderConfig: SOUND });
   }
   await output.finalize();
-  return Buffer.from(output.target.buffer);
+  return Buffer.from(output.target.buffer!);
 }

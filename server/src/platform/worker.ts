@@ -13,8 +13,13 @@ export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
 
 /** Runs a thread for its one message. Ending it gives back all the memory that the work took. */
 export async function askWorker<Answer>(source: URL, workerData: unknown): Promise<Answer> {
-  // What decoders print stays out of the log.
-  const worker = startWorker(source, { workerData, stdout: true });
+  const worker = startWorker(source, {
+    workerData,
+    // What decoders print stays out of the log.
+    stdout: true,
+    // A small nursery is collected often, so spent buffers do not pile up.
+    resourceLimits: { maxYoungGenerationSizeMb: 1 },
+  });
   try {
     return await new Promise<Answer>((resolve, reject) => {
       worker.once('message', resolve).once('error', reject);

@@ -84,7 +84,7 @@ async function preparePicture(file: string): Promise<PreparedFile> {
 
 async function prepareVideo(file: string): Promise<PreparedFile> {
   const cleaned = `${file}.clean`;
-  const facts = await cleanVideo({ from: file, to: cleaned });
+  const facts = await cleanVideo(file, cleaned);
   return { ...facts, content: { path: cleaned }, sizeBytes: (await stat(cleaned)).size, stills: new Map() };
 }
 
