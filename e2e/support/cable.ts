@@ -15,11 +15,17 @@ export async function layCable(serverUrl: string) {
       const [method, target] = first.toString('latin1').split(' ');
       if (!target.includes(host)) return void browser.destroy();
       const server = connect(Number(port), hostname).on('error', () => browser.destroy());
-      // A WebSocket asks for a tunnel. Other requests are passed on as they are.
-      if (method === 'CONNECT') browser.write('HTTP/1.1 200 OK\r\n\r\n');
-      else server.write(first);
       browser.on('close', () => server.destroy());
-      browser.pipe(server).pipe(browser);
+      server.pipe(browser);
+      // A WebSocket asks for a tunnel. Other requests name the server in their first line, which it does not expect.
+      if (method === 'CONNECT') {
+        browser.write('HTTP/1.1 200 OK\r\n\r\n');
+        return void browser.pipe(server);
+      }
+      const forward = (chunk: Buffer) =>
+        server.write(chunk.toString('latin1').replace(/^([A-Z]+ )http:\/\/[^/]+/, '$1'), 'latin1');
+      forward(first);
+      browser.on('data', forward);
     });
   }).listen(0, '127.0.0.1');
   await once(proxy.unref(), 'listening');
