@@ -10,6 +10,7 @@ import { MediaThumbnail } from './MediaThumbnail';
 import { Pager, type PagerHandle } from './Pager';
 import { PagerArrows } from './PagerArrows';
 import { Pill } from './Pill';
+import { useHeartBurst } from './useHeartBurst';
 
 const DOUBLE_TAP_MS = 280;
 const TALLEST_RATIO = 2 / 3;
@@ -50,7 +51,14 @@ function Slides({
 }: MediaCarouselProps & { shown: Media[] }): ReactElement {
   const [index, setIndex] = useState(0);
   const pager = useRef<PagerHandle>(null);
-  const tap = useTaps(onDoubleTap);
+  const [heart, showHeart] = useHeartBurst();
+  const tap = useTaps(
+    onDoubleTap &&
+      (() => {
+        showHeart();
+        onDoubleTap();
+      }),
+  );
   const ratio = clamp(Math.min(...shown.map(ratioOf)), TALLEST_RATIO, STILL_RATIO_LIMIT);
   const height = Math.round(Math.min(width / ratio, useWindowDimensions().height * SHARE_OF_WINDOW));
 
@@ -67,7 +75,13 @@ function Slides({
     );
   }
 
-  if (shown.length === 1) return <View style={{ width }}>{slide(0)}</View>;
+  if (shown.length === 1)
+    return (
+      <View style={{ width }}>
+        {slide(0)}
+        {heart}
+      </View>
+    );
   return (
     <View style={{ width }}>
       <Pager
@@ -79,6 +93,7 @@ function Slides({
       />
       <Pill text={`${index + 1}/${shown.length}`} style={styles.place} />
       <PagerArrows index={index} count={shown.length} onTurn={(pages) => pager.current?.turnBy(pages)} />
+      {heart}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { DocumentCard } from '../../components/DocumentCard';
 import { MediaThumbnail } from '../../components/MediaThumbnail';
 import { Pager, type PagerHandle } from '../../components/Pager';
 import { PagerArrows } from '../../components/PagerArrows';
+import { useHeartBurst } from '../../components/useHeartBurst';
 import { useKeys } from '../../device/useKeys';
 import { closeViewer, type Viewing } from '../../services/viewer';
 import { PicturePage } from './PicturePage';
@@ -31,6 +32,7 @@ export function ViewerStage({
   const [zoomed, setZoomed] = useState(false);
   const [isBare, setIsBare] = useState(false);
   const [attempt, setAttempt] = useState(0);
+  const [heart, showHeart] = useHeartBurst();
   const current = media[index];
   const isPicture = current?.kind === 'image';
 
@@ -44,6 +46,12 @@ export function ViewerStage({
     '+': () => setZoomed(isPicture),
     '-': () => setZoomed(false),
   });
+
+  function likeOrZoom(): void {
+    if (!onDoubleTap) return setZoomed(!zoomed);
+    showHeart();
+    onDoubleTap();
+  }
 
   function renderPage(page: number): ReactElement | undefined {
     const item = media[page];
@@ -60,7 +68,7 @@ export function ViewerStage({
           zoomed={zoomed && page === index}
           onZoomedChange={setZoomed}
           onTap={() => setIsBare(!isBare)}
-          onDoubleTap={onDoubleTap ?? (() => setZoomed(!zoomed))}
+          onDoubleTap={likeOrZoom}
           onDismiss={closeViewer}
         />
       );
@@ -91,6 +99,7 @@ export function ViewerStage({
         locked={zoomed}
         onIndexChange={setIndex}
       />
+      {heart}
       {!(isBare && isPicture) && (
         <>
           <View style={[styles.bar, edges, { top: insets.top + space.sm }]}>

@@ -18,6 +18,8 @@ export interface PostCardProps {
   post: Post;
   /** On a group's own page, where naming the group says nothing. */
   hideGroup?: boolean;
+  /** Keeps the text, with its tags, out of a floating button's way. */
+  besideButton?: boolean;
   /** On the post's own screen, where the text is whole and the comments are at hand. */
   detail?: { onComment: () => void; onGone: () => void };
 }
@@ -43,7 +45,12 @@ function GroupLink({ group }: { group: NonNullable<Post['group']> }): ReactEleme
 }
 
 /** A post from edge to edge of the screen's column. */
-export const PostCard = memo(function PostCard({ post, hideGroup, detail }: PostCardProps): ReactElement {
+export const PostCard = memo(function PostCard({
+  post,
+  hideGroup,
+  besideButton,
+  detail,
+}: PostCardProps): ReactElement {
   const styles = useStyles();
   const width = useColumnWidth(0);
   const like = useLike(post);
@@ -54,7 +61,7 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
   const isCaption = post.media.some(({ kind }) => kind !== 'document');
   const shownText = detail ? post.text : excerptOf(post.text);
   const words = post.text !== '' && (
-    <View style={styles.inset}>
+    <View style={[styles.inset, besideButton && styles.besideButton]}>
       <PostText
         text={shownText}
         variant={isCaption || isShare ? 'small' : 'body'}
@@ -113,6 +120,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   shrinks: { flexShrink: 1 },
   body: { gap: space.sm, paddingBottom: 2 },
+  besideButton: { paddingRight: size.floatingButton + space.md },
   inset: { paddingHorizontal: space.sm },
   more: {
     alignSelf: 'flex-start',

@@ -18,7 +18,9 @@ export function PostList({ hideGroup, ...list }: PostListProps): ReactElement {
       skeleton={<PostSkeleton />}
       getItemType={buildOf}
       {...list}
-      renderItem={(post) => <PostCard post={post} hideGroup={hideGroup} />}
+      renderItem={(post) => (
+        <PostCard post={post} hideGroup={hideGroup} besideButton={list.underFloatingButton} />
+      )}
     />
   );
 }

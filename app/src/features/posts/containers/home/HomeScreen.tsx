@@ -1,33 +1,46 @@
 import { api, type Post } from '@creative-network/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { EmptyState, FloatingButton, IconButton, Screen } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { useActiveProfile, usePagedQuery, useUnread } from '@/shared/services';
 import { useLastPublished } from '../../services/published';
 import { PostList } from '../card/PostList';
 
-export function HomeScreen(): ReactElement {
-  const profileId = useActiveProfile().id;
+/** Less than this is a resting thumb, not a change of direction. */
+const SCROLL_SLACK = 30;
+
+/** Whether the reader last moved down the list, and the scroll handler that tells. */
+function useIsReadingOn(): [boolean, (event: NativeSyntheticEvent<NativeScrollEvent>) => void] {
+  const [isReadingOn, setIsReadingOn] = useState(false);
+  const turnedAt = useRef(0);
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const { y } = contentOffset;
+    const isAtAnEnd = y <= SCROLL_SLACK || y + layoutMeasurement.height >= contentSize.height - SCROLL_SLACK;
+    if (!isAtAnEnd && Math.abs(y - turnedAt.current) < SCROLL_SLACK) return;
+    setIsReadingOn(!isAtAnEnd && y > turnedAt.current);
+    turnedAt.current = y;
+  }
+  return [isReadingOn, onScroll];
+}
+
+/** Apart from the screen, so that each profile starts at the top of its own feed. */
+function Feed(): ReactElement {
   const feed = usePagedQuery(api.getFeed, {}, { offline: true });
-  const { messages } = useUnread()(profileId);
   const list = useRef<FlashListRef<Post>>(null);
+  const [isReadingOn, onScroll] = useIsReadingOn();
 
   useEffect(() => useLastPublished.subscribe(() => list.current?.scrollToOffset({ offset: 0 })), []);
 
   return (
-    <Screen
-      title="Home"
-      left={<IconButton icon="md:search" label="Search" onPress={() => openScreen('Search')} />}
-      actions={
-        <IconButton icon="md:chat" label="Inbox" badge={messages} onPress={() => openScreen('Inbox')} />
-      }
-    >
+    <>
       <PostList
-        key={profileId}
         ref={list}
         query={feed}
         underFloatingButton
+        onScroll={onScroll}
         empty={
           <EmptyState
             icon="people-outline"
@@ -40,7 +53,23 @@ export function HomeScreen(): ReactElement {
           />
         }
       />
-      <FloatingButton label="New post" onPress={() => openScreen('Composer')} />
+      {!isReadingOn && <FloatingButton label="New post" onPress={() => openScreen('Composer')} />}
+    </>
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const profileId = useActiveProfile().id;
+  const { messages } = useUnread()(profileId);
+  return (
+    <Screen
+      title="Home"
+      left={<IconButton icon="md:search" label="Search" onPress={() => openScreen('Search')} />}
+      actions={
+        <IconButton icon="md:chat" label="Inbox" badge={messages} onPress={() => openScreen('Inbox')} />
+      }
+    >
+      <Feed key={profileId} />
     </Screen>
   );
 }
