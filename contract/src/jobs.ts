@@ -111,9 +111,9 @@ export type Project = z.infer<typeof project>;
 export const jobCount = z.object({ count: z.int(), more: z.boolean() });
 export type JobCount = z.infer<typeof jobCount>;
 
-/** `total` is null after the first page. */
-export const jobResults = page(jobCard).extend({ total: jobCount.nullable() });
-export type JobResults = z.infer<typeof jobResults>;
+/** `otherPay` counts the jobs that a search leaves out only for their currency or period. */
+export const jobCounts = z.object({ total: jobCount, otherPay: jobCount });
+export type JobCounts = z.infer<typeof jobCounts>;
 
 export const jobEndpoints = endpoints('jobs', {
   listJobs: {
@@ -121,14 +121,14 @@ export const jobEndpoints = endpoints('jobs', {
     path: '/jobs',
     summary: 'Search the open jobs',
     query: jobSearchQuery,
-    reply: jobResults,
+    reply: page(jobCard),
   },
-  countOtherPayJobs: {
+  countJobs: {
     method: 'GET',
-    path: '/jobs/other-pay',
-    summary: 'How many jobs a search leaves out only for their currency or period',
+    path: '/jobs/count',
+    summary: 'How many open jobs a search finds',
     query: jobFilterQuery,
-    reply: jobCount,
+    reply: jobCounts,
   },
   listPostedJobs: {
     method: 'GET',

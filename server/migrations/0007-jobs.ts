@@ -1,3 +1,9 @@
+// One index each, because the planner passes over a single one that leads with art_type.
+const NEWEST_OF_EACH_ART = ['visual_art', 'design', 'photography', 'film', 'music', 'theater', 'other'].map(
+  (art) =>
+    `create index jobs_newest_${art} on jobs (created_at desc, id desc) where status = 'open' and art_type = '${art}';`,
+);
+
 export default /* sql */ `
   create table projects (
     id uuid primary key,
@@ -28,6 +34,9 @@ export default /* sql */ `
     budget_period text not null default 'fixed',
     budget_min numeric check (budget_min >= 0),
     budget_max numeric check (budget_max >= coalesce(budget_min, 0)),
+    -- The fixed choices as words, so that one pass over the text index tests them along with the keywords.
+    facets tsvector not null generated always as (array_to_tsvector(array[art_type, job_type, currency, budget_period,
+      case when coalesce(budget_min, budget_max) is not null and budget_max is distinct from 0 then 'paid' else 'not_paid' end])) stored,
     place tsvector not null default '',
     search tsvector not null default '',
     project_id uuid references projects on delete cascade,
@@ -56,7 +65,8 @@ export default /* sql */ `
   create index jobs_project on jobs (project_id, position) where project_id is not null;
   create index jobs_newest on jobs (created_at desc, id desc) where status = 'open';
   create index jobs_closing on jobs (open_until, id) where status = 'open';
-  create index jobs_search on jobs using gin (search, place) with (fastupdate = off) where status = 'open';
+  ${NEWEST_OF_EACH_ART.join('\n')}
+  create index jobs_search on jobs using gin (search, place, facets) with (fastupdate = off) where status = 'open';
   create trigger forget after delete on jobs for each row execute function forget_subject();
 
   create table saved_jobs (
@@ -75,14 +85,10 @@ export default /* sql */ `
     filter jsonb not null,
     terms tsquery,
     place_terms tsquery,
-    art_types text[],
-    job_types text[],
+    facet_terms tsquery,
     remote boolean,
-    paid_only boolean,
     budget_min numeric,
     budget_max numeric,
-    currency text,
-    budget_period text,
     created_at timestamptz(3) not null
   );
   create index saved_searches_profile on saved_searches (profile_id, created_at desc, id desc);

@@ -74,7 +74,7 @@ const PATHS: [name: keyof typeof api, args: () => object, word: string, finders?
   ['searchPeople', asking({ q: 'zz' }), 'zzprofile'],
 
   ['listJobs', asking({ q: 'zz' }), 'zzjob'],
-  ['countOtherPayJobs', asking({ q: 'zz', budgetMin: 1, currency: 'JPY' }), '"count":1', UNBLOCKED],
+  ['countJobs', asking({ q: 'zz', budgetMin: 1, currency: 'JPY' }), '"count":1', UNBLOCKED],
   ['listPostedJobs', plain, 'zzdraft'],
   ['listSavedJobs', plain, 'zzjob'],
   ['listProfileJobs', ofOwner, 'zzjob'],

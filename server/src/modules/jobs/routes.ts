@@ -8,12 +8,12 @@ import { getProject, listProfileProjects } from './project-views.ts';
 import { addRole, createProject, editProject } from './projects.ts';
 import { saveJob, unsaveJob } from './saved-jobs.ts';
 import { createSavedSearch, deleteSavedSearch, listSavedSearches } from './saved-searches.ts';
-import { countOtherPayJobs, searchJobs } from './search.ts';
+import { countJobs, searchJobs } from './search.ts';
 import { closeJob, createJob, deleteDraftJob, publishJob, reopenJob } from './service.ts';
 
 export function jobRoutes(route: Route, ctx: Context): void {
   route(api.listJobs, ({ actor, query }) => searchJobs(ctx, actor, query));
-  route(api.countOtherPayJobs, ({ actor, query }) => countOtherPayJobs(ctx, actor, query));
+  route(api.countJobs, ({ actor, query }) => countJobs(ctx, actor, query));
   route(api.listPostedJobs, ({ actor, query }) => listPostedJobs(ctx, actor, query));
   route(api.listSavedJobs, ({ actor, query }) => listSavedJobs(ctx, actor, query));
   route(api.listProfileJobs, ({ actor, params, query }) => listProfileJobs(ctx, actor, params.id, query));

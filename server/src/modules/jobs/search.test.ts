@@ -1,5 +1,6 @@
 import { api, JOB_LIMITS } from '@creative-network/contract';
 import fc from 'fast-check';
+import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { useServer } from '../../../test/harness.ts';
 import { postJob, postProject } from '../../../test/jobs.ts';
@@ -43,7 +44,10 @@ describe('filters', () => {
     });
     const query = { budgetMin: 400, budgetMax: 900, currency: 'eur', budgetPeriod: 'fixed' };
     expect(await find(query)).toEqual(['euro']);
-    expect(await reader.call(api.countOtherPayJobs, { query })).toEqual({ count: 2, more: false });
+    expect(await reader.call(api.countJobs, { query })).toMatchObject({
+      total: { count: 1 },
+      otherPay: { count: 2 },
+    });
     expect(await find({ budgetMin: 400, budgetMax: 900 })).toEqual(['euro', 'monthly', 'yen']);
   });
 
@@ -150,13 +154,24 @@ describe('the list', () => {
     }
   });
 
-  test('counts on the first page only, up to a cap', async () => {
+  test('counts up to a cap', async () => {
     for (let made = 0; made < 4; made++) await postProject(poster, Array(25).fill({}));
-    const first = await reader.call(api.listJobs);
-    expect(first.total).toEqual({ count: 100, more: false });
-    expect((await reader.call(api.listJobs, { query: { cursor: first.nextCursor } })).total).toBeNull();
+    expect((await reader.call(api.countJobs)).total).toEqual({ count: 100, more: false });
     await postJob(poster);
-    expect((await reader.call(api.listJobs)).total).toEqual({ count: 100, more: true });
+    expect((await reader.call(api.countJobs)).total).toEqual({ count: 100, more: true });
+  });
+
+  test('finds matches, in order, that lie behind thousands of newer jobs', async () => {
+    await postAll({ 'Luthier a': {}, 'Luthier b': {}, 'Luthier c': {} });
+    await sql`insert into jobs (id, poster_id, status, title, description, art_type, job_type, created_at)
+      select gen_random_uuid(), ${poster.id}, 'open', 'Filler', '', 'visual_art', 'freelance', ${server.clock.now()}::timestamptz + interval '1 ms'
+      from generate_series(1, 2500)`.execute(server.ctx.db);
+    server.clock.advance(1);
+    await postAll({ 'Luthier d': {}, 'Luthier e': {}, 'Luthier f': {} });
+    for (const limit of [1, 2, 20]) {
+      const titles = await inOrder({ q: 'luthier', artType: 'visual_art', limit });
+      expect(titles.map((title) => title.at(-1)).join('')).toBe('fedcba');
+    }
   });
 
   test('leaves out drafts, closed and reported jobs, and those of a blocked poster', async () => {
@@ -168,10 +183,8 @@ describe('the list', () => {
     });
     await poster.call(api.closeJob, { params: { id: closed.id } });
     await report(reader, 'job', reported.id);
-    expect(await reader.call(api.listJobs)).toMatchObject({
-      items: [{ title: 'open' }],
-      total: { count: 1 },
-    });
+    expect(await find({})).toEqual(['open']);
+    expect((await reader.call(api.countJobs)).total.count).toBe(1);
     await block(poster, reader);
     expect(await find({})).toEqual([]);
     expect((await reader.attempt(api.listProfileJobs, { params: { id: poster.id } })).status).toBe(404);

@@ -47,6 +47,7 @@ export interface JobTables {
     usage_rights: string | null;
     credit: string | null;
     test_terms: TestTerms | null;
+    facets: GeneratedAlways<string>;
     place: Generated<string>;
     search: Generated<string>;
     created_at: Date;
@@ -58,14 +59,10 @@ export interface JobTables {
     filter: ColumnType<JobFilter, string, never>;
     terms: string | null;
     place_terms: string | null;
-    art_types: string[] | null;
-    job_types: string[] | null;
+    facet_terms: string | null;
     remote: boolean | null;
-    paid_only: boolean | null;
     budget_min: Amount;
     budget_max: Amount;
-    currency: string | null;
-    budget_period: string | null;
     created_at: Date;
   };
 }

@@ -1,13 +1,5 @@
-import {
-  amountToTyped,
-  DEFAULT_CURRENCY,
-  isCurrency,
-  parseAmount,
-  type BudgetPeriod,
-  type Pay,
-} from '@creative-network/contract';
-import { getLocales } from 'expo-localization';
-import { amountFormat, createAccountStore } from '@/shared/services';
+import { amountToTyped, parseAmount, type BudgetPeriod, type Pay } from '@creative-network/contract';
+import { amountFormat, createAccountStore, deviceCurrency } from '@/shared/services';
 
 /** Pay as a form holds it. In a filter, a blank currency or period means any. */
 export interface TypedPay {
@@ -30,11 +22,10 @@ export function rememberCurrency(currency: string): void {
 
 /** Starts in the currency last posted in, else the device's. */
 export function blankPay(): TypedPay {
-  const usual = useLastCurrency.getState().currency ?? getLocales()[0].currencyCode ?? '';
   return {
     budgetMin: '',
     budgetMax: '',
-    currency: isCurrency(usual) ? usual : DEFAULT_CURRENCY,
+    currency: useLastCurrency.getState().currency ?? deviceCurrency(),
     budgetPeriod: 'fixed',
   };
 }

@@ -34,7 +34,8 @@ export function PostingForm({ form, params, actions, notice }: PostingFormProps)
   const kind = useWatch({ control, name: 'kind' });
   const roles = useFieldArray({ control, name: 'roles' });
   const [isCoverUploading, setIsCoverUploading] = useState(false);
-  const [scroller, content] = [useRef<ScrollView>(null), useRef<View>(null)];
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
   const isNew = !(params.jobId ?? params.editProjectId ?? params.projectId);
   const isWaiting = kind === 'project' && isCoverUploading;
   const words = wordsFor(params);

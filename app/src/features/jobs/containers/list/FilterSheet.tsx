@@ -56,7 +56,7 @@ export function FilterSheet({ visible, filter, onApply, onClose }: FilterSheetPr
   const { control } = form;
   const values = useWatch({ control });
   const chosen = filterForm.safeParse(values).data;
-  const matches = useApiQuery(api.listJobs, visible && chosen ? { query: { ...chosen, limit: 1 } } : null, {
+  const matches = useApiQuery(api.countJobs, visible && chosen ? { query: chosen } : null, {
     keepPrevious: true,
   });
   const total = chosen && matches.data?.total;

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, FloatingButton, IconButton, PagedList, Screen, SearchPill } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
+import { refreshTopics } from '@/shared/services';
 import { space } from '@/styles';
 import { JobsSkeleton } from '../../components/JobsSkeleton';
 import { partsOf } from '../../services/filters';
@@ -62,6 +63,7 @@ export function JobsScreen(): ReactElement {
         // A new search starts from the top.
         key={JSON.stringify([filter, jobs.sort])}
         query={jobs.list}
+        onRefresh={() => refreshTopics('jobs')}
         header={<ResultsHeader jobs={jobs} />}
         renderItem={(job) => <JobCard job={job} />}
         skeleton={<JobsSkeleton />}

@@ -11,9 +11,8 @@ const SORT_LABELS: Record<JobSort, string> = { newest: 'Newest', closing: 'Closi
 
 /** The active filters as chips, then the count, the alert and the order. */
 export function ResultsHeader({ jobs }: { jobs: Jobs }): ReactElement {
-  const { filter, sort, setFilter, setSort, otherPay, hasAlert } = jobs;
+  const { filter, sort, setFilter, setSort, total, otherPay, hasAlert } = jobs;
   const parts = partsOf(filter);
-  const total = jobs.list.firstPage?.total;
 
   function chooseSort(): void {
     showMenu('Sort by', [

@@ -1,9 +1,10 @@
-import { api, tidyFilter, type JobCard, type JobCount, type JobResults } from '@creative-network/contract';
+import { api, tidyFilter, type JobCard, type JobCount } from '@creative-network/contract';
 import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery } from '@/shared/services';
 import { useRememberedSearch, type RememberedSearch } from '../../services/filters';
 
 export interface Jobs extends RememberedSearch {
-  list: PagedQuery<JobCard, JobResults>;
+  list: PagedQuery<JobCard>;
+  total: JobCount | undefined;
   isFiltered: boolean;
   /** Jobs left out only for their currency or period, if there are any. */
   otherPay: JobCount | undefined;
@@ -17,10 +18,7 @@ export function useJobs(): Jobs {
   const { filter, sort } = search;
   const isFiltered = Object.keys(filter).length > 0;
   const list = usePagedQuery(api.listJobs, { query: { ...filter, sort } }, { keepPrevious: true });
-  const otherPay = useApiQuery(
-    api.countOtherPayJobs,
-    filter.currency || filter.budgetPeriod ? { query: filter } : null,
-  ).data;
+  const { total, otherPay } = useApiQuery(api.countJobs, { query: filter }).data ?? {};
 
   const alerts = usePagedQuery(api.listSavedSearches, isFiltered ? {} : null);
   const alert = alerts.items.find(
@@ -34,6 +32,7 @@ export function useJobs(): Jobs {
   return {
     ...search,
     list,
+    total,
     isFiltered,
     otherPay: otherPay?.count ? otherPay : undefined,
     hasAlert: alert !== undefined,
