@@ -24,9 +24,19 @@ import { TargetField } from './TargetField';
 import { useComposer, type ComposerTask } from './useComposer';
 
 const WORDS = {
-  new: { title: 'New post', send: 'Publish', prompt: 'What are you working on? #tags help people find it.' },
-  share: { title: 'Share post', send: 'Share', prompt: 'Add a few words, if you like' },
-  edit: { title: 'Edit post', send: 'Save', prompt: 'What are you working on?' },
+  new: {
+    title: 'New post',
+    send: 'Publish',
+    retry: 'Retry publishing',
+    prompt: 'What are you working on? #tags help people find it.',
+  },
+  share: {
+    title: 'Share post',
+    send: 'Share',
+    retry: 'Retry sharing',
+    prompt: 'Add a few words, if you like',
+  },
+  edit: { title: 'Edit post', send: 'Save', retry: 'Retry saving', prompt: 'What are you working on?' },
 };
 
 interface FormProps extends ComposerTask {
@@ -80,7 +90,7 @@ function ComposerForm({ onDone, ...task }: FormProps): ReactElement {
             </Text>
           )}
           <Button
-            label={composer.hasFailed ? 'Retry' : words.send}
+            label={composer.hasFailed ? words.retry : words.send}
             disabled={!composer.canSend}
             loading={composer.isSending}
             onPress={composer.send}
