@@ -1,0 +1,242 @@
+import { api } from '@creative-network/contract';
+import type { Locator, Page } from '@playwright/test';
+import { apply } from '../server/test/applications.ts';
+import { postJob, postProject } from '../server/test/jobs.ts';
+import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+
+type Scope = Page | Locator;
+
+const button = (scope: Scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
+const field = (scope: Scope, label: string) =>
+  scope.getByLabel(label, { exact: true }).filter({ visible: true });
+const sheet = (page: Page) => page.getByRole('dialog');
+
+async function fillJob(page: Page, title: string, titleLabel = 'Title') {
+  await field(page, titleLabel).fill(title);
+  await field(page, 'Description').fill(`We need one good ${title}.`);
+  await field(page, 'Art type').selectOption({ label: 'Film' });
+  await field(page, 'Job type').selectOption({ label: 'Freelance' });
+}
+
+async function fillProject(page: Page, roles: string[]) {
+  await page.getByRole('tab', { name: 'A project' }).click();
+  await field(page, 'Project title').fill('Salt Road');
+  await field(page, 'Brief').fill('A short film on the coast.');
+  await field(page, 'Location').fill('Faro');
+  for (const [index, title] of roles.entries()) {
+    if (index > 0) await button(page, 'Add role').click();
+    await fillJob(page, title, 'Role title');
+    await field(page, 'Minimum').fill(String(100 * (index + 1)));
+  }
+}
+
+/** The server handles the next request to this path, but its reply never arrives. */
+function loseNextReply(page: Page, path: string) {
+  return page.route(
+    (url) => url.pathname === path,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
+test("check 3: a job posted after creating a business profile shows the business's name", async ({
+  person,
+}) => {
+  const { page } = await person({ displayName: 'Ana Reis' }, '/jobs');
+  await button(page, 'Post job').click();
+  await fillJob(page, 'Colourist');
+  await button(page, /^Posting as Ana Reis/).click();
+  await button(page, 'Create business profile').click();
+  await field(page, 'Business name').fill('Harbour Pictures');
+  await field(page, 'Handle').fill('harbour_pictures');
+  await button(page, /^Create/).click();
+
+  await expect(button(page, /^Posting as Harbour Pictures/)).toBeVisible();
+  await expect(field(page, 'Title')).toHaveValue('Colourist');
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Applicants (0)')).toBeVisible();
+  await expect(button(page, /Harbour Pictures/)).toBeVisible();
+});
+
+test('check 9: a budget of 400–900 lists the 100–500 job and not the 1,000–2,000 one', async ({
+  server,
+  person,
+}) => {
+  const poster = await server.person();
+  await postJob(poster, { title: 'Small mural', budgetMin: 100, budgetMax: 500 });
+  await postJob(poster, { title: 'Large mural', budgetMin: 1000, budgetMax: 2000 });
+  await postJob(poster, { title: 'Euro mural', budgetMin: 600, currency: 'EUR' });
+  const { page } = await person({}, '/jobs');
+  await page.getByRole('searchbox').fill('mural');
+  await expect(shown(page, '3 jobs')).toBeVisible();
+
+  await button(page, 'Filters').click();
+  await field(page, 'Minimum').fill('400');
+  await field(page, 'Maximum').fill('$900');
+  await expectAccessible(page);
+  await button(page, 'Show 1 job').click();
+  await expect(shown(page, / mural$/)).toHaveText(['Small mural']);
+
+  await page.reload();
+  await expect(shown(page, '1 job hidden')).toBeVisible();
+  await button(page, 'Show any currency and period').click();
+  await expect(shown(page, 'Euro mural')).toBeVisible();
+  await expect(shown(page, / mural$/)).toHaveCount(2);
+  await button(page, /400–900/).click();
+  await expect(shown(page, '3 jobs')).toBeVisible();
+});
+
+test('a five-role project survives a restart for its profile only, and a lost reply publishes it once', async ({
+  server,
+  open,
+}) => {
+  const owner = await server.person({ displayName: 'Rui Lobo' });
+  const studio = await owner.studio({ displayName: 'Tern Films' });
+  const page = await open(studio, '/post-job');
+  await fillProject(page, ['Editor', 'Gaffer', 'Composer', 'Runner']);
+
+  await page.goto('/app/post-job');
+  await expect(shown(page, 'Draft restored')).toBeVisible();
+  await expect(button(page, /^Runner.*From USD 400/)).toBeVisible();
+  await page.goto('/app/menu');
+  await button(page, /Switch profile/).click();
+  await sheet(page).getByText('Rui Lobo').click();
+  await page.goto('/app/my-jobs?tab=posted');
+  await expect(shown(page, 'Nothing posted yet')).toBeVisible();
+  await button(page, 'Post job').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await button(page, /^Posting as/).click();
+  await sheet(page).getByText('Tern Films').click();
+  await expect(field(page, 'Project title')).toHaveValue('Salt Road');
+
+  await page.goto('/app/my-jobs');
+  await button(page, /^Salt Road.*4 roles/).click();
+  await button(page, 'Add role').click();
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Title is required')).toBeVisible();
+  await fillJob(page, 'Stylist', 'Role title');
+  await loseNextReply(page, '/projects');
+  await button(page, 'Publish').click();
+  await button(page, 'Retry').click();
+
+  await expect(shown(page, '5 open roles')).toBeVisible();
+  expect(await studio.all(api.listPostedJobs)).toMatchObject(Array(5).fill({ location: 'Faro' }));
+  await page.goto('/app/post-job');
+  await expect(field(page, 'Title')).toHaveValue('');
+});
+
+test('an edit made after a lost reply changes the job that was saved', async ({ person }) => {
+  const poster = await person({}, '/post-job');
+  const { page } = poster;
+  await fillJob(page, 'Puppeter');
+  await loseNextReply(page, '/jobs');
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Retry')).toBeVisible();
+  await field(page, 'Title').fill('Puppeteer');
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Applicants (0)')).toBeVisible();
+  expect(await poster.all(api.listPostedJobs)).toMatchObject([{ title: 'Puppeteer' }]);
+});
+
+test('a job with every part is typed on a German device in Tokyo, previewed, kept as a draft and published', async ({
+  server,
+  open,
+}) => {
+  const poster = await server.person();
+  const page = await open(poster, '/post-job', { locale: 'de-DE', timezoneId: 'Asia/Tokyo' });
+  const deadline = `${new Date().getFullYear() + 1}-03-14`;
+  await fillJob(page, 'Title designer');
+  await field(page, 'Currency').selectOption('EUR');
+  await field(page, 'Minimum').fill('1,250');
+  await button(page, 'Preview').click();
+  await expect(shown(page, /could be thousands or decimals/).first()).toBeVisible();
+  await field(page, 'Minimum').fill('1.250,50');
+  await expect(shown(page, 'From EUR 1.250,50 fixed fee')).toBeVisible();
+  await field(page, 'Deadline').fill(deadline);
+  await button(page, /^Questions/).click();
+  await button(page, 'Add question').click();
+  await field(page, 'Question 1').fill('Can you start in May?');
+  await button(page, /^Terms/).click();
+  await field(page, 'Credit').fill('In the opening titles');
+  await button(page, /^References/).click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /Files/).click();
+  await (await chooser).setFiles(inputPath('resume.pdf'));
+  await expect(shown(page, /^Uploaded/)).toBeVisible();
+  await expectAccessible(page);
+
+  await page.reload();
+  await button(page, 'Preview').click();
+  for (const words of ['In the opening titles', 'Can you start in May?', 'resume.pdf', /14 Mar \d+, 23:59/])
+    await expect(sheet(page).getByText(words)).toBeVisible();
+  await button(page, 'Save draft').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(button(page, 'Close')).toBeVisible();
+  expect(await poster.all(api.listPostedJobs)).toMatchObject([
+    { status: 'open', budgetMin: 1250.5, deadline, closesAt: `${deadline}T15:00:00.000Z` },
+  ]);
+});
+
+test('a poster edits, closes, reopens and duplicates a role, and adds another', async ({ server, open }) => {
+  const [poster, applicant] = [await server.person(), await server.person()];
+  const { roles } = await postProject(poster, [{ title: 'Foley artist', budgetMin: 300 }]);
+  await apply(applicant, roles[0]);
+  const page = await open(poster, `/jobs/${roles[0].id}`);
+  const choose = async (action: string) => {
+    await button(page, 'More').click();
+    await sheet(page).getByText(action).click();
+  };
+
+  await choose('Edit');
+  await field(page, 'Minimum').fill('350');
+  await button(page, 'Save changes').click();
+  await expect(shown(page, /^From USD 350 fixed fee$/)).toBeVisible();
+  expect(await applicant.all(api.listNotifications)).toMatchObject([{ type: 'job_changed', detail: 'pay' }]);
+
+  await button(page, 'Close').click();
+  await button(page, 'Close job').click();
+  await button(page, 'Reopen').click();
+  await button(page, 'Reopen job').click();
+  await expect(sheet(page)).toHaveCount(0);
+
+  await button(page, /^Night Ferry/).click();
+  await button(page, 'Add role').click();
+  await fillJob(page, 'Boom operator');
+  await button(page, 'Add role').click();
+  await expect(shown(page, '2 open roles')).toBeVisible();
+  await button(page, 'Edit project').click();
+  await field(page, 'Project title').fill('Day Ferry');
+  await button(page, 'Save changes').click();
+  await expect(shown(page, 'Day Ferry')).toBeVisible();
+
+  await button(page, /^Boom operator/).click();
+  await choose('Duplicate');
+  await expect(field(page, 'Title')).toHaveValue('Boom operator');
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'Job published')).toBeVisible();
+  expect(await poster.all(api.listPostedJobs, { query: { status: 'open' } })).toHaveLength(3);
+});
+
+test('a saved search notifies of a new match, which can then be saved', async ({ server, person }) => {
+  const { page } = await person({}, '/jobs');
+  await page.getByRole('searchbox').fill('marionette');
+  await expect(shown(page, 'No jobs match')).toBeVisible();
+  await button(page, 'Save search').click();
+  await expect(button(page, 'Search saved')).toBeVisible();
+
+  await postJob(await server.person(), { title: 'Marionette carver' });
+  await page.goto('/app/notifications');
+  await shown(page, /Marionette carver/).click();
+  await button(page, 'Save Marionette carver').click();
+  await expect(button(page, 'Unsave Marionette carver')).toBeVisible();
+
+  await page.goto('/app/saved-jobs');
+  await expect(shown(page, 'Marionette carver')).toBeVisible();
+  await page.getByRole('tab', { name: 'Searches' }).click();
+  await button(page, 'Delete “marionette”').click();
+  await expect(shown(page, 'No saved searches')).toBeVisible();
+});
