@@ -21,9 +21,10 @@ nav a[aria-current] { background: var(--page); color: var(--brand); }
 label { font-size: 0.875rem; font-weight: 600; }
 .box { position: relative; }
 input { width: 100%; min-height: 50px; padding: 0 15px; border: 1px solid var(--outline); border-radius: 10px;
-  background: var(--page); color: inherit; font: inherit; }
+  background: var(--card); color: inherit; font: inherit; }
 #password { padding-right: 4.5rem; }
-input[aria-invalid] { border: 2px solid var(--error); }
+input:focus-visible { outline-offset: -1px; }
+input[aria-invalid] { border-color: var(--error); outline-color: var(--error); }
 .error { color: var(--error); font-size: 0.875rem; }
 form > .error { padding: 15px; border-radius: 10px; background: var(--card); }
 button, .button { border: 0; font: inherit; font-weight: 600; cursor: pointer; }

@@ -10,6 +10,7 @@ import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { inputPath, type Client } from '../../../test/client.ts';
 import { useServer } from '../../../test/harness.ts';
 import { bytesAt, fileForm, makeVideo } from '../../../test/media.ts';
+import { heicToPng } from '../../platform/images/heic.ts';
 
 const server = useServer();
 let me: Client;
@@ -73,6 +74,18 @@ describe('pictures', () => {
   };
   test.each(Object.entries(VARIANTS))('so is %s', async (_name, convert) => {
     await expectTheFourColours((await upload(convert(sharp(inputPath('png-named.JPG'))).toBuffer())).url);
+  });
+
+  test("a HEIC's colour profile goes along with its pixels", async () => {
+    const { icc } = await sharp(inputPath('adobe-rgb.jpg')).metadata();
+    const png = await heicToPng(inputPath('phone.heic'), {
+      ...(await sharp(inputPath('phone.heic')).metadata()),
+      icc,
+    });
+    expect((await sharp(png).metadata()).icc).toEqual(icc);
+    // The same numbers mean a stronger red in the wider space.
+    const [[red]] = await quarters(await bytesAt((await upload(png)).url));
+    expect(red).toBeGreaterThan(RED[0] + 20);
   });
 
   test('takes print files and greyscale', async () => {

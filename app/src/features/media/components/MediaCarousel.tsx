@@ -25,6 +25,12 @@ export interface MediaCarouselProps {
   onPress?: (index: number) => void;
 }
 
+/** Halfway between the first picture, which most people see, and the tallest, which needs the room. */
+function frameRatio(shown: Media[]): number {
+  const ratios = shown.map((each) => clamp(ratioOf(each), TALLEST_RATIO, STILL_RATIO_LIMIT));
+  return Math.sqrt((ratios[0] ?? 1) * Math.min(...ratios));
+}
+
 /** Returns the handler for a tap. With `onDoubleTap`, a single tap waits to see whether a second follows. */
 function useTaps(onDoubleTap: (() => void) | undefined): (onSingleTap: () => void) => void {
   const waiting = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -59,7 +65,7 @@ function Slides({
         onDoubleTap();
       }),
   );
-  const ratio = clamp(Math.min(...shown.map(ratioOf)), TALLEST_RATIO, STILL_RATIO_LIMIT);
+  const ratio = frameRatio(shown);
   const height = Math.round(Math.min(width / ratio, useWindowDimensions().height * SHARE_OF_WINDOW));
 
   function slide(page: number): ReactElement | undefined {

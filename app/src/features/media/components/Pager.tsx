@@ -51,6 +51,7 @@ export function Pager({
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={0}
       horizontal
       pagingEnabled
       scrollEnabled={count > 1 && !locked}

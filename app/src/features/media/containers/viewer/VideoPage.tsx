@@ -20,6 +20,7 @@ export function VideoPage({ media, box, onError }: VideoPageProps): ReactElement
       player={player}
       nativeControls
       playsInline
+      fullscreenOptions={{ enable: true }}
       contentFit="contain"
       aria-label={describeMedia(media)}
       style={box}

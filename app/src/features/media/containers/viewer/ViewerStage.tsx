@@ -128,7 +128,7 @@ export function ViewerStage({
           </View>
           <PagerArrows index={index} count={media.length} onTurn={turnBy} />
           {isPicture && current.alt && !zoomed ? (
-            <ScrollView style={[styles.caption, edges, { bottom: insets.bottom + space.md }]}>
+            <ScrollView tabIndex={0} style={[styles.caption, edges, { bottom: insets.bottom + space.md }]}>
               <Text variant="small" color="onPicture" align="center" style={styles.captionText}>
                 {current.alt}
               </Text>
