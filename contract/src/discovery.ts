@@ -18,7 +18,6 @@ export type RankedQuery = z.infer<typeof rankedQuery>;
 const discoveryQuery = rankedQuery.extend({
   lane: z.enum(DISCOVERY_LANES, 'The lane must be trending or fresh').default('trending'),
 });
-export type DiscoveryQuery = z.infer<typeof discoveryQuery>;
 
 export const discoveryEndpoints = endpoints('discovery', {
   getDiscovery: {

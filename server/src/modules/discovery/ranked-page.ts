@@ -1,48 +1,64 @@
-import { id, type Page, type PageQuery } from '@creative-network/contract';
+import { id, type Page, type RankedQuery } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { decodeCursor, toPage } from '../../paging.ts';
+import { compileOnce, type Statement } from '../../platform/database/compile-once.ts';
 import type { RankedList } from './orders.ts';
 import type { Ranker } from './ranker.ts';
-import { rankingSlice } from './ranking-store.ts';
+import { rankingSlice, type Slice } from './ranking-store.ts';
 
 const rankingAndPlace = z.tuple([id, z.int().min(0)]);
 const WIDEST_SLICE = 20_000;
 
-export interface RankedReader<Row, Item> {
-  /** Selects, as `row`, the thing whose id is `ranked.id`, or nothing if this reader is not shown it. */
-  row: RawBuilder<unknown>;
-  toItem(row: Row): Item;
+interface Placed<Row> {
+  row: Row;
+  place: number;
 }
 
-/** The order is the ranking's and holds still; what is shown of it is decided now, for this reader. */
-export async function rankedPage<Row, Item>(
+export interface RankedView<Row, Item> {
+  /** Selects, as `row`, the thing whose id is `ranked.id`, or nothing if the reader is not shown it. */
+  select(reader: Actor): RawBuilder<unknown>;
+  toItem(ctx: Context, reader: Actor, row: Row): Item;
+}
+
+export type RankedPager<Item> = (
   ctx: Context,
   ranker: Ranker,
-  list: RankedList,
-  { cursor, limit }: PageQuery,
-  reader: RankedReader<Row, Item>,
-): Promise<Page<Item>> {
-  const position = decodeCursor(cursor, rankingAndPlace);
-  const ranking = await (position ? ranker.held(position[0]) : ranker.current(list));
+  reader: Actor,
+  query: RankedQuery & RankedList,
+) => Promise<Page<Item>>;
 
-  const rows: { row: Row; place: number }[] = [];
-  let start = position?.[1] ?? 0;
-  let width = limit * 2 + 10;
-  while (rows.length <= limit && start < ranking.size) {
+/** The order is the ranking's and holds still; what is shown of it is decided on each page, for its reader. */
+export function rankedPager<Row, Item>(view: RankedView<Row, Item>): RankedPager<Item> {
+  const statementsBySize: Statement<keyof Actor | keyof Slice, Placed<Row>>[] = [];
+
+  return async (ctx, ranker, reader, { cursor, limit, ...list }) => {
+    const position = decodeCursor(cursor, rankingAndPlace);
+    const ranking = await (position ? ranker.held(position[0]) : ranker.current(list));
     // `offset 0` keeps this a look-up for each id in turn, which stops once the page is full.
-    const shown = await sql<{ row: Row; place: number }>`
-      select shown.row, ranked.place from ${rankingSlice(ranking.id, start, width)}, lateral (${reader.row} offset 0) shown
-      order by ranked.place limit ${sql.lit(limit + 1)}`.execute(ctx.db);
-    for (const { row, place } of shown.rows) rows.push({ row, place: start + place });
-    start += width;
-    width = Math.min(width * 8, WIDEST_SLICE);
-  }
-  return toPage(
-    rows,
-    limit,
-    ({ place }) => [ranking.id, place],
-    ({ row }) => reader.toItem(row),
-  );
+    const read = (statementsBySize[limit] ??= compileOnce(
+      (values) => sql`select shown.row, ranked.place
+        from ${rankingSlice(values)}, lateral (${view.select(values)} offset 0) shown
+        order by ranked.place limit ${sql.lit(limit + 1)}`,
+    ));
+
+    const rows: Placed<Row>[] = [];
+    let start = position?.[1] ?? 0;
+    let count = limit * 2 + 10;
+    while (rows.length <= limit && start < ranking.size) {
+      const slice = { rankingId: ranking.id, start: String(start), count: String(count) };
+      for (const { row, place } of await read(ctx.db, { ...reader, ...slice }))
+        rows.push({ row, place: start + place });
+      start += count;
+      count = Math.min(count * 8, WIDEST_SLICE);
+    }
+    return toPage(
+      rows,
+      limit,
+      ({ place }) => [ranking.id, place],
+      ({ row }) => view.toItem(ctx, reader, row),
+    );
+  };
 }

@@ -39,8 +39,10 @@ export function renewRanking(ctx: Context, id: string): Promise<Ranking | undefi
     .executeTakeFirst();
 }
 
+export type Slice = Record<'rankingId' | 'start' | 'count', string>;
+
 /** For `from`: `count` ids of a ranking from `start` on, as `ranked (id, place)`, with `place` counting from 1. */
-export function rankingSlice(rankingId: string, start: number, count: number): RawBuilder<unknown> {
+export function rankingSlice({ rankingId, start, count }: Slice): RawBuilder<unknown> {
   return sql`unnest((
       select array(select encode(substring(slice from byte for ${ID_BYTES}), 'hex')::uuid
         from generate_series(1, length(slice), ${ID_BYTES}) byte)

@@ -6,7 +6,7 @@ import { useServer } from '../../../test/harness.ts';
 import { commentOn, like, share } from '../../../test/posts.ts';
 import { HOUR, MINUTE } from '../../platform/clock.ts';
 import { Ranker } from './ranker.ts';
-import { getDiscovery } from './service.ts';
+import { rankedPosts } from './service.ts';
 
 const server = useServer();
 const upTo = (max) => fc.integer({ min: 0, max });
@@ -101,11 +101,11 @@ test('a scroll has no repeat or gap while likes, posts, deletions and time move,
 
       for (const { limit, liked, deleted, wait } of steps) {
         // A new ranker knows nothing, like another server.
-        const page = await getDiscovery(
+        const page = await rankedPosts(
           server.ctx,
           new Ranker(server.ctx),
           { accountId, profileId: reader.id },
-          { lane, limit, cursor },
+          { kind: lane, limit, cursor },
         );
         seen.push(...ids(page.items));
         cursor = page.nextCursor;
