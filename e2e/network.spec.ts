@@ -85,7 +85,7 @@ test('"Not interested" takes a post out of its list, and Undo puts it back in it
   const author = await server.person();
   for (const text of ['Study one', 'Study two', 'Study three']) await publish(author, { text });
   const { page } = await person({}, `/profiles/${author.id}`);
-  await button(page, /^More/).nth(2).click();
+  await button(page, 'Post options').nth(1).click();
   await button(page, 'Not interested').click();
   await expect(shown(page, 'Study two')).toBeHidden();
   await button(page, 'Undo').click();

@@ -1,5 +1,6 @@
-import { api } from '@creative-network/contract';
+import { api, SECTION_LIMITS } from '@creative-network/contract';
 import type { Page } from '@playwright/test';
+import { connect } from '../server/test/network.ts';
 import { button, expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
 
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
@@ -34,7 +35,7 @@ test('acceptance check 6: two visits in a day show once in Viewers', async ({ se
   await button(page, 'Back').click();
 
   const visitor = await open(await server.person({ displayName: 'Bea Stone' }));
-  for (const _visit of [1, 2]) {
+  for (let visit = 0; visit < 2; visit += 1) {
     await Promise.all([visitor.waitForResponse(/\/views$/), visitor.goto(`/app/profiles/${a.id}`)]);
   }
 
@@ -210,4 +211,30 @@ test("switching profile moves your own page along, and records no view on anothe
   expect(await artist.all(api.listProfileViews)).toMatchObject([
     { viewer: { displayName: 'Northlight Studio' } },
   ]);
+});
+
+test('a profile shows its name before it loads, and draws only the part of a full gallery that is in view', async ({
+  server,
+  open,
+}) => {
+  const [me, artist] = [await server.person(), await server.person({ displayName: 'Gil Gallery' })];
+  await connect(me, artist);
+  const { id: mediaId } = await artist.upload();
+  for (let count = 0; count < SECTION_LIMITS.gallery; count += 1)
+    await artist.call(api.addGalleryItem, { body: { mediaId } });
+  const page = await open(me, '/network');
+  const held = [];
+  await page.route(`${server.url}/profiles/${artist.id}`, (route) => void held.push(route), { times: 1 });
+  await shown(page, 'Gil Gallery').click();
+  await expect(page.getByRole('heading', { name: 'Gil Gallery' })).toBeVisible();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0].continue();
+
+  await button(page, 'Piece 1 of 200').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(button(page, 'Piece 200 of 200')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  expect(await button(page, /^Piece/).count()).toBeLessThan(80);
+  await expect(tab(page, 'Gallery')).toBeInViewport();
 });

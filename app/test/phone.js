@@ -47,3 +47,11 @@ jest.mock('expo-video', () => ({
   VideoView: require('react-native').View,
   useVideoPlayer: () => ({ play() {}, pause() {}, addListener: () => ({ remove() {} }) }),
 }));
+
+// Android's date picker asks for its dialogs as soon as it is imported.
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({
+    open: async () => ({ action: 'dismissedAction' }),
+    dismiss: async () => true,
+  }));
+}

@@ -3,8 +3,7 @@ import { NetworkScreen } from './containers/network/NetworkScreen';
 
 export { ConnectButton } from './containers/ConnectButton';
 export { SuggestedPeople } from './containers/SuggestedPeople';
-export { SuggestionCard } from './containers/SuggestionCard';
-export { useRemoveConnection, useSuggestions } from './services/connections';
+export { useRemoveConnection } from './services/connections';
 
 export const networkFeature: Feature = { screens: { Network: NetworkScreen } };
 export { ConnectionPicker } from './containers/ConnectionPicker';

@@ -3,6 +3,5 @@ import { BlockedScreen } from './containers/blocked/BlockedScreen';
 
 export { dropFromLists } from './services/cachedLists';
 export { useSafety } from './containers/useSafety';
-export type { SafetyTarget } from './services/hiding';
 
 export const safetyFeature: Feature = { screens: { Blocked: BlockedScreen } };

@@ -34,9 +34,7 @@ function CreatorTop({
   const styles = useStyles();
   return (
     <View style={styles.top}>
-      <View style={styles.cover}>
-        <CoverPicture url={coverUrl} />
-      </View>
+      <View style={styles.cover}>{coverUrl !== undefined && <CoverPicture url={coverUrl} />}</View>
       <View style={styles.rim}>
         <Avatar profile={card} size="profile" />
       </View>
@@ -122,7 +120,7 @@ export function ProfileHero({ card, profile, actions, onOpenConnections }: Profi
 
 const useStyles = makeStyles(({ colors }) => ({
   top: { alignItems: 'center' },
-  cover: { alignSelf: 'stretch', height: COVER_HEIGHT },
+  cover: { alignSelf: 'stretch', height: COVER_HEIGHT, backgroundColor: colors.field },
   rim: {
     marginTop: -(avatarSize.profile / 2 + AVATAR_RIM + space.sm),
     marginBottom: space.xs,

@@ -6,27 +6,28 @@ import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { makeStyles, radius, size, space, useTheme } from '@/styles';
 import { Text } from '../basics/Text';
 
-/** Fills its parent with a cover picture, over the brand's gradient while there is none. */
+/** Fills its parent with a cover picture, or with the brand's gradient if there is none. */
 export function CoverPicture({ url }: { url: string | null | undefined }): ReactElement {
   const width = Math.min(useWindowDimensions().width, size.column);
   const { colors } = useTheme();
+  if (!url) {
+    return (
+      <LinearGradient
+        aria-hidden
+        colors={[colors.plum, colors.orchid]}
+        start={{ x: 0, y: 0.2 }}
+        end={{ x: 1, y: 1 }}
+        style={StyleSheet.absoluteFill}
+      />
+    );
+  }
   return (
-    <LinearGradient
-      aria-hidden
-      colors={[colors.plum, colors.orchid]}
-      start={{ x: 0, y: 0.2 }}
-      end={{ x: 1, y: 1 }}
-      style={StyleSheet.absoluteFill}
-    >
-      {url ? (
-        <Image
-          source={pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))}
-          accessibilityLabel=""
-          transition={150}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
-    </LinearGradient>
+    <Image
+      source={pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))}
+      accessibilityLabel=""
+      transition={150}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.field }]}
+    />
   );
 }
 
