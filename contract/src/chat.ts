@@ -6,6 +6,8 @@ import { media } from './media.ts';
 import { profileCard } from './profile-card.ts';
 import { optionalText } from './rules/text.ts';
 
+export const EMPTY_MESSAGE = 'Write a message or add a picture';
+
 export const newMessage = z.object({
   clientId: id,
   conversationId: id,

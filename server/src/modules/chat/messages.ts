@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Message, NewMessage, Page, PageQuery } from '@creative-network/contract';
+import {
+  EMPTY_MESSAGE,
+  type Message,
+  type NewMessage,
+  type Page,
+  type PageQuery,
+} from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { canSeeConversation, canSeeMessage, canWriteInConversation } from '../../access/chat.ts';
@@ -43,7 +49,7 @@ async function store(
   actor: Actor,
   { clientId, conversationId, text, mediaId }: NewMessage,
 ): Promise<string> {
-  if (!text && !mediaId) throw fieldRefusal('text', 'Write a message or add a picture');
+  if (!text && !mediaId) throw fieldRefusal('text', EMPTY_MESSAGE);
   if (!(await checkAccess(tx, actor, conversationId)).canSend) throw notConnected();
 
   const id = randomUUID();

@@ -31,7 +31,7 @@ const MAX_UNREAD = 100;
 function subjectOf(reader: Actor): RawBuilder<string | null> {
   const subjects: Record<NotificationTarget, RawBuilder<unknown>> = {
     profile: sql`select '' where ${canSeeProfile(reader, 'n.target_id')}`,
-    post: sql`select left(posts.text, 80) from posts where id = n.target_id and ${canSeePost(reader, 'posts')}`,
+    post: sql`select case when length(posts.text) > 80 then left(posts.text, 79) || '…' else posts.text end from posts where id = n.target_id and ${canSeePost(reader, 'posts')}`,
     job: sql`select title from jobs where id = n.target_id and ${canSeeJob(reader, 'jobs')}`,
     application: sql`select jobs.title from applications join jobs on jobs.id = applications.job_id
       where applications.id = n.target_id and ${canSeeApplication(reader, 'applications')}`,

@@ -8,7 +8,7 @@ import { TextField } from './TextField';
 interface SendFieldProps {
   label: string;
   max: number;
-  draft: MessageDraft;
+  draft: Omit<MessageDraft, 'afterSending'>;
   isSending: boolean;
   onSend: () => void;
   ref?: Ref<TextInput>;

@@ -1,9 +1,8 @@
-import { LIMITS, newMessage } from '@creative-network/contract';
+import { EMPTY_MESSAGE, LIMITS, newMessage } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AttachmentsField, useUploads, type SavedUpload } from '@/features/media';
-import { IconButton, TextField } from '@/shared/components';
-import { sendOnEnter } from '@/shared/device';
+import { IconButton, SendField } from '@/shared/components';
 import { useDraft } from '@/shared/services';
 import { space } from '@/styles';
 import { sendMessage } from '../../services/outbox';
@@ -28,11 +27,10 @@ export function MessageBar({ profileId, conversationId, onSent }: MessageBarProp
 
   const typed = newMessage.shape.text.safeParse(draft.value.text);
   const media = uploads.media[0] ?? null;
-  const canSend = typed.success && uploads.ready && Boolean(typed.data ?? media);
+  const text = typed.data ?? null;
 
   function send(): void {
-    if (!canSend) return;
-    sendMessage({ clientId: draft.clientId, profileId, conversationId, text: typed.data ?? null, media });
+    sendMessage({ clientId: draft.clientId, profileId, conversationId, text, media });
     uploads.reset();
     draft.clear();
     setIsAddingPicture(false);
@@ -49,25 +47,16 @@ export function MessageBar({ profileId, conversationId, onSent }: MessageBarProp
           color="brand"
           onPress={() => setIsAddingPicture(!isAddingPicture)}
         />
-        <TextField
+        <SendField
           label="Message"
-          hideLabel
-          placeholder="Message"
-          multiline
           max={LIMITS.message}
-          error={typed.error?.issues[0]?.message}
-          value={draft.value.text}
-          onChangeText={(text) => draft.setValue((current) => ({ ...current, text }))}
-          onKeyPress={sendOnEnter(send)}
-          style={styles.field}
-        />
-        <IconButton
-          icon="md:send"
-          label="Send"
-          color="onBrand"
-          background="brand"
-          disabled={!canSend}
-          onPress={send}
+          draft={{
+            body: { clientId: draft.clientId, text: draft.value.text },
+            setText: (next) => draft.setValue((current) => ({ ...current, text: next })),
+            problem: typed.error?.issues[0]?.message ?? (text || media ? undefined : EMPTY_MESSAGE),
+          }}
+          isSending={!uploads.ready}
+          onSend={send}
         />
       </View>
     </View>
@@ -77,5 +66,4 @@ export function MessageBar({ profileId, conversationId, onSent }: MessageBarProp
 const styles = StyleSheet.create({
   bar: { flex: 1, gap: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  field: { flex: 1 },
 });

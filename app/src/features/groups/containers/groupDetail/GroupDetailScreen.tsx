@@ -29,6 +29,7 @@ function GroupFeed({ group, header }: { group: Group; header: ReactNode }): Reac
   const isMember = group.membership?.status === 'active';
   return (
     <PostList
+      hideGroup
       query={posts}
       header={header}
       empty={
