@@ -34,13 +34,14 @@ function toPostPage(ctx: Context, reader: Actor, rows: Row[], limit: number): Pa
 /**
  * With many connections a page is found soonest by skimming everyone's newest posts, and with few by asking each
  * author and group for theirs. The statement skims for as long as asking would take, and asks only if that fell short.
+ * A page has no more authors than posts, so only those who posted last are asked for more than one.
  */
 function feedStatement({ beforeTime, beforeId, ...actor }: FeedValues, size: number): RawBuilder<Row> {
   const { order, limit } = byTime({ limit: size }, 'p.created_at', 'p.id');
   const after = sql`(p.created_at, p.id) < (${beforeTime}::timestamptz, ${beforeId}::uuid)`;
-  const newest = (source: Predicate): RawBuilder<unknown> => sql`
+  const newest = (source: Predicate, count = limit): RawBuilder<unknown> => sql`
     select p.id, p.created_at from posts p where ${source} and ${after} and ${canSeePost(actor, 'p')}
-    order by ${order} limit ${limit}`;
+    order by ${order} limit ${count}`;
 
   return sql`
     with authors as materialized (select ${actor.profileId}::uuid as id union all ${connectionIds(actor.profileId)}),
@@ -53,8 +54,12 @@ function feedStatement({ beforeTime, beforeId, ...actor }: FeedValues, size: num
       where (p.author_id in (select id from authors) or p.group_id in (select group_id from joined)) and ${canSeePost(actor, 'p')}
       order by ${order} limit ${limit}
     ),
+    latest_authors as (
+      select authors.id from authors, lateral (${newest(sql`p.author_id = authors.id`, sql.lit(1))}) p
+      order by ${order} limit ${limit}
+    ),
     asked as (
-      select p.* from authors, lateral (${newest(sql`p.author_id = authors.id`)}) p
+      select p.* from latest_authors, lateral (${newest(sql`p.author_id = latest_authors.id`)}) p
       union select p.* from joined, lateral (${newest(sql`p.group_id = joined.group_id`)}) p
     )
     select ${postOf(actor, 'p.id')} as post from (

@@ -22,7 +22,14 @@ const AVATAR = 26;
 const MENU_ACTIONS = [{ name: 'longpress', label: 'More options' }];
 
 /** A rounded tile: the work above, untinted, and its creator on a plum strip below. */
-export function TileFrame({ creator, label, onPress, onMenu, trailing, children }: TileFrameProps): ReactElement {
+export function TileFrame({
+  creator,
+  label,
+  onPress,
+  onMenu,
+  trailing,
+  children,
+}: TileFrameProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -30,7 +37,11 @@ export function TileFrame({ creator, label, onPress, onMenu, trailing, children 
       <Tappable
         label={label}
         onPress={onPress}
-        {...(onMenu && { onLongPress: () => onMenu(), accessibilityActions: MENU_ACTIONS, onAccessibilityAction: () => onMenu() })}
+        {...(onMenu && {
+          onLongPress: () => onMenu(),
+          accessibilityActions: MENU_ACTIONS,
+          onAccessibilityAction: () => onMenu(),
+        })}
       >
         {children}
       </Tappable>
@@ -43,7 +54,14 @@ export function TileFrame({ creator, label, onPress, onMenu, trailing, children 
           <View style={styles.ring}>
             <Avatar profile={creator} size={AVATAR} />
           </View>
-          <Text variant="detail" weight="semibold" color="onPicture" numberOfLines={2} maxFontSizeMultiplier={1.4} style={styles.name}>
+          <Text
+            variant="detail"
+            weight="semibold"
+            color="onPicture"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+            style={styles.name}
+          >
             {creator.displayName}
           </Text>
         </Tappable>
@@ -59,5 +77,5 @@ const useStyles = makeStyles(({ colors }) => ({
   creator: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 8 },
   alone: { paddingRight: space.sm },
   ring: { borderWidth: 1, borderRadius: radius.pill, borderColor: colors.orchid },
-  name: { flex: 1, lineHeight: 14 },
+  name: { flex: 1, minWidth: 0, lineHeight: 14, textAlign: 'left' },
 }));

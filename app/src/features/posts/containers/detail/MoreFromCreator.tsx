@@ -64,7 +64,7 @@ export function MoreFromCreator({ post }: { post: Post }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 0, paddingHorizontal: space.sm, paddingBottom: space.sm },
+  section: { gap: space.xs, paddingHorizontal: space.sm, paddingTop: space.xs, paddingBottom: space.sm },
   rail: { marginHorizontal: -space.sm },
   works: { gap: space.xs, paddingHorizontal: space.sm },
   work: { borderRadius: radius.field },
