@@ -23,7 +23,8 @@ async function useInstalled(command: string[]) {
     assert.match(script.headers.get('content-type'), /javascript/);
     assert.match(script.headers.get('cache-control'), /immutable/);
     assert.ok(script.headers.get('content-encoding'));
-    await script.arrayBuffer();
+    const assets = (await script.text()).match(/\/app\/assets\/[^"']+\.(ttf|woff2|png)/g);
+    for (const asset of assets) assert.ok((await fetch(server.url + asset, { method: 'HEAD' })).ok, asset);
 
     // Between them, these use every worker thread and native library.
     const person = await registerPerson(server.url);

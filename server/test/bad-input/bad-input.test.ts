@@ -27,7 +27,7 @@ const draw = <Value>(values: fc.Arbitrary<Value>, numRuns: number) =>
 const people = () => [network.owner, network.friend, network.stranger];
 const knownIds = () => [...people(), ...Object.values(network.things)].flatMap((thing) => thing?.id ?? []);
 const brief = (value: unknown) =>
-  JSON.stringify(value, (_key, part) => (part?.length > 60 ? part.slice(0, 20) : part));
+  JSON.stringify(value, (_key, part) => (part?.slice && part.length > 60 ? part.slice(0, 20) : part));
 
 /** Inputs that differ from a good one in one field each. */
 function* oddInputs(schema, among = network) {
