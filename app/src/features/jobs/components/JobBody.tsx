@@ -1,6 +1,5 @@
-import { ART_TYPE_LABELS, formatPay, JOB_TYPE_LABELS, type Job } from '@creative-network/contract';
-import type { ReactElement, ReactNode } from 'react';
-import { useState } from 'react';
+import { ART_TYPE_LABELS, formatPay, JOB_TYPE_LABELS, payKind, type Job } from '@creative-network/contract';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MediaCarousel } from '@/features/media';
 import { Chip, ChipRow, FactRow, Section, Text } from '@/shared/components';
@@ -95,7 +94,11 @@ export function JobBody({ job, byline }: { job: JobContent; byline?: ReactNode }
       </View>
       {byline}
       <View style={styles.facts}>
-        <FactRow icon="cash-outline" label="Pay" value={formatPay(job)} />
+        <FactRow
+          icon="cash-outline"
+          label="Pay"
+          value={payKind(job) === 'not_stated' ? 'Not stated' : formatPay(job)}
+        />
         <SettingFacts setting={job} />
         {job.closesAt && job.status !== 'closed' && (
           <FactRow

@@ -15,7 +15,7 @@ import { describeClosing, describePlace } from '../services/wording';
 
 const PAY_COLORS: Record<PayKind, ColorName> = { paid: 'brand', unpaid: 'warning', not_stated: 'secondary' };
 
-export function StateMarks({ job }: { job: JobCard }): ReactElement {
+export function StateMarks({ job, note }: { job: JobCard; note?: string | false }): ReactElement {
   const closing = job.status === 'open' && job.closesAt ? describeClosing(job.closesAt) : null;
   const hasApplied = job.myApplication !== null && job.myApplication.status !== 'withdrawn';
   return (
@@ -25,7 +25,7 @@ export function StateMarks({ job }: { job: JobCard }): ReactElement {
       {job.status === 'draft' && <StatusPill tone="warning" icon="create-outline" label="Draft" />}
       {closing?.isSoon && <StatusPill tone="warning" icon="time-outline" label={closing.label} />}
       <Text variant="detail" color="secondary" style={styles.shrink}>
-        {joinFacts(formatAgo(job.createdAt), closing && !closing.isSoon && closing.label)}
+        {joinFacts(note, formatAgo(job.createdAt), closing && !closing.isSoon && closing.label)}
       </Text>
     </View>
   );
@@ -47,11 +47,11 @@ export function JobSummary({ job, hidePoster, hideProject }: JobSummaryProps): R
       <View style={styles.head}>
         {!hidePoster && <Avatar profile={job.poster} size="post" />}
         <View style={styles.names}>
-          <Text weight="bold" numberOfLines={3}>
+          <Text weight="bold" align="left" numberOfLines={3}>
             {job.title}
           </Text>
           {byline ? (
-            <Text variant="small" color="secondary" numberOfLines={1}>
+            <Text variant="small" color="secondary" align="left" numberOfLines={1}>
               {byline}
             </Text>
           ) : null}
@@ -61,16 +61,11 @@ export function JobSummary({ job, hidePoster, hideProject }: JobSummaryProps): R
         <Text weight={pay === 'not_stated' ? 'regular' : 'semibold'} color={PAY_COLORS[pay]}>
           {formatPay(job)}
         </Text>
-        <Text variant="small">
-          {joinFacts(
-            describePlace(job),
-            JOB_TYPE_LABELS[job.jobType],
-            ART_TYPE_LABELS[job.artType],
-            job.openings > 1 && plural(job.openings, 'opening'),
-          )}
+        <Text variant="small" align="left">
+          {joinFacts(describePlace(job), JOB_TYPE_LABELS[job.jobType], ART_TYPE_LABELS[job.artType])}
         </Text>
       </View>
-      <StateMarks job={job} />
+      <StateMarks job={job} note={job.openings > 1 && plural(job.openings, 'opening')} />
     </>
   );
 }

@@ -61,7 +61,7 @@ export function PayFields({ prefix = '', forFilter = false }: PayFieldsProps): R
       )}
       {isUnderstood && (
         <Text aria-live="polite" variant="small" weight="semibold" color="brand">
-          {`${forFilter ? 'Overlapping' : 'Shown as'}: ${formatPay(pay)}`}
+          {`${forFilter ? 'Looking for' : 'Shown as'}: ${formatPay(pay)}`}
         </Text>
       )}
     </View>

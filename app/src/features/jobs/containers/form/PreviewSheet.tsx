@@ -8,7 +8,7 @@ import { makeStyles, space } from '@/styles';
 import { JobBody, type JobContent } from '../../components/JobBody';
 import { ProjectBody } from '../../components/ProjectBody';
 import type { PostingValues } from './postingValues';
-import { useCoverUrl } from './ProjectFields';
+import { useCover } from './ProjectFields';
 import type { PostingActions } from './usePostingForm';
 
 function endOfDeviceDay(day: string): string {
@@ -37,7 +37,7 @@ export function PreviewSheet({ actions, submitLabel, canKeepAsDraft }: PreviewSh
   const { getValues } = useFormContext<PostingValues>();
   const poster = <PersonRow profile={useActiveProfile()} onPress={null} />;
   const project = previewed?.project;
-  const coverUrl = useCoverUrl(project?.coverMediaId);
+  const coverUrl = useCover(project?.coverMediaId).data?.url;
   const referencesOf = (index: number): Media[] =>
     (getValues('roles')[index]?.references ?? []).flatMap(({ media }) => media ?? []);
 

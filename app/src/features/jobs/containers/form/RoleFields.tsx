@@ -138,7 +138,10 @@ export function RoleFields({
         <FormSelect control={control} name={`${role}.artType`} label="Art type" choices={ART_TYPE_CHOICES} />
         <FormSelect control={control} name={`${role}.jobType`} label="Job type" choices={JOB_TYPE_CHOICES} />
       </FieldPair>
-      <Section title="Pay" hint="Leave both empty to state none. For unpaid work, enter a maximum of 0.">
+      <Section
+        title="Pay"
+        hint="Optional. For an exact amount, enter it in both. For unpaid work, enter a maximum of 0."
+      >
         <PayFields prefix={`${role}.`} />
       </Section>
       {standalone && <PlaceFields />}

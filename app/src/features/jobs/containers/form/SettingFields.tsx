@@ -14,6 +14,7 @@ export function PlaceFields(): ReactElement {
         control={control}
         name="location"
         label="Location"
+        optional
         placeholder="City and country"
         max={LIMITS.location}
       />
