@@ -1,6 +1,7 @@
 import { api } from '@creative-network/contract';
 import { connect } from '../server/test/network.ts';
 import { publish } from '../server/test/posts.ts';
+import { openSocket } from '../server/test/socket.ts';
 import { expect, shown, test } from './support/fixtures.ts';
 
 test('after a cold start with no server, the last feed, profile and conversations still show', async ({
@@ -11,18 +12,22 @@ test('after a cold start with no server, the last feed, profile and conversation
   const tomas = await server.person({ displayName: 'Tomas Reyes' });
   await connect(mira, tomas);
   await publish(tomas, { text: 'Model for act two' });
-  await mira.call(api.openConversation, { body: { profileId: tomas.id } });
+  const chat = await mira.call(api.openConversation, { body: { profileId: tomas.id } });
+  await (await openSocket(tomas)).say(chat.id, 'See you at six');
   const visits = [
-    ['/app/', 'Model for act two'],
-    [`/app/profiles/${mira.id}`, 'Shoots harbours'],
-    ['/app/inbox', 'Tomas Reyes'],
-  ];
+    ['/app/', 'Model for act two', api.getFeed],
+    [`/app/profiles/${mira.id}`, 'Shoots harbours', api.getProfile],
+    ['/app/inbox', 'See you at six', api.listConversations],
+    [`/app/inbox/${chat.id}`, 'See you at six', api.listMessages],
+  ] as const;
 
   const page = await open(mira);
-  for (const [address, text] of visits) {
+  for (const [address, text, endpoint] of visits) {
     await page.goto(address);
     await expect(shown(page, text).first()).toBeVisible();
-    await expect.poll(() => page.evaluate(() => localStorage.getItem('offline-cache'))).toContain(text);
+    await expect
+      .poll(() => page.evaluate(() => localStorage.getItem('offline-cache')))
+      .toContain(`"${endpoint.path}"`);
   }
 
   // A phone has the app installed, so only the app's own files still load.

@@ -2,10 +2,11 @@ import { APP_SCHEME } from '@creative-network/contract';
 import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
+import { deviceKey } from '@/shared/device';
 import { STACK_PATHS, TAB_PATHS, WEB_ROOT, type RootParams } from '@/shared/routes';
 import type { SessionStage } from '@/shared/services';
 
-const WAITING_LINK_KEY = 'waiting-link';
+const WAITING_LINK_KEY = deviceKey('waiting-link');
 const { Welcome, Onboarding, ...signedInPaths } = STACK_PATHS;
 const path = Platform.OS === 'web' ? WEB_ROOT : undefined;
 

@@ -1,6 +1,4 @@
-import type { Feature } from '@/shared/routes';
-import { ApplicantsScreen } from './containers/applicants/ApplicantsScreen';
-import { ApplicationScreen } from './containers/application/ApplicationScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 import { ApplyHost } from './containers/apply/ApplyHost';
 
 export { AppliedList } from './containers/applied/AppliedList';
@@ -9,6 +7,6 @@ export { FinishHiringSheet } from './containers/decide/FinishHiringSheet';
 export { InviteToApplySheet } from './containers/invite/InviteToApplySheet';
 
 export const applicationsFeature: Feature = {
-  screens: { Applicants: ApplicantsScreen, Application: ApplicationScreen },
+  screens: lazyScreens(() => import('./screens'), ['Applicants', 'Application']),
   Background: ApplyHost,
 };

@@ -1,9 +1,7 @@
-import type { Feature } from '@/shared/routes';
-import { ChatScreen } from './containers/chat/ChatScreen';
-import { InboxScreen } from './containers/inbox/InboxScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 import { ChatDelivery } from './services/ChatDelivery';
 
 export const chatFeature: Feature = {
-  screens: { Inbox: InboxScreen, Chat: ChatScreen },
+  screens: lazyScreens(() => import('./screens'), ['Inbox', 'Chat']),
   Background: ChatDelivery,
 };

@@ -1,6 +1,5 @@
-import type { Feature } from '@/shared/routes';
-import { DiscoveryScreen } from './containers/discovery/DiscoveryScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
 export { DisciplineChips } from './components/DisciplineChips';
 
-export const discoveryFeature: Feature = { screens: { Discovery: DiscoveryScreen } };
+export const discoveryFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Discovery']) };

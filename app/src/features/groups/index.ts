@@ -1,8 +1,5 @@
-import type { Feature } from '@/shared/routes';
-import { CreateGroupScreen } from './containers/createGroup/CreateGroupScreen';
-import { GroupDetailScreen } from './containers/groupDetail/GroupDetailScreen';
-import { GroupsScreen } from './containers/groups/GroupsScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
 export const groupsFeature: Feature = {
-  screens: { Groups: GroupsScreen, GroupDetail: GroupDetailScreen, CreateGroup: CreateGroupScreen },
+  screens: lazyScreens(() => import('./screens'), ['Groups', 'GroupDetail', 'CreateGroup']),
 };

@@ -1,4 +1,3 @@
-import type { Feature } from '@/shared/routes';
-import { MenuScreen } from './containers/menu/MenuScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
-export const menuFeature: Feature = { screens: { Menu: MenuScreen } };
+export const menuFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Menu']) };

@@ -1,9 +1,8 @@
-import type { Feature } from '@/shared/routes';
-import { NetworkScreen } from './containers/network/NetworkScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
 export { ConnectButton } from './containers/ConnectButton';
 export { SuggestedPeople } from './containers/SuggestedPeople';
 export { useRemoveConnection } from './services/connections';
 
-export const networkFeature: Feature = { screens: { Network: NetworkScreen } };
+export const networkFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Network']) };
 export { ConnectionPicker } from './containers/ConnectionPicker';

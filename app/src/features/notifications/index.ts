@@ -1,8 +1,7 @@
-import type { Feature } from '@/shared/routes';
+import { lazyScreens, type Feature } from '@/shared/routes';
 import { LiveAlerts } from './containers/LiveAlerts';
-import { NotificationsScreen } from './containers/notifications/NotificationsScreen';
 
 export const notificationsFeature: Feature = {
-  screens: { Notifications: NotificationsScreen },
+  screens: lazyScreens(() => import('./screens'), ['Notifications']),
   Background: LiveAlerts,
 };

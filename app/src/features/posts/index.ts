@@ -1,9 +1,4 @@
-import type { Feature } from '@/shared/routes';
-import { LikedScreen } from './containers/collections/LikedScreen';
-import { PostLikersScreen } from './containers/collections/PostLikersScreen';
-import { SavedScreen } from './containers/collections/SavedScreen';
-import { ComposerScreen } from './containers/composer/ComposerScreen';
-import { PostDetailScreen } from './containers/detail/PostDetailScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 import { HomeScreen } from './containers/home/HomeScreen';
 import { OutboxSender } from './services/outbox';
 
@@ -17,11 +12,7 @@ export { PostTile } from './containers/PostTile';
 export const postsFeature: Feature = {
   screens: {
     Home: HomeScreen,
-    Composer: ComposerScreen,
-    PostDetail: PostDetailScreen,
-    PostLikers: PostLikersScreen,
-    Saved: SavedScreen,
-    Liked: LikedScreen,
+    ...lazyScreens(() => import('./screens'), ['Composer', 'PostDetail', 'PostLikers', 'Saved', 'Liked']),
   },
   Background: OutboxSender,
 };

@@ -1,7 +1,6 @@
-import type { Feature } from '@/shared/routes';
-import { BlockedScreen } from './containers/blocked/BlockedScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
 export { dropFromLists } from './services/cachedLists';
 export { useSafety } from './containers/useSafety';
 
-export const safetyFeature: Feature = { screens: { Blocked: BlockedScreen } };
+export const safetyFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Blocked']) };

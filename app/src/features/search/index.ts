@@ -1,4 +1,3 @@
-import type { Feature } from '@/shared/routes';
-import { SearchScreen } from './containers/search/SearchScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
-export const searchFeature: Feature = { screens: { Search: SearchScreen } };
+export const searchFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Search']) };

@@ -1,4 +1,3 @@
-import type { Feature } from '@/shared/routes';
-import { SettingsScreen } from './containers/settings/SettingsScreen';
+import { lazyScreens, type Feature } from '@/shared/routes';
 
-export const settingsFeature: Feature = { screens: { Settings: SettingsScreen } };
+export const settingsFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Settings']) };

@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
+import { deviceKey } from './deviceKey';
 
 const TOKEN_KEY = 'session-token';
-const INSTALL_MARKER = 'installed';
+const INSTALL_MARKER = deviceKey('installed');
 
 export async function readToken(): Promise<string | null> {
   // The iOS keychain can outlive a reinstall. AsyncStorage cannot.

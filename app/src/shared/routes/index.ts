@@ -1,3 +1,4 @@
 export * from './navigation';
 export type * from './params';
 export * from './paths';
+export * from './lazyScreens';

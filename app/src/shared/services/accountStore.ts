@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { isDeviceKey } from '../device/deviceKey';
 
 interface Registration {
-  restore: () => Promise<void> | void;
+  restored: Promise<void> | void;
   wipe: () => void;
   countUnsent: () => number;
 }
@@ -23,19 +24,21 @@ export function createAccountStore<State extends object>(
     persist(() => initial, { name, storage: createJSONStorage(() => AsyncStorage), skipHydration: true }),
   );
   stores.push({
-    restore: () => store.persist.rehydrate(),
+    restored: store.persist.rehydrate(),
     wipe: () => store.setState(initial, true),
     countUnsent: () => countUnsent(store.getState()),
   });
   return store;
 }
 
-export async function restoreAccountStores(): Promise<void> {
-  await Promise.all(stores.map(async (store) => store.restore()));
+export async function accountStoresRestored(): Promise<void> {
+  await Promise.all(stores.map(async (store) => store.restored));
 }
 
-export function wipeAccountStores(): void {
+export async function wipeAccountStores(): Promise<void> {
   for (const store of stores) store.wipe();
+  // This also reaches the offline cache, and the stores of screens that have not been loaded.
+  await AsyncStorage.multiRemove((await AsyncStorage.getAllKeys()).filter((key) => !isDeviceKey(key)));
 }
 
 export function countUnsent(): number {

@@ -71,7 +71,3 @@ export function keepOfflineCache(): () => void {
     void persister.persistClient({ buster: FORMAT, timestamp: Date.now(), clientState });
   });
 }
-
-export async function wipeOfflineCache(): Promise<void> {
-  await persister.removeClient();
-}

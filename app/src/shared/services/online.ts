@@ -10,7 +10,7 @@ const RECHECK_WHILE_OFFLINE_MS = 3_000;
 export function watchConnection(): () => void {
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}${api.getHealth.path}`,
-    reachabilityMethod: 'GET',
+
     reachabilityTest: (response) => Promise.resolve(response.ok),
     reachabilityShortTimeout: RECHECK_WHILE_OFFLINE_MS,
     useNativeReachability: false,

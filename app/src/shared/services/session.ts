@@ -1,8 +1,8 @@
 import { api, type Session } from '@creative-network/contract';
 import { keepToken, readToken } from '../device/tokenStore';
-import { restoreAccountStores, wipeAccountStores } from './accountStore';
+import { accountStoresRestored, wipeAccountStores } from './accountStore';
 import { call } from './apiClient';
-import { restoreOfflineCache, wipeOfflineCache } from './offlineCache';
+import { restoreOfflineCache } from './offlineCache';
 import { queryClient } from './queryCache';
 import { dropSession, setProfiles, useIdentity, useSessionToken } from './sessionState';
 
@@ -12,15 +12,14 @@ export async function restoreSession(): Promise<void> {
   const readable = readToken().catch(() => null);
   const [token] = await Promise.all([
     readable,
-    Promise.allSettled([restoreAccountStores(), restoreOfflineCache()]),
+    Promise.allSettled([accountStoresRestored(), restoreOfflineCache()]),
   ]);
   useSessionToken.setState({ token });
 }
 
 async function wipeDevice(): Promise<void> {
-  wipeAccountStores();
   queryClient.clear();
-  await wipeOfflineCache();
+  await wipeAccountStores();
 }
 
 export async function signIn(idToken: string): Promise<Session> {

@@ -15,7 +15,7 @@ export function showToast(text: string, action?: ToastMessage['action'], duratio
   useToast.setState({ current: { text, isError: false, action, durationMs } });
 }
 
-const NEWS_MS = 4_000;
+const NEWS_MS = 5_000;
 
 /** For news that nobody asked for. It is brief, and never pushes aside a Retry or an Undo. */
 export function offerToast(text: string, action: ToastMessage['action']): void {

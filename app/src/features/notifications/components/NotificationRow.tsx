@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES, type Notification, type NotificationCategory } from
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Tappable, Text, type IconName } from '@/shared/components';
-import { formatAgo } from '@/shared/services';
+import { formatAgo, joinFacts } from '@/shared/services';
 import { avatarSize, makeStyles, radius, space } from '@/styles';
 import { sentenceOf, wordingOf } from '../services/wording';
 
@@ -23,13 +23,13 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, onPress }: NotificationRowProps): ReactElement {
   const styles = useStyles();
   const { actor, type, readAt, createdAt } = notification;
-  const { who, did, what } = wordingOf(notification);
+  const { who, did, what, quote, tally } = wordingOf(notification);
   const icon = ICONS[NOTIFICATION_TYPES[type].category];
-  const when = formatAgo(createdAt);
+  const when = joinFacts(formatAgo(createdAt), tally);
 
   return (
     <Tappable
-      label={`${readAt ? '' : 'Unread. '}${sentenceOf(notification)}. ${when}`}
+      label={[!readAt && 'Unread', sentenceOf(notification), quote, when].filter(Boolean).join('. ')}
       onPress={() => onPress(notification)}
       style={styles.row}
     >
@@ -49,6 +49,11 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         <Text variant="small" numberOfLines={3}>
           <Text weight="semibold">{who}</Text> {did} <Text weight="semibold">{what}</Text>
         </Text>
+        {quote ? (
+          <Text variant="small" color="secondary" numberOfLines={1}>
+            {quote}
+          </Text>
+        ) : null}
         <Text variant="detail" color={readAt ? 'secondary' : 'brand'}>
           {when}
         </Text>

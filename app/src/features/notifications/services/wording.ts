@@ -1,4 +1,4 @@
-import type { Notification, NotificationType } from '@creative-network/contract';
+import { NOTIFICATION_TYPES, type Notification, type NotificationType } from '@creative-network/contract';
 import { isolate, plural } from '@/shared/services';
 
 /** A sentence in three parts, of which the first and last are set in bold. */
@@ -6,6 +6,9 @@ export interface Wording {
   who: string;
   did: string;
   what: string;
+  /** The start of the post that it is about. */
+  quote: string | null;
+  tally: string | null;
 }
 
 const DECISIONS: Record<string, string> = {
@@ -20,7 +23,7 @@ function phrase({ type, count, detail }: Notification): string {
     connection_request: 'wants to connect',
     connection_accepted: 'accepted your connection request',
     like: 'liked your post',
-    comment: isRepeated ? `wrote the latest of ${count} new comments on your post` : 'commented on your post',
+    comment: 'commented on your post',
     application: 'applied to',
     applicants_waiting: `${detail === '1' ? 'is' : 'are'} waiting for your answer on`,
     job_changed: `changed ${detail ? `the ${detail} of` : 'the job'}`,
@@ -46,16 +49,23 @@ function whoDidIt({ type, actor, count, detail }: Notification): string {
   return count > 1 && BY_MANY.includes(type) ? `${name} and ${plural(count - 1, 'other')}` : name;
 }
 
+/** Repeats of these may come from several people, so the count stands apart from the sentence. */
+function tallyOf({ type, subject, count }: Notification): string | null {
+  if (count < 2) return null;
+  if (type === 'comment') return `${count} new comments`;
+  return type === 'message' && subject ? `${count} new messages` : null;
+}
+
 export function wordingOf(notification: Notification): Wording {
-  const { type, subject, count } = notification;
-  const who = whoDidIt(notification);
-  const did = phrase(notification);
-  if (type === 'like' || type === 'comment')
-    return { who, did: subject ? `${did} “${isolate(subject)}”` : did, what: '' };
-  if (type === 'message' && subject) {
-    return { who, did: count > 1 ? `wrote the latest of ${count} messages in` : 'wrote in', what: subject };
-  }
-  return { who, did, what: type.startsWith('connection') ? '' : (subject ?? '') };
+  const { type, subject } = notification;
+  const { target } = NOTIFICATION_TYPES[type];
+  return {
+    who: whoDidIt(notification),
+    did: type === 'message' && subject ? 'wrote in' : phrase(notification),
+    what: target === 'post' ? '' : (subject ?? ''),
+    quote: target === 'post' ? subject : null,
+    tally: tallyOf(notification),
+  };
 }
 
 export function sentenceOf(notification: Notification): string {

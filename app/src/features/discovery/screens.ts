@@ -1,0 +1,1 @@
+export { DiscoveryScreen as Discovery } from './containers/discovery/DiscoveryScreen';

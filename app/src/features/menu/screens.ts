@@ -1,0 +1,1 @@
+export { MenuScreen as Menu } from './containers/menu/MenuScreen';

@@ -1,0 +1,1 @@
+export { NetworkScreen as Network } from './containers/network/NetworkScreen';

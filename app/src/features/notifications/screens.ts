@@ -1,0 +1,1 @@
+export { NotificationsScreen as Notifications } from './containers/notifications/NotificationsScreen';

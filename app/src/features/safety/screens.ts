@@ -1,0 +1,1 @@
+export { BlockedScreen as Blocked } from './containers/blocked/BlockedScreen';
