@@ -193,7 +193,8 @@ test('a draft survives a restart, waits while offline, and is published once tho
   await button(page, 'Publish').click();
   await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   await text.fill('Contact sheet, second thoughts');
-  await button(page, 'Retry publishing').click();
+  await expect(button(page, 'Retry publishing')).toBeEnabled();
+  await button(page, 'Retry').click();
 
   await expect(page.getByRole('article')).toContainText('second thoughts');
   expect(await mira.all(api.getFeed)).toMatchObject([{ groupId: group.id, media: [{ kind: 'image' }] }]);

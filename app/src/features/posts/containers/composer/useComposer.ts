@@ -1,11 +1,19 @@
 import { api, LIMITS, postText, type Post } from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { savedUploads, useUploads, type SavedUpload, type Uploads } from '@/features/media';
 import { openScreen } from '@/shared/routes';
-import { showToast, useActiveProfile, useApiMutation, useFormDraft, useIsOnline } from '@/shared/services';
+import {
+  type ApiError,
+  showError,
+  showToast,
+  useActiveProfile,
+  useApiMutation,
+  useFormDraft,
+  useIsOnline,
+} from '@/shared/services';
 import { changeCachedPost } from '../../services/cachedPosts';
 import { showPublished } from '../../services/published';
 
@@ -73,6 +81,7 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   const showRestoredFiles = useEffectEvent(showFiles);
   useEffect(() => showRestoredFiles(), [profileId]);
 
+  const sendLatest = useRef<() => void>(undefined);
   const [hasFailed, setHasFailed] = useState(false);
   const [text, groupId, discipline] = useWatch({ control, name: ['text', 'groupId', 'discipline'] });
   const content = {
@@ -89,7 +98,13 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   const outcome = {
     form,
     refresh: ['profiles' as const],
-    onError: () => void setHasFailed(true),
+    onError: (error: ApiError) => {
+      setHasFailed(true);
+      if (error.fields.text ?? error.fields.groupId) return false;
+      // The toast's own Retry would send the old text, and then clear a draft that has since been edited.
+      showError(error, () => sendLatest.current?.());
+      return true;
+    },
   };
   const update = useApiMutation(api.updatePost, {
     ...outcome,
@@ -131,6 +146,10 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
       },
     });
   }
+
+  useEffect(() => {
+    sendLatest.current = send;
+  });
 
   const isShare = Boolean(sharing ?? editing?.sharedPostId);
   const hasContent = isShare || text.trim() !== '' || uploads.items.length > 0;
