@@ -86,6 +86,14 @@ function build(name) {
   writeFileSync(stamp, current);
 }
 
+// Installing from a git URL runs this twice: during npm's own install in its clone, and again when that has ended.
+if (process.env._PACOTE_NO_PREPARE_) {
+  if (process.env.npm_config_global !== 'true' || process.env.npm_config_install_links === 'true')
+    process.exit(0);
+  console.error('Add --install-links, or npm links the global command to a clone that it then deletes.');
+  process.exit(1);
+}
+
 process.chdir(path.join(import.meta.dirname, '..'));
 if (!isInstalled()) {
   console.error('Installing dependencies…');

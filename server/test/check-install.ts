@@ -44,7 +44,7 @@ try {
     process.argv[2] === 'git'
       ? `git+${pathToFileURL(checkout).href}`
       : path.join(folder, npm(checkout, 'pack', '--pack-destination', folder).split('\n').at(-1));
-  npm(folder, 'install', '--global', '--prefix', folder, '--prefer-offline', source);
+  npm(folder, 'install', '--global', '--install-links', '--prefix', folder, '--prefer-offline', source);
   for (const tool of ['expo', 'react-native', 'esbuild', 'typescript']) {
     assert.ok(
       !existsSync(path.join(folder, 'lib/node_modules/creative-network/node_modules', tool)),
