@@ -1,12 +1,5 @@
-import { Component, Suspense, type ReactNode } from 'react';
-import { EmptyState, Screen, Skeleton } from '@/shared/components';
-import { preloadScreens } from '@/shared/routes';
-
-const LOADING = (
-  <Screen title="">
-    <Skeleton />
-  </Screen>
-);
+import { Component, type ReactNode } from 'react';
+import { EmptyState, Screen } from '@/shared/components';
 
 /** Keeps a fault in one screen from blanking the whole app. */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { hasFailed: boolean }> {
@@ -16,20 +9,15 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { hasFail
     return { hasFailed: true };
   }
 
-  private readonly retry = async (): Promise<void> => {
-    await preloadScreens();
-    this.setState({ hasFailed: false });
-  };
-
   override render(): ReactNode {
-    if (!this.state.hasFailed) return <Suspense fallback={LOADING}>{this.props.children}</Suspense>;
+    if (!this.state.hasFailed) return this.props.children;
     return (
       <Screen title="Sorry">
         <EmptyState
           icon="alert-circle-outline"
           title="Couldn't open this screen"
           message="Check your connection. Your drafts are safe."
-          action={{ label: 'Retry', onPress: this.retry }}
+          action={{ label: 'Retry', onPress: () => this.setState({ hasFailed: false }) }}
         />
       </Screen>
     );

@@ -1,50 +1,43 @@
-import { use, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { accountStoresRestored } from '../services/accountStore';
 import type { Feature, ScreenName } from './params';
 
 type Screens = Feature['screens'];
 
 const loaders: (() => Promise<unknown>)[] = [];
-const failures = new Set<() => void>();
 
-/** Screens that a browser fetches apart from the first load. A phone has them in its one bundle. */
+/**
+ * Screens that a browser fetches apart from the first load. A phone has them in its one bundle.
+ * `React.lazy` would not do: it never tries again after a failure, and it delays even a screen that is already here.
+ */
 export function lazyScreens<Name extends ScreenName>(
   load: () => Promise<Required<Pick<Screens, NoInfer<Name>>>>,
   names: Name[],
 ): Screens {
   let loaded: Screens | undefined;
-  let loading: Promise<Screens> | undefined;
 
-  function start(): Promise<Screens> {
-    loading ??= load().then(
-      async (screens) => {
-        await accountStoresRestored();
-        loaded = screens;
-        return screens;
-      },
-      (error: unknown) => {
-        failures.add(() => (loading = undefined));
-        throw error;
-      },
-    );
-    return loading;
+  async function fetchScreens(): Promise<Screens> {
+    const screens = await load();
+    await accountStoresRestored();
+    loaded = screens;
+    return screens;
   }
-  loaders.push(start);
+  loaders.push(fetchScreens);
 
   function standInFor(name: Name): ComponentType {
-    return function LazyScreen(props: object): ReactElement {
-      // Reading the module's state here is the point, so the compiler must not cache it.
-      'use no memo';
-      const Screen = (loaded ?? use(start()))[name] as ComponentType;
-      return <Screen {...props} />;
+    return function LazyScreen(props: object): ReactElement | null {
+      const [screens, setScreens] = useState(() => loaded);
+      const [failure, setFailure] = useState<unknown>();
+      useEffect(() => void fetchScreens().then(setScreens, setFailure), []);
+      if (failure) throw failure;
+      const Screen = screens?.[name] as ComponentType | undefined;
+      return Screen ? <Screen {...props} /> : null;
     };
   }
   return Object.fromEntries(names.map((name) => [name, standInFor(name)]));
 }
 
-/** Fetches every screen ahead of need, and again those that failed, so that all open at once and with no network. */
+/** Fetches every screen ahead of need, so that all open at once, and with no network. */
 export async function preloadScreens(): Promise<void> {
-  for (const forget of failures) forget();
-  failures.clear();
-  await Promise.allSettled(loaders.map((start) => start()));
+  await Promise.allSettled(loaders.map((fetchScreens) => fetchScreens()));
 }

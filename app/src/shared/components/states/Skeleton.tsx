@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, View, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, View, type ViewStyle } from 'react-native';
 import { avatarSize, makeStyles, radius, space } from '@/styles';
 import { useReducedMotion } from '../../device';
+import { usePulse } from './usePulse';
 
-const PULSE_MS = 800;
+const PULSE_MS = 1_600;
 const ROWS = 5;
 
 /** A grey shape that stands for something still loading. */
@@ -17,20 +18,10 @@ export function Bone(
 /** Pulses its bones. With none given, it draws rows with an avatar and two lines. */
 export function Skeleton({ children }: { children?: ReactNode }): ReactElement {
   const styles = useStyles();
-  const isStill = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isStill) return undefined;
-    const fadeTo = (toValue: number): Animated.CompositeAnimation =>
-      Animated.timing(opacity, { toValue, duration: PULSE_MS, useNativeDriver: Platform.OS !== 'web' });
-    const pulse = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
-    pulse.start();
-    return () => pulse.stop();
-  }, [isStill, opacity]);
+  const pulse = usePulse(PULSE_MS, !useReducedMotion());
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.group, { opacity }]}>
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.group, pulse]}>
       {children ??
         Array.from({ length: ROWS }, (_, index) => (
           <View key={index} style={styles.row}>
