@@ -17,7 +17,7 @@ import { useIsOnline, type SessionStage } from '@/shared/services';
 import { useTheme } from '@/styles';
 import { backgrounds, screensNamed } from './features';
 import { holdLink, linkingFor, takeHeldLink } from './links';
-import { ScreenBoundary } from './ScreenBoundary';
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 
 const Stack = createStackNavigator<RootParams>();
@@ -32,7 +32,7 @@ const STACK_SCREENS: Record<SessionStage, (keyof StackParams)[]> = {
 };
 
 function guarded({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return <Scene>{children}</Scene>;
 }
 
 function Tabs(): ReactElement {
@@ -93,6 +93,8 @@ export function Navigation({ stage }: { stage: SessionStage }): ReactElement | n
           animation: isStill ? 'none' : 'default',
           // Without it a card grows to its content on the web, and its list mounts every row.
           cardStyle: { flex: 1 },
+          // On the web, detaching shrinks a covered screen to nothing, and its list forgets its place.
+          ...(Platform.OS === 'web' && { detachPreviousScreen: false }),
         }}
       >
         {stage === 'signedIn' && <Stack.Screen name="Tabs" component={Tabs} />}
