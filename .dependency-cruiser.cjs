@@ -12,7 +12,7 @@ module.exports = {
       name: 'contract-is-pure',
       comment: 'Both sides run the contract, so it has no I/O and knows neither of them.',
       from: { path: '^contract/', pathNot: TESTS },
-      to: { pathNot: '^contract/|^node_modules/(zod|unicode-segmenter|any-ascii)/' },
+      to: { pathNot: '^contract/|^node_modules/(zod|unicode-segmenter|currency-codes)/' },
     },
     {
       name: 'app-does-not-import-server',
