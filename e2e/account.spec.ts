@@ -1,4 +1,5 @@
 import { api } from '@creative-network/contract';
+import type { Locator } from '@playwright/test';
 import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
 import { onboard, register, signIn } from './support/sign-in.ts';
 
@@ -101,4 +102,33 @@ test('the switcher creates business profiles up to five, and remembers the choic
   await expect(page.getByRole('button', { name: 'Fifth Floor Films, Business, active' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Create business profile' })).toBeDisabled();
   expect((await owner.call(api.getMe)).profiles).toHaveLength(6);
+});
+
+test('onboarding and the switcher work by keyboard alone', async ({ server, open }) => {
+  const page = await open(await server.signIn());
+  async function tabTo(control: Locator) {
+    await expect(control).toBeVisible();
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      expect(await control.evaluate((element) => element === document.activeElement)).toBe(true);
+    }).toPass({ intervals: [0], timeout: 30_000 });
+  }
+
+  await tabTo(page.getByLabel('Name', { exact: true }));
+  await page.keyboard.type('Kay Board');
+  await tabTo(page.getByRole('checkbox', { name: 'Music' }));
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('checkbox', { name: 'Music' })).toBeChecked();
+  const switcher = page.getByRole('button', { name: 'Switch profile' });
+  for (const control of [
+    page.getByRole('button', { name: 'Create profile' }),
+    page.getByRole('tab', { name: 'Menu' }),
+    switcher,
+  ]) {
+    await tabTo(control);
+    await page.keyboard.press('Enter');
+  }
+  await expect(page.getByRole('dialog', { name: 'Switch profile' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(switcher).toBeFocused();
 });

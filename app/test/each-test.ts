@@ -1,5 +1,5 @@
 import { cleanup, configure } from '@testing-library/react-native';
-import { forgetAccount } from '@/shared/services';
+import { forgetAccount, hideToast } from '@/shared/services';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -15,6 +15,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
+  hideToast();
   await forgetAccount();
   expect(errors.splice(0)).toEqual([]);
 });

@@ -1,12 +1,38 @@
 import { api } from '@creative-network/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { Platform } from 'react-native';
 import { keepToken } from '@/shared/device/tokenStore';
 import { openScreen } from '@/shared/routes';
 import { refreshTopics } from '@/shared/services';
 import { account, choose, openApp, person, startApp } from '../../../test/app';
+import { fetchOverNode, registerInSheet } from '../../../test/browser-sheet';
+
+jest.mock('expo-web-browser');
 
 const WELCOME = 'Sign in or create account';
+
+async function signInThroughSheet(name: string, tamper = (url: string) => url) {
+  globalThis.fetch = fetchOverNode;
+  jest.mocked(openAuthSessionAsync).mockImplementationOnce(async (url) => ({
+    type: 'success',
+    url: await registerInSheet(tamper(url), `${name}.${Platform.OS}@example.test`),
+  }));
+  await startApp();
+  fireEvent.press(await screen.findByRole('button', { name: WELCOME }));
+}
+
+test("a first sign-in through the provider's sheet leads to Onboarding", async () => {
+  await signInThroughSheet('first');
+  expect(await screen.findByRole('button', { name: 'Create profile' })).toBeOnTheScreen();
+});
+
+test.each(['nonce', 'state'])('an answer with another %s is refused', async (param) => {
+  await signInThroughSheet(param, (url) => url.replace(`${param}=`, `${param}=other`));
+  expect(await screen.findByText(/^Sign-in failed/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: WELCOME })).toBeOnTheScreen();
+});
 
 test('onboarding refuses a taken handle at its field, then creates the profile', async () => {
   const other = await person();

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { pressOnSpace } from '../../device/pressOnSpace';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -16,6 +17,7 @@ export function Tappable({ label, role = 'button', style, onPress, ...rest }: Ta
       role={role}
       aria-label={label}
       onPress={onPress && (() => onPress())}
+      {...(onPress && role !== 'button' && !rest.disabled && pressOnSpace(onPress))}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

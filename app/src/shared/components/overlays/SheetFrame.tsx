@@ -78,7 +78,7 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }): ReactElem
             ]}
           >
             <View style={styles.head}>
-              <Text role="heading" aria-level={2} variant="heading" style={styles.filled}>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.filled}>
                 {title}
               </Text>
               <IconButton icon="md:close" label="Close" color="secondary" onPress={onClose} />
