@@ -240,3 +240,76 @@ test('a saved search notifies of a new match, which can then be saved', async ({
   await button(page, 'Delete “marionette”').click();
   await expect(shown(page, 'No saved searches')).toBeVisible();
 });
+
+test('removing a role keeps the others whole, and a draft can be set aside or discarded', async ({
+  person,
+}) => {
+  const { page } = await person({}, '/post-job');
+  await fillProject(page, ['Editor', 'Gaffer', 'Composer']);
+  await button(page, 'Remove Gaffer').click();
+  await button(sheet(page), 'Remove').click();
+  await button(page, /^Composer.*From USD 300/).click();
+  await expect(field(page, 'Description')).toHaveValue('We need one good Composer.');
+
+  await page.reload();
+  await button(page, 'Start afresh').click();
+  await sheet(page).getByText('Keep this draft in My jobs').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await field(page, 'Title').fill('Set painter');
+
+  await page.goto('/app/my-jobs?tab=posted');
+  await expect(button(page, /^Set painter/)).toBeVisible();
+  await button(page, /^Salt Road.*2 roles/).click();
+  await button(page, 'Start afresh').click();
+  await sheet(page).getByText('Discard this draft').click();
+  await expect(field(page, 'Title')).toHaveValue('');
+  await page.goto('/app/my-jobs?tab=posted');
+  await expect(shown(page, 'Draft on this device')).toHaveCount(1);
+});
+
+test('a draft that outlived its cover asks for it again, and can be published without', async ({
+  server,
+  person,
+}) => {
+  const { page } = await person({}, '/post-job');
+  await fillProject(page, ['Editor']);
+  const [chooser, uploaded] = [page.waitForEvent('filechooser'), page.waitForResponse('**/media')];
+  await button(page, 'Add cover').click();
+  await (await chooser).setFiles(inputPath('adobe-rgb.jpg'));
+  await expect(button(page, 'Change cover')).toBeVisible();
+  const { id } = await (await uploaded).json();
+  await server.ctx.db.deleteFrom('media').where('id', '=', id).execute();
+
+  await page.reload();
+  await expect(shown(page, /Add it again/)).toBeVisible();
+  await button(page, 'Publish').click();
+  await expect(shown(page, '1 open role')).toBeVisible();
+});
+
+test("a right-to-left studio's job reads in order, and leads from its profile to its project", async ({
+  server,
+  person,
+}) => {
+  const studio = await (await server.person()).studio({ displayName: 'استوديو نور' });
+  await postProject(studio, [{ title: 'Calligrapher', budgetMin: 400, budgetMax: 900, currency: 'EUR' }], {
+    title: '2 Moons',
+  });
+  const { page } = await person({}, '/jobs');
+  await page.getByRole('searchbox').fill('calligrapher');
+  await expect(shown(page, /^1 job$/)).toBeVisible();
+  await expect(shown(page, 'EUR 400–900 fixed fee')).toHaveCSS('direction', 'ltr');
+  const lefts = await shown(page, /استوديو نور.* · 2 Moons/).evaluate(({ firstChild: text }) =>
+    ['نور', '·', '2', 'Moons'].map((part) => {
+      const range = document.createRange();
+      range.setStart(text, text.textContent.indexOf(part));
+      range.setEnd(text, range.startOffset + part.length);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(lefts).toEqual(lefts.toSorted((a, b) => a - b));
+
+  await page.goto(`/app/profiles/${studio.id}?tab=jobs`);
+  await expect(shown(page, 'Calligrapher')).toBeVisible();
+  await button(page, /^2 Moons/).click();
+  await expect(shown(page, 'A short film shot on the river.')).toBeVisible();
+});
