@@ -29,7 +29,7 @@ export function SendField({ label, max, draft, isSending, onSend, ref }: SendFie
         {...{ ref, label, max }}
         placeholder={label}
         hideLabel
-        lines={2}
+        multiline
         value={text}
         onKeyPress={sendOnEnter(send)}
         onChangeText={draft.setText}

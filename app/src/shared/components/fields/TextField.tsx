@@ -1,6 +1,6 @@
 import { countCharacters } from '@creative-network/contract';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { typography, useTheme } from '@/styles';
 import { Text } from '../basics/Text';
 import { Field, useInputStyles, type FieldProps } from './Field';
@@ -12,7 +12,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   value: string;
   /** The limit in characters. Text past it is counted in red, never cut off. */
   max?: number;
-  /** More than one makes it multiline, and this tall. */
+  /** More than one makes it multiline, and at least this tall. It grows with its text. */
   lines?: number;
   prefix?: string;
   /** Inside the box, at the right. */
@@ -46,7 +46,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const look = useInputStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const isMultiline = lines > 1;
+  const isMultiline = lines > 1 || input.multiline === true;
   const isCounted =
     max !== undefined && ((isMultiline && !hideLabel) || input.value.length >= max * COUNTER_FROM);
 
@@ -93,10 +93,12 @@ const styles = StyleSheet.create({
   prefix: { paddingLeft: 12 },
   afterPrefix: { paddingLeft: 3 },
   multiline: {
-    maxHeight: 320,
+    maxHeight: 240,
     paddingTop: 12,
     paddingBottom: 12,
     lineHeight: typography.body.lineHeight,
     textAlignVertical: 'top',
+    // A phone's input grows by itself.
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
 });
