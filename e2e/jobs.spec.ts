@@ -42,7 +42,7 @@ function loseNextReply(page: Page, path: string) {
   );
 }
 
-test("check 3: a job posted after creating a business profile shows the business's name", async ({
+test("acceptance check 3: a job posted after creating a business profile shows the business's name", async ({
   person,
 }) => {
   const { page } = await person({ displayName: 'Ana Reis' }, '/jobs');
@@ -61,7 +61,7 @@ test("check 3: a job posted after creating a business profile shows the business
   await expect(button(page, /Harbour Pictures/)).toBeVisible();
 });
 
-test('check 9: a budget of 400–900 lists the 100–500 job and not the 1,000–2,000 one', async ({
+test('acceptance check 9: a budget of 400–900 lists the 100–500 job and not the 1,000–2,000 one', async ({
   server,
   person,
 }) => {
