@@ -88,7 +88,8 @@ export function Navigation({ stage }: { stage: SessionStage }): ReactElement | n
       <Stack.Navigator
         screenLayout={guarded}
         screenOptions={{
-          ...TransitionPresets.DefaultTransition,
+          // On the web this leaves a covered screen enlarged, and its list then mismeasures which rows show.
+          ...(Platform.OS !== 'web' && TransitionPresets.DefaultTransition),
           headerShown: false,
           animation: isStill ? 'none' : 'default',
           // Without it a card grows to its content on the web, and its list mounts every row.

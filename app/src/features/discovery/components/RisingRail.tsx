@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: space.md },
   line: { gap: space.xs, paddingHorizontal: space.sm },
   bones: { flexDirection: 'row', gap: space.xs, overflow: 'hidden' },
-  creator: { alignItems: 'center', gap: space.xs, width: 72 },
+  creator: { alignItems: 'center', gap: space.xs, width: 78 },
   name: { maxWidth: '100%' },
 });
