@@ -37,6 +37,7 @@ export default defineConfig(
     extends: [js.configs.recommended],
     languageOptions: { globals: globals.node },
   },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [js.configs.recommended, typescript.configs.recommended],

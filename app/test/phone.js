@@ -1,5 +1,4 @@
 // Stand-ins for the native modules that jest-expo leaves empty. Everything above them is the real app.
-/* global jest */
 const http = require('node:http');
 
 // A kept-alive socket would outlive the test that opened it.

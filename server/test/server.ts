@@ -34,7 +34,11 @@ function movableClock() {
 }
 
 /** The real server on loopback, with a database and a data folder of its own. Background tasks run only when asked. */
-export async function startTestServer({ webApp, log = pino({ level: 'error' }), ...overrides }: TestServerOptions = {}) {
+export async function startTestServer({
+  webApp,
+  log = pino({ level: 'error' }),
+  ...overrides
+}: TestServerOptions = {}) {
   const database = await testDatabase();
   const dataDir = await mkdtemp(path.join(tmpdir(), 'creative-network-'));
   const port = await freePort();

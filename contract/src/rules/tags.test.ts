@@ -10,13 +10,23 @@ test.each([
   ['https://example.org/#work and example.org/a#b', []],
   ['# alone', []],
 ])('the tags of %j', (text, tags) => {
-  expect(splitAtTags(text).filter((part) => part.isTag).map((part) => part.text)).toEqual(tags);
+  expect(
+    splitAtTags(text)
+      .filter((part) => part.isTag)
+      .map((part) => part.text),
+  ).toEqual(tags);
 });
 
 test('the parts join up to the text', () => {
   const texts = fc.string({ unit: fc.constantFrom('#', 'a', '1', ' ', '\n', 'é', '/', '👩🏽‍🎨') });
   fc.assert(
-    fc.property(texts, (text) => splitAtTags(text).map((part) => part.text).join('') === text),
+    fc.property(
+      texts,
+      (text) =>
+        splitAtTags(text)
+          .map((part) => part.text)
+          .join('') === text,
+    ),
     { seed: 1 },
   );
 });

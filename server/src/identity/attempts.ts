@@ -21,7 +21,10 @@ export class TooManyAttempts extends Refusal {
 
   constructor(milliseconds: number) {
     const minutes = Math.ceil(milliseconds / MINUTE);
-    super('rate_limited', `Too many attempts. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`);
+    super(
+      'rate_limited',
+      `Too many attempts. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`,
+    );
     this.retryAfterSeconds = Math.ceil(milliseconds / 1000);
   }
 }

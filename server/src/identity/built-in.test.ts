@@ -41,7 +41,11 @@ describe('the built-in provider', () => {
     const { submit } = signInBrowser(server.url);
     await submit({ email: 'taken@example.com', password, register: true });
     const cases: [SignInAttempt, number, string][] = [
-      [{ email: 'taken@example.com', password: 'another one', register: true }, 409, 'already has an account'],
+      [
+        { email: 'taken@example.com', password: 'another one', register: true },
+        409,
+        'already has an account',
+      ],
       [{ email: 'taken@example.com', password: 'another one' }, 400, 'do not match'],
       [{ email: 'unknown@example.com', password }, 400, 'do not match'],
       [{ email: 'new@example.com', password: 'short', register: true }, 400, 'at least 8 characters'],
@@ -49,7 +53,11 @@ describe('the built-in provider', () => {
       [{ email: 'a\0@example.com', password }, 400, 'cannot be saved'],
     ];
     for (const [attempt, status, words] of cases) {
-      expect(await submit(attempt)).toMatchObject({ status, code: null, page: expect.stringContaining(words) });
+      expect(await submit(attempt)).toMatchObject({
+        status,
+        code: null,
+        page: expect.stringContaining(words),
+      });
     }
   });
 
@@ -66,7 +74,10 @@ describe('the built-in provider', () => {
     const { response } = await browser.begin({ redirect_uri: 'https://elsewhere.example/sign-in' });
     expect([response.status, response.headers.get('location')]).toEqual([400, null]);
     const stale = await browser.visit('/oidc/form/gone');
-    expect([stale.status, await stale.text()]).toEqual([400, expect.stringContaining('Start signing in again')]);
+    expect([stale.status, await stale.text()]).toEqual([
+      400,
+      expect.stringContaining('Start signing in again'),
+    ]);
   });
 
   test('limits guesses for a quarter of an hour', async () => {
@@ -96,7 +107,9 @@ describe('the built-in provider', () => {
     const email = 'leaving@example.com';
     const { idToken } = await signIn({ email, password, register: true });
     await server.ctx.db.deleteFrom('accounts').where('email', '=', email).execute();
-    expect(await server.ctx.db.selectFrom('credentials').selectAll().where('email', '=', email).execute()).toEqual([]);
+    expect(
+      await server.ctx.db.selectFrom('credentials').selectAll().where('email', '=', email).execute(),
+    ).toEqual([]);
     expect((await server.anonymous.attempt(api.signIn, { body: { idToken } })).status).toBe(401);
   });
 

@@ -16,7 +16,10 @@ const emailAddress = requiredText('Email', 254)
   .normalize()
   .toLowerCase()
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an email address, like name@example.com');
-const password = z.string('Password is required').min(1, 'Password is required').max(1_024, 'This password is too long');
+const password = z
+  .string('Password is required')
+  .min(1, 'Password is required')
+  .max(1_024, 'This password is too long');
 const signInForm = z.object({ email: emailAddress, password });
 const registerForm = signInForm.extend({
   password: password.refine(
@@ -77,7 +80,11 @@ export async function register(ctx: Context, typed: unknown, address: string): P
 }
 
 export async function emailOf(ctx: Context, subject: string): Promise<string | undefined> {
-  const known = await ctx.db.selectFrom('credentials').select('email').where('id', '=', subject).executeTakeFirst();
+  const known = await ctx.db
+    .selectFrom('credentials')
+    .select('email')
+    .where('id', '=', subject)
+    .executeTakeFirst();
   return known?.email;
 }
 

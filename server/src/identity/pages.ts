@@ -19,7 +19,8 @@ interface Field {
 }
 
 const PRODUCT = 'Creative Network';
-const sourceOf = (inline: string): string => `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
+const sourceOf = (inline: string): string =>
+  `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
 
 export const PAGE_HEADERS = {
   'content-type': 'text/html; charset=utf-8',

@@ -37,7 +37,9 @@ function serveForm(server: FastifyInstance, ctx: Context, engine: Provider): voi
         return reply.code(400).send(problemPage('it was left too long, is already done, or cookies are off'));
       if (!(error instanceof Refusal)) throw error;
       if (error instanceof TooManyAttempts) reply.header('retry-after', error.retryAfterSeconds);
-      return reply.code(error.status).send(formPage({ registering, email: request.body?.email, problem: error.body }));
+      return reply
+        .code(error.status)
+        .send(formPage({ registering, email: request.body?.email, problem: error.body }));
     }
   }
 

@@ -32,7 +32,11 @@ function clients(publicUrl: string): ClientMetadata[] {
       : { redirect_uris: [`${publicUrl}/app/${SIGN_IN_PATH}`] };
   return [
     { ...web, client_id: CLIENT_IDS.web },
-    { client_id: CLIENT_IDS.native, application_type: 'native', redirect_uris: [`${APP_SCHEME}://${SIGN_IN_PATH}`] },
+    {
+      client_id: CLIENT_IDS.native,
+      application_type: 'native',
+      redirect_uris: [`${APP_SCHEME}://${SIGN_IN_PATH}`],
+    },
   ];
 }
 

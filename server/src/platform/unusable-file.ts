@@ -14,7 +14,10 @@ export class UnusableFile extends Error {
 }
 
 export function damaged(noun: string, cause?: unknown): UnusableFile {
-  return new UnusableFile({ kind: 'unreadable', message: `This ${noun} is damaged and cannot be opened` }, cause);
+  return new UnusableFile(
+    { kind: 'unreadable', message: `This ${noun} is damaged and cannot be opened` },
+    cause,
+  );
 }
 
 export function checkLimit(brokenLimit: string | null): void {

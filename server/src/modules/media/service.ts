@@ -65,7 +65,12 @@ export async function uploadMedia(ctx: Context, owner: Owner, incoming: Incoming
 
     await inTransaction(ctx, async (tx) => {
       // Locking the account makes racing uploads count one after the other.
-      await tx.db.selectFrom('accounts').select('id').where('id', '=', owner.accountId).forNoKeyUpdate().execute();
+      await tx.db
+        .selectFrom('accounts')
+        .select('id')
+        .where('id', '=', owner.accountId)
+        .forNoKeyUpdate()
+        .execute();
       await checkRoom(tx, owner, prepared.sizeBytes);
       await tx.db
         .insertInto('media')

@@ -9,7 +9,10 @@ const server = useServer();
 const times = (count, make) => Promise.all(Array.from({ length: count }, make));
 
 async function stored(post) {
-  const { rows } = await sql`select like_count, comment_count, share_count, engagement from posts where id = ${post.id}`.execute(server.ctx.db);
+  const { rows } =
+    await sql`select like_count, comment_count, share_count, engagement from posts where id = ${post.id}`.execute(
+      server.ctx.db,
+    );
   return rows[0];
 }
 
@@ -21,11 +24,14 @@ async function recounted(post) {
       union all select author_id, 'comment' from comments where post_id = ${post.id} and deleted_at is null
       union all select author_id, 'share' from posts where shared_post_id = ${post.id} and deleted_at is null
     ) kind join profiles on profiles.id = kind.profile_id`.execute(server.ctx.db);
-  const count = (name, account) => rows.filter((row) => row.name === name && (!account || row.account_id === account)).length;
+  const count = (name, account) =>
+    rows.filter((row) => row.name === name && (!account || row.account_id === account)).length;
   const author = await accountOf(post.author);
   const others = [...new Set(rows.map((row) => row.account_id))].filter((account) => account !== author);
   const part = (account) =>
-    Math.min(count('like', account), 1) + 2 * Math.min(count('comment', account), 3) + 3 * Math.min(count('share', account), 1);
+    Math.min(count('like', account), 1) +
+    2 * Math.min(count('comment', account), 3) +
+    3 * Math.min(count('share', account), 1);
   return {
     like_count: count('like'),
     comment_count: count('comment'),
@@ -35,11 +41,20 @@ async function recounted(post) {
 }
 
 async function accountOf(profile) {
-  return (await server.ctx.db.selectFrom('profiles').select('account_id').where('id', '=', profile.id).executeTakeFirst()).account_id;
+  return (
+    await server.ctx.db
+      .selectFrom('profiles')
+      .select('account_id')
+      .where('id', '=', profile.id)
+      .executeTakeFirst()
+  ).account_id;
 }
 
 async function purge(profile) {
-  await server.ctx.db.deleteFrom('accounts').where('id', '=', await accountOf(profile)).execute();
+  await server.ctx.db
+    .deleteFrom('accounts')
+    .where('id', '=', await accountOf(profile))
+    .execute();
 }
 
 test("the author's six likes add nothing, and one stranger's five shares and ten comments add nine", async () => {
@@ -61,7 +76,11 @@ const ACTIONS = {
 };
 
 test('counters equal the rows after racing writes, and after each account is purged', async () => {
-  const step = fc.record({ action: fc.constantFrom(...Object.keys(ACTIONS)), who: fc.nat(5), post: fc.nat(1) });
+  const step = fc.record({
+    action: fc.constantFrom(...Object.keys(ACTIONS)),
+    who: fc.nat(5),
+    post: fc.nat(1),
+  });
   await fc.assert(
     fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 60 }), async (steps) => {
       const people = await times(3, () => server.person());
@@ -75,7 +94,10 @@ test('counters equal the rows after racing writes, and after each account is pur
         expect(await stored(posts[0])).toEqual(await recounted(posts[0]));
       }
       await purge(people[0]);
-      const left = await sql`select from post_tallies where post_id = any(${posts.map(({ id }) => id)})`.execute(server.ctx.db);
+      const left =
+        await sql`select from post_tallies where post_id = any(${posts.map(({ id }) => id)})`.execute(
+          server.ctx.db,
+        );
       expect(left.rows).toEqual([]);
     }),
     { seed: 4, numRuns: 6, endOnFailure: true },

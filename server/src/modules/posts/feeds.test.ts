@@ -26,30 +26,43 @@ test('Home pages through exactly the posts of the reader, their connections and 
     !deleted && author !== 3 && group !== 3 && (author <= 2 || group === 1);
 
   // Few distinct times make ties, and a crowd of strangers' posts makes skimming fall short.
-  const post = fc.record({ author: fc.nat(6), group: fc.nat(3), minute: fc.nat(9), deleted: fc.nat(5).map((n) => n === 0) });
+  const post = fc.record({
+    author: fc.nat(6),
+    group: fc.nat(3),
+    minute: fc.nat(9),
+    deleted: fc.nat(5).map((n) => n === 0),
+  });
   const crowd = fc.record({ size: fc.constantFrom(0, 55, 80), minute: fc.nat(10) });
   await fc.assert(
-    fc.asyncProperty(fc.array(post, { minLength: 1, maxLength: 60, size: 'max' }), crowd, fc.integer({ min: 1, max: 8 }), async (some, { size, minute }, limit) => {
-      const posts = [...some, ...Array(size).fill({ author: 6, group: 0, minute })].map((each) => ({ ...each, id: randomUUID() }));
-      await server.ctx.db.deleteFrom('posts').execute();
-      await server.ctx.db
-        .insertInto('posts')
-        .values(
-          posts.map((each) => ({
-            id: each.id,
-            author_id: authors[each.author].id,
-            account_id: randomUUID(),
-            group_id: groups[each.group]?.id,
-            is_private: groups[each.group]?.privacy === 'private',
-            text: 'A study',
-            created_at: new Date(Date.UTC(2027, 0, 1, 0, each.minute)),
-            deleted_at: each.deleted ? new Date() : null,
-          })),
-        )
-        .execute();
-      const expected = posts.filter(belongs).sort((a, b) => b.minute - a.minute || (a.id < b.id ? 1 : -1));
-      expect(idsOf(await reader.all(api.getFeed, { query: { limit } }))).toEqual(idsOf(expected));
-    }),
+    fc.asyncProperty(
+      fc.array(post, { minLength: 1, maxLength: 60, size: 'max' }),
+      crowd,
+      fc.integer({ min: 1, max: 8 }),
+      async (some, { size, minute }, limit) => {
+        const posts = [...some, ...Array(size).fill({ author: 6, group: 0, minute })].map((each) => ({
+          ...each,
+          id: randomUUID(),
+        }));
+        await server.ctx.db.deleteFrom('posts').execute();
+        await server.ctx.db
+          .insertInto('posts')
+          .values(
+            posts.map((each) => ({
+              id: each.id,
+              author_id: authors[each.author].id,
+              account_id: randomUUID(),
+              group_id: groups[each.group]?.id,
+              is_private: groups[each.group]?.privacy === 'private',
+              text: 'A study',
+              created_at: new Date(Date.UTC(2027, 0, 1, 0, each.minute)),
+              deleted_at: each.deleted ? new Date() : null,
+            })),
+          )
+          .execute();
+        const expected = posts.filter(belongs).sort((a, b) => b.minute - a.minute || (a.id < b.id ? 1 : -1));
+        expect(idsOf(await reader.all(api.getFeed, { query: { limit } }))).toEqual(idsOf(expected));
+      },
+    ),
     { seed: 5, numRuns: 25 },
   );
 });
@@ -64,5 +77,8 @@ test('between pages a new post moves nothing, and a block or a deletion takes ef
   await publish(friend);
   await block(reader, troll);
   await friend.call(api.deletePost, { params: { id: posts[2].id } });
-  expect(await reader.call(api.getFeed, { query: { cursor } })).toMatchObject({ items: [{ id: posts[0].id }], nextCursor: null });
+  expect(await reader.call(api.getFeed, { query: { cursor } })).toMatchObject({
+    items: [{ id: posts[0].id }],
+    nextCursor: null,
+  });
 });

@@ -15,7 +15,10 @@ const at = ({ id }) => ({ params: { id } });
 const read = (reader, post) => reader.call(api.getPost, at(post));
 
 async function isFoundBy(post, tsquery) {
-  const { rows } = await sql`select from posts where id = ${post.id} and search @@ ${tsquery}::tsquery`.execute(server.ctx.db);
+  const { rows } =
+    await sql`select from posts where id = ${post.id} and search @@ ${tsquery}::tsquery`.execute(
+      server.ctx.db,
+    );
   return rows.length === 1;
 }
 
@@ -29,14 +32,20 @@ describe('publishing', () => {
 
     const [top] = (await mira.call(api.getFeed)).items;
     expect(top).toMatchObject({ authorId: mira.id, mediaIds, isOwn: true, likeCount: 0, liked: false });
-    expect(top.media.map(({ kind, alt }) => [kind, alt])).toEqual([['image', null], ['image', 'Four squares'], ['document', null]]);
+    expect(top.media.map(({ kind, alt }) => [kind, alt])).toEqual([
+      ['image', null],
+      ['image', 'Four squares'],
+      ['document', null],
+    ]);
   });
 
   test('bad input names its field and makes no post', async () => {
     const [mira, tomas] = await people(2);
     const fieldsOf = async (body) => (await mira.attempt(api.createPost, { body })).body.fields;
     expect(await fieldsOf({ text: ' \n' })).toEqual({ text: 'Write something or add an attachment' });
-    expect(await fieldsOf({ text: 'a'.repeat(3001) })).toEqual({ text: 'A post can be at most 3,000 characters' });
+    expect(await fieldsOf({ text: 'a'.repeat(3001) })).toEqual({
+      text: 'A post can be at most 3,000 characters',
+    });
     expect(await fieldsOf({ mediaIds: Array.from({ length: 11 }, () => randomUUID()) })).toEqual({
       mediaIds: 'A post can have at most 10 attachments',
     });
@@ -53,7 +62,9 @@ describe('publishing', () => {
     const mira = await server.person();
     const clientId = randomUUID();
     const [post] = await Promise.all([1, 2].map(() => publish(mira, { clientId })));
-    await Promise.all([1, 2].map(() => mira.call(api.createComment, { ...at(post), body: { clientId, text: 'Hi' } })));
+    await Promise.all(
+      [1, 2].map(() => mira.call(api.createComment, { ...at(post), body: { clientId, text: 'Hi' } })),
+    );
     expect(await mira.all(api.getFeed)).toMatchObject([{ id: post.id, commentCount: 1 }]);
   });
 
@@ -66,8 +77,13 @@ describe('publishing', () => {
   test('text and alt text are findable, and a tag only as that exact tag', async () => {
     const mira = await server.person();
     const { id } = await mira.upload();
-    const post = await publish(mira, { text: 'Harbour at dawn #SãoPaulo', mediaIds: [id], alts: { [id]: 'Red cranes' } });
-    for (const typed of ['harb', 'cranes', 'saopaulo']) expect(await isFoundBy(post, searchTerms(typed))).toBe(true);
+    const post = await publish(mira, {
+      text: 'Harbour at dawn #SãoPaulo',
+      mediaIds: [id],
+      alts: { [id]: 'Red cranes' },
+    });
+    for (const typed of ['harb', 'cranes', 'saopaulo'])
+      expect(await isFoundBy(post, searchTerms(typed))).toBe(true);
     expect(await isFoundBy(post, tagTerms('#saopaulo')[0])).toBe(true);
     for (const typed of ['#sao', '#harbour']) expect(await isFoundBy(post, tagTerms(typed)[0])).toBe(false);
   });
@@ -77,12 +93,24 @@ describe('editing and deleting', () => {
   test('an edit keeps what it leaves out, and cannot empty the post', async () => {
     const mira = await server.person();
     const { id } = await mira.upload();
-    const post = await publish(mira, { text: 'Draft', mediaIds: [id], alts: { [id]: 'Cranes' }, discipline: 'film' });
+    const post = await publish(mira, {
+      text: 'Draft',
+      mediaIds: [id],
+      alts: { [id]: 'Cranes' },
+      discipline: 'film',
+    });
     const edited = await mira.call(api.updatePost, { ...at(post), body: { text: 'Final' } });
-    expect(edited).toMatchObject({ text: 'Final', media: [{ id, alt: 'Cranes' }], discipline: 'film', editedAt: expect.any(String) });
+    expect(edited).toMatchObject({
+      text: 'Final',
+      media: [{ id, alt: 'Cranes' }],
+      discipline: 'film',
+      editedAt: expect.any(String),
+    });
     expect(await isFoundBy(post, searchTerms('final cranes'))).toBe(true);
     expect(await isFoundBy(post, searchTerms('draft'))).toBe(false);
-    expect((await mira.attempt(api.updatePost, { ...at(post), body: { text: '', mediaIds: [] } })).status).toBe(400);
+    expect(
+      (await mira.attempt(api.updatePost, { ...at(post), body: { text: '', mediaIds: [] } })).status,
+    ).toBe(400);
   });
 
   test("only the author's account edits; it or the group's admin deletes", async () => {
@@ -90,7 +118,9 @@ describe('editing and deleting', () => {
     const group = await makeGroup(admin, {}, [mira, member]);
     const [inGroup, outside] = [await publish(mira, { groupId: group.id }), await publish(mira)];
     expect(await read(admin, inGroup)).toMatchObject({ isOwn: false, canDelete: true });
-    expect((await admin.attempt(api.updatePost, { ...at(inGroup), body: { text: 'Mine' } })).status).toBe(403);
+    expect((await admin.attempt(api.updatePost, { ...at(inGroup), body: { text: 'Mine' } })).status).toBe(
+      403,
+    );
     expect((await member.attempt(api.deletePost, at(inGroup))).status).toBe(403);
     expect((await admin.attempt(api.deletePost, at(outside))).status).toBe(403);
 
@@ -119,7 +149,10 @@ describe('sharing and groups', () => {
     const [mira, tomas, ada] = await people(3);
     const post = await publish(mira);
     const first = await share(tomas, post);
-    expect(await share(ada, first)).toMatchObject({ sharedPostId: post.id, sharedPost: { author: { id: mira.id } } });
+    expect(await share(ada, first)).toMatchObject({
+      sharedPostId: post.id,
+      sharedPost: { author: { id: mira.id } },
+    });
     expect((await read(mira, post)).shareCount).toBe(2);
     await block(mira, ada);
     expect((await read(ada, first)).sharedPost).toBeNull();
@@ -131,16 +164,30 @@ describe('sharing and groups', () => {
     const group = await makeGroup(admin, { privacy: 'private' }, [member]);
     const post = await publish(admin, { groupId: group.id, mediaIds: [(await admin.upload()).id] });
 
-    expect(await member.all(api.listGroupPosts, at(group))).toMatchObject([{ id: post.id, group: { name: group.name } }]);
+    expect(await member.all(api.listGroupPosts, at(group))).toMatchObject([
+      { id: post.id, group: { name: group.name } },
+    ]);
     expect((await read(member, post)).media[0].url).toContain('expires=');
     expect((await member.attempt(api.createPost, { body: { sharedPostId: post.id } })).status).toBe(403);
 
-    for (const endpoint of [api.getPost, api.likePost, api.unlikePost, api.savePost, api.listLikers, api.listComments, api.deletePost]) {
+    for (const endpoint of [
+      api.getPost,
+      api.likePost,
+      api.unlikePost,
+      api.savePost,
+      api.listLikers,
+      api.listComments,
+      api.deletePost,
+    ]) {
       expect((await outsider.attempt(endpoint, at(post))).status).toBe(404);
     }
-    expect((await outsider.attempt(api.createComment, { ...at(post), body: { text: 'Hi' } })).status).toBe(404);
+    expect((await outsider.attempt(api.createComment, { ...at(post), body: { text: 'Hi' } })).status).toBe(
+      404,
+    );
     expect((await outsider.attempt(api.listGroupPosts, at(group))).status).toBe(404);
-    expect((await outsider.attempt(api.createPost, { body: { text: 'Hi', groupId: group.id } })).status).toBe(403);
+    expect((await outsider.attempt(api.createPost, { body: { text: 'Hi', groupId: group.id } })).status).toBe(
+      403,
+    );
     expect(await outsider.all(api.getFeed)).toEqual([]);
     expect(await outsider.all(api.listProfilePosts, at(admin))).toEqual([]);
   });
@@ -167,8 +214,12 @@ describe('likes, comments and saves', () => {
     const [mira, tomas, ...fans] = await people(9);
     const post = await publish(mira);
     await Promise.all(fans.map((fan) => like(fan, post)));
-    expect(await Promise.all([like(tomas, post), like(tomas, post)])).toEqual(Array(2).fill({ liked: true, likeCount: 8 }));
-    expect(await mira.all(api.listNotifications)).toMatchObject([{ type: 'like', count: 8, actorId: tomas.id }]);
+    expect(await Promise.all([like(tomas, post), like(tomas, post)])).toEqual(
+      Array(2).fill({ liked: true, likeCount: 8 }),
+    );
+    expect(await mira.all(api.listNotifications)).toMatchObject([
+      { type: 'like', count: 8, actorId: tomas.id },
+    ]);
 
     await mira.call(api.readAllNotifications);
     expect(await tomas.call(api.unlikePost, at(post))).toEqual({ liked: false, likeCount: 7 });
@@ -192,7 +243,9 @@ describe('likes, comments and saves', () => {
     const [mira, tomas] = await people(2);
     const post = await publish(mira);
     for (const text of [' ', 'a'.repeat(1001)]) {
-      expect((await tomas.attempt(api.createComment, { ...at(post), body: { text } })).body.fields).toHaveProperty('text');
+      expect(
+        (await tomas.attempt(api.createComment, { ...at(post), body: { text } })).body.fields,
+      ).toHaveProperty('text');
     }
     const comment = await commentOn(tomas, post, 'a'.repeat(1000));
     expect(await mira.all(api.listNotifications)).toMatchObject([{ type: 'comment', targetId: post.id }]);

@@ -1,4 +1,4 @@
-import { type Kysely, type Migration, sql } from 'kysely';
+import { type Kysely, type Migration, sql, type QueryExecutorProvider } from 'kysely';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error.ts';
 
@@ -6,7 +6,7 @@ export type Migrations = Record<string, Migration>;
 
 export const MIGRATIONS_TABLE = 'migrations';
 
-export async function appliedMigrations<Tables>(db: Kysely<Tables>): Promise<string[]> {
+export async function appliedMigrations(db: QueryExecutorProvider): Promise<string[]> {
   const { rows } = await sql<{
     name: string;
   }>`select name from ${sql.id(MIGRATIONS_TABLE)} order by name`.execute(db);

@@ -33,6 +33,13 @@ export function Byline({ author, detail, small }: BylineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  byline: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: size.target },
+  byline: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+  },
   words: { flex: 1 },
 });

@@ -24,13 +24,26 @@ export function LikeButton({ like, size, color, style, children }: LikeButtonPro
     like.set(!like.liked);
     if (like.liked || isStill) return;
     scale.setValue(0.5);
-    Animated.spring(scale, { toValue: 1, friction: 4, tension: 160, useNativeDriver: Platform.OS !== 'web' }).start();
+    Animated.spring(scale, {
+      toValue: 1,
+      friction: 4,
+      tension: 160,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
   }
 
   return (
-    <Tappable label={`${like.liked ? 'Unlike' : 'Like'}, ${plural(like.count, 'like')}`} onPress={toggle} style={style}>
+    <Tappable
+      label={`${like.liked ? 'Unlike' : 'Like'}, ${plural(like.count, 'like')}`}
+      onPress={toggle}
+      style={style}
+    >
       <Animated.View style={{ transform: [{ scale }] }}>
-        <Icon name={like.liked ? 'heart' : 'heart-outline'} size={size} color={like.liked ? 'heart' : color} />
+        <Icon
+          name={like.liked ? 'heart' : 'heart-outline'}
+          size={size}
+          color={like.liked ? 'heart' : color}
+        />
       </Animated.View>
       {children}
     </Tappable>

@@ -9,7 +9,13 @@ export function PostText({ text, ...look }: TextProps & { text: string }): React
     <Text variant="small" {...look}>
       {splitAtTags(text).map((part, index) =>
         part.isTag ? (
-          <Text key={index} role="link" weight="semibold" color="brand" onPress={() => openScreen('Search', { q: part.text })}>
+          <Text
+            key={index}
+            role="link"
+            weight="semibold"
+            color="brand"
+            onPress={() => openScreen('Search', { q: part.text })}
+          >
             {part.text}
           </Text>
         ) : (

@@ -23,10 +23,18 @@ export function SharedPostCard({ post, width }: { post: SharedPost | null; width
     <View style={[styles.card, !endsInPicture && styles.padded]}>
       <View style={styles.head}>
         <Byline small author={post.author} detail={formatAgo(post.createdAt)} />
-        <IconButton icon="chevron-forward" label="Open the original post" color="secondary" size={20} onPress={open} />
+        <IconButton
+          icon="chevron-forward"
+          label="Open the original post"
+          color="secondary"
+          size={20}
+          onPress={open}
+        />
       </View>
       {post.text !== '' && <PostText text={post.text} numberOfLines={4} style={styles.text} />}
-      {post.media.length > 0 && <MediaCarousel media={post.media} width={width - 2 * BORDER} onPress={open} />}
+      {post.media.length > 0 && (
+        <MediaCarousel media={post.media} width={width - 2 * BORDER} onPress={open} />
+      )}
     </View>
   );
 }

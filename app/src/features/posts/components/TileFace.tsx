@@ -54,7 +54,11 @@ export function TileFace({ media, text, width }: TileFaceProps): ReactElement {
   const isDocument = cover.kind === 'document';
   return (
     <View>
-      <MediaThumbnail media={cover} width={width} height={Math.round(isDocument ? width : width / tileRatio(cover))} />
+      <MediaThumbnail
+        media={cover}
+        width={width}
+        height={Math.round(isDocument ? width : width / tileRatio(cover))}
+      />
       {isDocument && <Pill text="PDF" style={styles.kind} />}
       {media.length > 1 && <Pill icon="copy" text={String(media.length)} style={styles.count} />}
     </View>
@@ -62,7 +66,12 @@ export function TileFace({ media, text, width }: TileFaceProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  quotation: { justifyContent: 'space-between', overflow: 'hidden', padding: space.md, backgroundColor: colors.brandSoft },
+  quotation: {
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    padding: space.md,
+    backgroundColor: colors.brandSoft,
+  },
   mark: { marginLeft: -space.xs, transform: [{ rotate: '180deg' }] },
   kind: { top: space.sm, left: space.sm },
   count: { top: space.sm, right: space.sm },

@@ -7,7 +7,10 @@ const GAP = space.sm;
 const NARROWEST_WHEN_WIDE = 220;
 const BONE_RATIOS = [0.65, 1, 0.8, 1.1, 0.7];
 
-export interface TileGridProps<Item> extends Omit<PagedListProps<Item>, 'renderItem' | 'columns' | 'masonry' | 'inset' | 'gap'> {
+export interface TileGridProps<Item> extends Omit<
+  PagedListProps<Item>,
+  'renderItem' | 'columns' | 'masonry' | 'inset' | 'gap'
+> {
   renderTile: (item: Item, width: number) => ReactElement | null;
 }
 
@@ -18,7 +21,11 @@ function GridSkeleton({ columns }: { columns: number }): ReactElement {
         {Array.from({ length: columns }, (_, column) => (
           <View key={column} style={styles.column}>
             {[0, 1, 2].map((row) => (
-              <Bone key={row} aspectRatio={BONE_RATIOS[(column * 3 + row) % BONE_RATIOS.length]} borderRadius={radius.tile} />
+              <Bone
+                key={row}
+                aspectRatio={BONE_RATIOS[(column * 3 + row) % BONE_RATIOS.length]}
+                borderRadius={radius.tile}
+              />
             ))}
           </View>
         ))}
@@ -36,7 +43,10 @@ export function TileGrid<Item>({ renderTile, ...list }: TileGridProps<Item>): Re
   const tileWidth = (width - GAP * (columns + 1)) / columns;
   return (
     // A screen under another measures 0 on the web, which would lose the reader's place.
-    <View style={styles.grid} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}>
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasured(layout.width)}
+    >
       <PagedList
         skeleton={<GridSkeleton columns={columns} />}
         {...list}

@@ -38,8 +38,16 @@ export function usePostMenu(post: Post, onGone?: () => void): PostMenu {
     open: (...first) =>
       showMenu(titleOf(post), [
         ...first,
-        post.isOwn && { label: 'Edit post', icon: 'create-outline', onPress: () => openScreen('Composer', { postId }) },
-        { label: 'Share link', icon: 'link-outline', onPress: () => shareLink(linkTo('PostDetail', { postId }), titleOf(post)) },
+        post.isOwn && {
+          label: 'Edit post',
+          icon: 'create-outline',
+          onPress: () => openScreen('Composer', { postId }),
+        },
+        {
+          label: 'Share link',
+          icon: 'link-outline',
+          onPress: () => shareLink(linkTo('PostDetail', { postId }), titleOf(post)),
+        },
         ...safety.actions,
         post.canDelete && {
           label: 'Delete post',

@@ -4,7 +4,11 @@ import { useActiveProfile } from '@/shared/services';
 import { makeWish, useGranted, useUnsent, wishKey, type Mark } from './outbox';
 
 /** The active profile's heart or bookmark on a post, with what the server has yet to show laid over it. */
-export function useMark(postId: string, mark: Mark, served: boolean): [value: boolean, set: (value: boolean) => void] {
+export function useMark(
+  postId: string,
+  mark: Mark,
+  served: boolean,
+): [value: boolean, set: (value: boolean) => void] {
   const subject = { profileId: useActiveProfile().id, postId, mark };
   const key = wishKey(subject);
   const unsent = useUnsent((wishes) => wishes[key]?.value);

@@ -21,6 +21,10 @@ export function summaryOf(text: string): string {
 export function excerptOf(text: string): string {
   const lines = text.split('\n');
   const letters = Array.from(lines.slice(0, EXCERPT_LINES).join('\n'));
-  if (letters.length <= EXCERPT_LENGTH) return lines.length > EXCERPT_LINES ? `${letters.join('').trimEnd()}…` : text;
-  return `${letters.slice(0, EXCERPT_LENGTH).join('').replace(/\s+\S{0,40}$/, '')}…`;
+  if (letters.length <= EXCERPT_LENGTH)
+    return lines.length > EXCERPT_LINES ? `${letters.join('').trimEnd()}…` : text;
+  return `${letters
+    .slice(0, EXCERPT_LENGTH)
+    .join('')
+    .replace(/\s+\S{0,40}$/, '')}…`;
 }

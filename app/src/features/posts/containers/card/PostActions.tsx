@@ -41,14 +41,27 @@ function canBeShared(post: Post): boolean {
 }
 
 /** All four keep to the left, so that Home's floating button never lies over one. */
-export function PostActions({ post, like, onComment }: { post: Post; like: Like; onComment: () => void }): ReactElement {
+export function PostActions({
+  post,
+  like,
+  onComment,
+}: {
+  post: Post;
+  like: Like;
+  onComment: () => void;
+}): ReactElement {
   const [saved, setSaved] = useMark(post.id, 'saved', post.saved);
   return (
     <View style={styles.row}>
       <LikeButton like={like} size={ICON + 1} color="text" style={styles.action}>
         <Count count={like.count} />
       </LikeButton>
-      <Action icon="chatbubble-outline" label={`Comment, ${plural(post.commentCount, 'comment')}`} count={post.commentCount} onPress={onComment} />
+      <Action
+        icon="chatbubble-outline"
+        label={`Comment, ${plural(post.commentCount, 'comment')}`}
+        count={post.commentCount}
+        onPress={onComment}
+      />
       {canBeShared(post) && (
         <Action
           icon="paper-plane-outline"
@@ -57,12 +70,24 @@ export function PostActions({ post, like, onComment }: { post: Post; like: Like;
           onPress={() => openScreen('Composer', { sharePostId: post.sharedPostId ?? post.id })}
         />
       )}
-      <Action icon={saved ? 'bookmark' : 'bookmark-outline'} label={saved ? 'Unsave' : 'Save'} isOn={saved} onPress={() => setSaved(!saved)} />
+      <Action
+        icon={saved ? 'bookmark' : 'bookmark-outline'}
+        label={saved ? 'Unsave' : 'Save'}
+        isOn={saved}
+        onPress={() => setSaved(!saved)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  action: { flexDirection: 'row', alignItems: 'center', gap: space.xs, minWidth: size.target, minHeight: size.target, paddingHorizontal: space.sm },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minWidth: size.target,
+    minHeight: size.target,
+    paddingHorizontal: space.sm,
+  },
 });
