@@ -49,3 +49,11 @@ test('a kind that is turned off in Settings stops arriving', async ({ server, pe
   await commentOn(fan, post);
   expect(await mira.all(api.listNotifications)).toMatchObject([{ type: 'comment' }]);
 });
+
+test('a right-to-left name does not turn its sentence round', async ({ server, person }) => {
+  const mira = await person({}, '/notifications');
+  await request(await server.person({ displayName: 'استوديو نور' }), mira);
+  const name = await shown(mira.page, 'استوديو نور').boundingBox();
+  const sentence = await shown(mira.page, 'wants to connect').boundingBox();
+  expect(name.x).toBeCloseTo(sentence.x, 0);
+});

@@ -21,7 +21,8 @@ export function Text({ variant, color, weight, align, style, children, ...rest }
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        !isNested && { color: colors.text },
+        // Otherwise a browser lets a right-to-left name at the start turn the whole sentence round.
+        !isNested && { color: colors.text, writingDirection: 'ltr' },
         variant ? typography[variant] : !isNested && typography.body,
         color && { color: colors[color] },
         weight && { fontFamily: fonts[weight] },
