@@ -4,9 +4,10 @@ import { openApp, person } from '../../../test/app';
 
 test('Discovery shows a stranger’s work, narrows it by discipline and leads on to Fresh', async () => {
   const stranger = await person({ displayName: 'Mira Stage', disciplines: ['theater'] });
-  await stranger.call(api.createPost, { body: { text: 'A paper forest' } });
+  const text = `A paper forest, ${Date.now()}`;
+  await stranger.call(api.createPost, { body: { text } });
   await openApp(await person(), 'Discovery');
-  const tile = { name: 'Post by Mira Stage: A paper forest' };
+  const tile = { name: `Post by Mira Stage: ${text}` };
 
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Theater' }));
   expect(await screen.findByText("That's all of this week in Theater")).toBeOnTheScreen();
