@@ -1,0 +1,64 @@
+import { api } from '@creative-network/contract';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openScreen } from '@/shared/routes';
+import { choose, openApp, person } from '../../../test/app';
+
+const JOB = { description: 'Paint the wall.', artType: 'visual_art', jobType: 'freelance' } as const;
+// A press returns its handler's promise, which may wait for a dialog that only the next step answers.
+const press = async (text: string) => void fireEvent.press(await screen.findByText(text));
+const pressIcon = async (label: string) => void fireEvent.press(await screen.findByLabelText(label));
+
+test('the list is filtered by a typed budget, and a job is saved and opened from it', async () => {
+  const [poster, reader] = [await person(), await person()];
+  // Other tests post to the same server.
+  const location = `Town ${poster.id.slice(0, 8)}`;
+  await poster.call(api.createJob, {
+    body: { ...JOB, title: 'Small mural', location, budgetMin: 100, budgetMax: 1_500 },
+  });
+  await poster.call(api.createJob, { body: { ...JOB, title: 'Large mural', location, budgetMin: 3_000 } });
+  await openApp(reader, 'Jobs');
+
+  await pressIcon('Filters');
+  fireEvent.changeText(await screen.findByLabelText('Location'), location);
+  fireEvent.changeText(screen.getByLabelText('Minimum'), '1,400');
+  fireEvent.changeText(screen.getByLabelText('Maximum'), '$2000');
+  await press('Show 1 job');
+  await waitFor(() => expect(screen.getAllByText(/ mural$/)).toHaveLength(1));
+
+  await pressIcon('Save Small mural');
+  await waitFor(async () => expect((await reader.call(api.listSavedJobs)).items).toHaveLength(1));
+  fireEvent.press(screen.getByText('Small mural'));
+  expect(await screen.findByText('Apply')).toBeOnTheScreen();
+});
+
+test('a duplicate is refused at its field, corrected, published and closed', async () => {
+  const poster = await person();
+  const original = await poster.call(api.createJob, {
+    body: { ...JOB, title: 'Sign writer', budgetMin: 25.5 },
+  });
+  await openApp(poster, 'JobForm', { copyJobId: original.id });
+
+  expect(await screen.findByLabelText('Minimum')).toHaveDisplayValue('25.50');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Gilder');
+  fireEvent.changeText(screen.getByLabelText('Maximum'), '20');
+  await press('Publish');
+  expect(await screen.findAllByText('The maximum cannot be below the minimum')).not.toHaveLength(0);
+  fireEvent.changeText(screen.getByLabelText('Maximum'), '40');
+  await press('Publish');
+
+  await press('Close');
+  await choose('Close job');
+  expect(await screen.findByText('Reopen')).toBeOnTheScreen();
+  expect((await poster.call(api.listPostedJobs, { query: { status: 'closed' } })).items).toMatchObject([
+    { title: 'Gilder', budgetMin: 25.5, budgetMax: 40 },
+  ]);
+});
+
+test("a project's unfinished roles are listed under Posted", async () => {
+  await openApp(await person(), 'JobForm');
+  fireEvent.press(await screen.findByRole('tab', { name: 'A project' }));
+  fireEvent.changeText(await screen.findByLabelText('Project title'), 'Salt Road');
+  await press('Add role');
+  act(() => openScreen('MyJobs', { tab: 'posted' }));
+  expect(await screen.findByText('Draft on this device · 2 roles')).toBeOnTheScreen();
+});
