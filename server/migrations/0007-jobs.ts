@@ -1,7 +1,8 @@
 // One index each, because the planner passes over a single one that leads with art_type.
 const NEWEST_OF_EACH_ART = ['visual_art', 'design', 'photography', 'film', 'music', 'theater', 'other'].map(
   (art) =>
-    `create index jobs_newest_${art} on jobs (created_at desc, id desc) where status = 'open' and art_type = '${art}';`,
+    `create index jobs_newest_${art} on jobs (created_at desc, id desc) include (open_until, word_bits)
+    where status = 'open' and art_type = '${art}';`,
 );
 
 export default /* sql */ `
@@ -18,6 +19,20 @@ export default /* sql */ `
   );
   create index projects_poster on projects (poster_id, created_at desc, id desc);
   create trigger forget after delete on projects for each row execute function forget_subject();
+
+  -- A Bloom filter of how the words begin. A text can match a search only if it has every bit that the search has.
+  create function word_bits(words tsvector) returns bit(1024) language plpgsql immutable parallel safe as $$
+  declare
+    bits bit(1024) := 0::bit(1024);
+    word text collate "C";
+  begin
+    foreach word in array tsvector_to_array(words) loop
+      for letters in 3 .. least(length(word), 5) loop
+        bits := set_bit(bits, hashtext(left(word, letters)) & 1023, 1);
+      end loop;
+    end loop;
+    return bits;
+  end $$;
 
   -- The columns that searches test come first, where they are cheapest to reach.
   create table jobs (
@@ -39,6 +54,7 @@ export default /* sql */ `
       case when coalesce(budget_min, budget_max) is not null and budget_max is distinct from 0 then 'paid' else 'not_paid' end])) stored,
     place tsvector not null default '',
     search tsvector not null default '',
+    word_bits bit(1024) not null generated always as (word_bits(search)) stored,
     project_id uuid references projects on delete cascade,
     -- A role's place in its project.
     position integer not null default 0,
@@ -63,8 +79,8 @@ export default /* sql */ `
   );
   create index jobs_poster on jobs (poster_id, created_at desc, id desc);
   create index jobs_project on jobs (project_id, position) where project_id is not null;
-  create index jobs_newest on jobs (created_at desc, id desc) where status = 'open';
-  create index jobs_closing on jobs (open_until, id) where status = 'open';
+  create index jobs_newest on jobs (created_at desc, id desc) include (open_until, word_bits) where status = 'open';
+  create index jobs_closing on jobs (open_until, id) include (created_at, word_bits) where status = 'open';
   ${NEWEST_OF_EACH_ART.join('\n')}
   create index jobs_search on jobs using gin (search, place, facets) with (fastupdate = off) where status = 'open';
   create trigger forget after delete on jobs for each row execute function forget_subject();

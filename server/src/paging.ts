@@ -47,21 +47,26 @@ export interface TimeKeyset {
   limit: RawBuilder<number>;
 }
 
+export type TimeOrder = readonly [timeColumn: string, idColumn: string, direction?: 'desc' | 'asc'];
+
 /** The parts of a list ordered by a time, then an id. Its cursor's keys are `[time, id]`. */
-export function byTime(
-  query: PageQuery,
-  timeColumn: string,
-  idColumn: string,
-  direction: 'desc' | 'asc' = 'desc',
+export function byTime(query: PageQuery, ...order: TimeOrder): TimeKeyset {
+  return keysetAfter(decodeCursor(query.cursor, timeAndId), query.limit, ...order);
+}
+
+/** The same, for a cursor that is already decoded. */
+export function keysetAfter(
+  position: [Date, string] | undefined,
+  limit: number,
+  ...[timeColumn, idColumn, direction = 'desc']: TimeOrder
 ): TimeKeyset {
   const [time, key] = [sql.ref(timeColumn), sql.ref(idColumn)];
-  const position = decodeCursor(query.cursor, timeAndId);
   const beyond = sql.raw(direction === 'desc' ? '<' : '>');
   return {
     after: position
       ? sql`(${time}, ${key}) ${beyond} (${position[0]}::timestamptz, ${position[1]}::uuid)`
       : sql`true`,
     order: sql`${time} ${sql.raw(direction)}, ${key} ${sql.raw(direction)}`,
-    limit: sql.lit(query.limit + 1),
+    limit: sql.lit(limit + 1),
   };
 }

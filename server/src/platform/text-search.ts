@@ -64,6 +64,14 @@ export function searchTerms(typed: string): string | null {
   return wanted.length > 0 ? wanted.join(' & ') : null;
 }
 
+/** A `tsvector` of typed words that every match has as a prefix, or null if none is certain. */
+export function certainPrefixes(typed: string): string | null {
+  const plain = chunksOf(typed)
+    .slice(0, MAX_QUERY_CHUNKS)
+    .filter((words) => words.length === 1);
+  return plain.map((words) => `'${term(words.join(''))}'`).join(' ') || null;
+}
+
 /** True where the `tsvector` column matches what a person typed. Typing nothing matches everything. */
 export function matchesSearch(column: string, typed: string | undefined): RawBuilder<SqlBool> {
   if (!typed) return sql`true`;

@@ -75,7 +75,7 @@ async function store(
   tx.emit({ type: 'message', conversationId, messageId: id });
   const notices = sql`select reader.id as recipient_id, messages.conversation_id as target_id, messages.sender_id as actor_id,
     null::text as detail ${readersOf(id)}`;
-  announce(tx, (await notificationInsert(tx, 'message', notices).execute(tx.db)).rows);
+  announce(tx, (await notificationInsert(tx.clock.now(), 'message', notices).execute(tx.db)).rows);
   return id;
 }
 

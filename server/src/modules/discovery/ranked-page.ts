@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { decodeCursor, toPage } from '../../paging.ts';
-import { compileOnce, type Statement } from '../../platform/database/compile-once.ts';
+import { runCompiledOnce } from '../../platform/database/compile-once.ts';
 import type { RankedList } from './orders.ts';
 import type { Ranker } from './ranker.ts';
 import { rankingSlice, type Slice } from './ranking-store.ts';
@@ -18,6 +18,7 @@ interface Placed<Row> {
 }
 
 export interface RankedView<Row, Item> {
+  name: string;
   /** Selects, as `row`, the thing whose id is `ranked.id`, or nothing if the reader is not shown it. */
   select(reader: Actor): RawBuilder<unknown>;
   toItem(ctx: Context, reader: Actor, row: Row): Item;
@@ -32,25 +33,26 @@ export type RankedPager<Item> = (
 
 /** The order is the ranking's and holds still; what is shown of it is decided on each page, for its reader. */
 export function rankedPager<Row, Item>(view: RankedView<Row, Item>): RankedPager<Item> {
-  const statementsBySize: Statement<keyof Actor | keyof Slice, Placed<Row>>[] = [];
-
   return async (ctx, ranker, reader, { cursor, limit, ...list }) => {
     const position = decodeCursor(cursor, rankingAndPlace);
     const ranking = await (position ? ranker.held(position[0]) : ranker.current(list));
     // `offset 0` keeps this a look-up for each id in turn, which stops once the page is full.
-    const read = (statementsBySize[limit] ??= compileOnce(
-      (values) => sql`select shown.row, ranked.place
+    const read = (slice: Slice): Promise<Placed<Row>[]> =>
+      runCompiledOnce(
+        ctx.db,
+        `${view.name} ${limit}`,
+        { ...reader, ...slice },
+        (values) => sql<Placed<Row>>`select shown.row, ranked.place
         from ${rankingSlice(values)}, lateral (${view.select(values)} offset 0) shown
         order by ranked.place limit ${sql.lit(limit + 1)}`,
-    ));
+      );
 
     const rows: Placed<Row>[] = [];
     let start = position?.[1] ?? 0;
     let count = limit * 2 + 10;
     while (rows.length <= limit && start < ranking.size) {
       const slice = { rankingId: ranking.id, start: String(start), count: String(count) };
-      for (const { row, place } of await read(ctx.db, { ...reader, ...slice }))
-        rows.push({ row, place: start + place });
+      for (const { row, place } of await read(slice)) rows.push({ row, place: start + place });
       start += count;
       count = Math.min(count * 8, WIDEST_SLICE);
     }

@@ -13,12 +13,14 @@ function isStranger(actor: Actor, idColumn: string, accountColumn: string): Pred
 }
 
 export const rankedPosts = rankedPager<PostRow, Post>({
+  name: 'ranked posts',
   select: (reader) => sql`select ${postRow(reader, 'post')} as row from posts post where post.id = ranked.id
     and ${canSeePost(reader, 'post')} and ${isStranger(reader, 'post.author_id', 'post.account_id')}`,
   toItem: toPost,
 });
 
 export const rankedCreators = rankedPager<CardRow, ProfileCard>({
+  name: 'ranked creators',
   select: (
     reader,
   ) => sql`select ${cardRow('creator')} as row from profiles creator where creator.id = ranked.id

@@ -21,7 +21,7 @@ function newsOf(before: JobInput, after: JobInput): string {
 async function tellApplicants(tx: Context, job: JobRow, news: string): Promise<void> {
   const notices = sql`select applicant_id as recipient_id, job_id as target_id, ${job.poster_id}::uuid as actor_id, ${news}::text as detail
     from applications where job_id = ${job.id} and status in ('submitted', 'shortlisted', 'hired')`;
-  announce(tx, (await notificationInsert(tx, 'job_changed', notices).execute(tx.db)).rows);
+  announce(tx, (await notificationInsert(tx.clock.now(), 'job_changed', notices).execute(tx.db)).rows);
 }
 
 async function refuseFewerOpeningsThanHires(tx: Context, jobId: string, openings: number): Promise<void> {

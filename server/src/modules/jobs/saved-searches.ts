@@ -111,5 +111,5 @@ export async function alertSavedSearches(tx: Context, jobIds: string[]): Promise
   const notices = sql`select distinct wanted.profile_id as recipient_id, job.id as target_id, job.poster_id as actor_id, null::text as detail
     from jobs job join saved_searches wanted on ${meetsSavedSearch()}
     where job.id = any(${jobIds}::uuid[]) and job.status = 'open'`;
-  announce(tx, (await notificationInsert(tx, 'job_match', notices).execute(tx.db)).rows);
+  announce(tx, (await notificationInsert(tx.clock.now(), 'job_match', notices).execute(tx.db)).rows);
 }

@@ -130,6 +130,24 @@ describe('keywords', () => {
     for (const q of ['%', "' | !", 'illustrator runner']) expect(await find({ q })).toEqual([]);
   });
 
+  test('miss no match of any prefix, page after page', async () => {
+    const words = ['qua', 'quart', 'quartz', 'quasar', 'qa', 'жёлтый', 'quo-vadis'];
+    const poster = await server.person();
+    const posted = [];
+    for (const chosen of fc.sample(fc.subarray(words, { minLength: 1 }), { numRuns: 25, seed: 7 })) {
+      const { id } = await postJob(poster, { title: 'Prefixed', description: chosen.join(' ') });
+      posted.push({ id, chosen });
+    }
+    for (const word of words) {
+      for (let letters = 2; letters <= word.length; letters++) {
+        const typed = word.slice(0, letters);
+        const found = await poster.all(api.listJobs, { query: { q: `prefixed ${typed}`, limit: 5 } });
+        const expected = posted.filter(({ chosen }) => chosen.some((each) => each.startsWith(typed)));
+        expect(found.map(({ id }) => id).sort(), typed).toEqual(expected.map(({ id }) => id).sort());
+      }
+    }
+  });
+
   test("follow a job's edit and its poster's new name", async () => {
     const { Runner } = await postAll({ Runner: {} });
     await poster.call(api.editJob, { params: { id: Runner.id }, body: { title: 'Gaffer' } });

@@ -1,11 +1,11 @@
 import {
   JOB_LIMITS,
+  type ArtType,
   type JobCard,
   type JobCount,
   type JobCounts,
   type JobFilter,
   type JobSearchQuery,
-  type JobSort,
   type Page,
 } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
@@ -13,16 +13,44 @@ import { canSeeJob } from '../../access/jobs.ts';
 import type { Predicate } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
-import { byTime, toPage, type TimeKeyset } from '../../paging.ts';
+import {
+  decodeCursor,
+  keysetAfter,
+  timeAndId,
+  toPage,
+  type TimeKeyset,
+  type TimeOrder,
+} from '../../paging.ts';
+import { runCompiledOnce } from '../../platform/database/compile-once.ts';
+import { certainPrefixes } from '../../platform/text-search.ts';
 import { jobCardRow, toJobCard, type JobCardRow } from './card.ts';
-import { criteriaOf, meetsCriteria, opaque } from './filter.ts';
+import { criteriaOf, meetsCriteria, opaque, type Criteria } from './filter.ts';
 
-/** How many jobs a search reads in order before it turns to the text index. */
-const WALK = sql.lit(2_000);
+/**
+ * How far a search goes in the list's order before it turns to the text index: in entries of the list's index, which
+ * tell which jobs may have the words, and in jobs read. As subqueries, so that the planner does not sort them all instead.
+ */
+const SKIMMED = sql`(select 8000)`;
+const READ = sql`(select 1500)`;
 
-type Search = JobFilter & { sort: JobSort };
+const ORDERS = {
+  newest: ['job.created_at', 'job.id', 'desc'],
+  closing: ['job.open_until', 'job.id', 'asc'],
+} as const;
 
-const ORDERS = { newest: ['job.created_at', 'desc'], closing: ['job.open_until', 'asc'] } as const;
+interface Search extends Actor, Criteria {
+  now: Date;
+  prefixes: string | null;
+}
+
+function searchOf(ctx: Context, actor: Actor, filter: JobFilter): Search {
+  return { ...actor, ...criteriaOf(filter), now: ctx.clock.now(), prefixes: certainPrefixes(filter.q ?? '') };
+}
+
+/** Each art type has an index of its own by date. */
+function shelfOf({ artType }: JobFilter): ArtType | undefined {
+  return artType?.length === 1 ? artType[0] : undefined;
+}
 
 /**
  * Selects the ids of the keyset's first matches. Common matches are soonest found by reading jobs in order, and rare
@@ -30,20 +58,24 @@ const ORDERS = { newest: ['job.created_at', 'desc'], closing: ['job.open_until',
  * which it faces, so this tries the first, and runs the second only if that comes up short.
  */
 function firstMatches(
-  ctx: Context,
-  actor: Actor,
   search: Search,
+  shelf: ArtType | undefined,
   keyset: TimeKeyset,
   also: Predicate = sql`true`,
 ): RawBuilder<unknown> {
-  const listed = sql`job.status = 'open' and job.open_until > ${opaque(ctx.clock.now(), 'timestamptz')} and ${keyset.after}`;
-  const wanted = sql`${meetsCriteria(criteriaOf(search))} and ${also} and ${canSeeJob(actor, 'job')}`;
-  // Each art type has its own index by date.
-  const onlyArt = search.sort === 'newest' && search.artType?.length === 1 && search.artType[0];
-  const shelf = onlyArt ? sql`job.art_type = ${sql.lit(onlyArt)}` : sql`true`;
-  return sql`with walked as (
-      select job.id from (select * from jobs job where ${listed} and ${shelf} order by ${keyset.order} limit ${WALK}) job
-      where ${wanted} order by ${keyset.order} limit ${keyset.limit})
+  const listed = sql`job.status = 'open' and job.open_until > ${opaque(search.now, 'timestamptz')} and ${keyset.after}`;
+  const wanted = sql`${meetsCriteria(search)} and ${also} and ${canSeeJob(search, 'job')}`;
+  const inOrder = sql`from jobs job where ${listed} and ${shelf ? sql`job.art_type = ${sql.lit(shelf)}` : sql`true`} order by ${keyset.order}`;
+
+  const bits = sql`(select word_bits(${search.prefixes}::tsvector))`;
+  const walk =
+    search.prefixes === null
+      ? sql`(select * ${inOrder} limit ${READ}) job where ${wanted}`
+      : sql`(select id, created_at, open_until from (select id, created_at, open_until, word_bits ${inOrder} limit ${SKIMMED}) job
+          where (word_bits | ${bits}) = word_bits order by ${keyset.order} limit ${READ}) job,
+        lateral (select job.id as candidate) entry, lateral (select from jobs job where job.id = candidate and ${wanted} offset 0) matching`;
+
+  return sql`with walked as (select job.id from ${walk} order by ${keyset.order} limit ${keyset.limit})
     select id from walked where (select count(*) from walked) = ${keyset.limit}
     union all
     (select job.id from (select id, created_at, open_until from jobs job where ${listed} and ${wanted} offset 0) job
@@ -51,12 +83,21 @@ function firstMatches(
 }
 
 export async function searchJobs(ctx: Context, actor: Actor, query: JobSearchQuery): Promise<Page<JobCard>> {
-  const [column, direction] = ORDERS[query.sort];
-  const keyset = byTime(query, column, 'job.id', direction);
-  const { rows } = await sql<{ card: JobCardRow; sort_key: number }>`
-    select ${jobCardRow(actor, 'job')} as card, date_part('epoch', ${sql.ref(column)}) as sort_key
-    from jobs job where job.id = any(array(${firstMatches(ctx, actor, query, keyset)}))
-    order by ${keyset.order}`.execute(ctx.db);
+  const { sort, limit } = query;
+  const shelf = sort === 'newest' ? shelfOf(query) : undefined;
+  const [afterTime = null, afterId = null] = decodeCursor(query.cursor, timeAndId) ?? [];
+  const values = { ...searchOf(ctx, actor, query), afterTime, afterId };
+
+  const rows = await runCompiledOnce(ctx.db, `jobs ${sort} ${shelf} ${limit}`, values, (search) => {
+    const position =
+      search.afterTime && search.afterId ? ([search.afterTime, search.afterId] as [Date, string]) : undefined;
+    const order: TimeOrder = ORDERS[sort];
+    const keyset = keysetAfter(position, limit, ...order);
+    return sql<{ card: JobCardRow; sort_key: number }>`
+      select ${jobCardRow(search, 'job')} as card, date_part('epoch', ${sql.ref(order[0])}) as sort_key
+      from jobs job where job.id = any(array(${firstMatches(search, shelf, keyset)}))
+      order by ${keyset.order}`;
+  });
   return toPage(
     rows,
     query.limit,
@@ -72,8 +113,8 @@ async function countMatches(
   also?: Predicate,
 ): Promise<JobCount> {
   const cap = JOB_LIMITS.searchCount;
-  const keyset = byTime({ limit: cap }, 'job.created_at', 'job.id');
-  const { rows } = await firstMatches(ctx, actor, { ...filter, sort: 'newest' }, keyset, also).execute(
+  const keyset = keysetAfter(undefined, cap, ...ORDERS.newest);
+  const { rows } = await firstMatches(searchOf(ctx, actor, filter), shelfOf(filter), keyset, also).execute(
     ctx.db,
   );
   return { count: Math.min(rows.length, cap), more: rows.length > cap };

@@ -23,7 +23,7 @@ const REMEMBERED_ACTORS = 20;
  * Nobody hears of their own account's doing, or of a kind that they turned off.
  */
 export function notificationInsert(
-  ctx: Context,
+  now: Date,
   type: NotificationType,
   notices: RawBuilder<unknown>,
 ): RawBuilder<Written> {
@@ -32,7 +32,7 @@ export function notificationInsert(
   return sql`
     insert into notifications as earlier (recipient_id, type, target_id, actor_ids, detail, created_at)
     select notice.recipient_id, ${sql.lit(type)}, notice.target_id, array_remove(array[notice.actor_id], null), notice.detail,
-      ${ctx.clock.now()}::timestamptz
+      ${now}::timestamptz
     from (${notices}) notice
     join profiles recipient on recipient.id = notice.recipient_id
     join accounts on accounts.id = recipient.account_id
@@ -58,7 +58,7 @@ export async function notify(tx: Context, type: NotificationType, notices: Notic
   const source = sql`select distinct on ("recipientId", "targetId")
       "recipientId" as recipient_id, "targetId" as target_id, "actorId" as actor_id, detail
     from jsonb_to_recordset(${JSON.stringify(notices)}::jsonb) as given("recipientId" uuid, "targetId" uuid, "actorId" uuid, detail text)`;
-  announce(tx, (await notificationInsert(tx, type, source).execute(tx.db)).rows);
+  announce(tx, (await notificationInsert(tx.clock.now(), type, source).execute(tx.db)).rows);
 }
 
 /** Takes back a notification whose cause is gone, such as a withdrawn request. */

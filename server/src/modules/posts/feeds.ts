@@ -7,7 +7,7 @@ import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found, Refusal } from '../../errors.ts';
 import { byTime, decodeCursor, timeAndId, toPage } from '../../paging.ts';
-import { compileOnce, type Statement } from '../../platform/database/compile-once.ts';
+import { runCompiledOnce } from '../../platform/database/compile-once.ts';
 import { groupAccess } from './service.ts';
 import { postOf, postRow, toPost, type PostRow } from './view.ts';
 
@@ -68,20 +68,18 @@ function feedStatement({ beforeTime, beforeId, ...actor }: FeedValues, size: num
     ) p order by ${order}`;
 }
 
-const feedStatementsBySize: Statement<keyof FeedValues, Row>[] = [];
-
 export async function getFeed(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Post>> {
   const [time, id] = decodeCursor(query.cursor, timeAndId) ?? [];
-  const select = (feedStatementsBySize[query.limit] ??= compileOnce((values) =>
-    feedStatement(values, query.limit),
-  ));
-  const rows = await select(ctx.db, {
+  const values = {
     accountId: actor.accountId,
     profileId: actor.profileId,
     beforeTime: time?.toISOString() ?? 'infinity',
     // On the first page any id will do.
     beforeId: id ?? actor.profileId,
-  });
+  };
+  const rows = await runCompiledOnce(ctx.db, `feed ${query.limit}`, values, (bound) =>
+    feedStatement(bound, query.limit),
+  );
   return toPostPage(ctx, actor, rows, query.limit);
 }
 

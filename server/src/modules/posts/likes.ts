@@ -6,6 +6,7 @@ import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
+import { runCompiledOnce } from '../../platform/database/compile-once.ts';
 import { announce, notificationInsert, type Written } from '../notifications/notify.ts';
 import { cardOf, toCard } from '../profiles/card.ts';
 import { visiblePost } from './service.ts';
@@ -17,19 +18,32 @@ function lockedPost(actor: Actor, postId: string): RawBuilder<unknown> {
     where id = ${postId} and ${canSeePost(actor, 'posts')} for no key update`;
 }
 
-export async function likePost(ctx: Context, actor: Actor, postId: string): Promise<LikeState> {
+function likeStatement({
+  postId,
+  now,
+  ...actor
+}: Actor & { postId: string; now: Date }): RawBuilder<{ like_count: number; written: Written[] | null }> {
   const notice = sql`select author_id as recipient_id, id as target_id, profile_id as actor_id, null::text as detail
     from post, added`;
-  const { rows } = await sql<{ like_count: number; written: Written[] | null }>`
+  return sql`
     with post as (${lockedPost(actor, postId)}),
     added as (
       insert into likes (post_id, profile_id, account_id, created_at)
-      select id, ${actor.profileId}::uuid, ${actor.accountId}::uuid, ${ctx.clock.now()}::timestamptz from post
+      select id, ${actor.profileId}::uuid, ${actor.accountId}::uuid, ${now}::timestamptz from post
       on conflict do nothing returning profile_id
     ),
-    told as (${notificationInsert(ctx, 'like', notice)})
+    told as (${notificationInsert(now, 'like', notice)})
     select like_count + (select count(*) from added) as like_count, (select json_agg(told) from told) as written
-    from post`.execute(ctx.db);
+    from post`;
+}
+
+export async function likePost(ctx: Context, actor: Actor, postId: string): Promise<LikeState> {
+  const rows = await runCompiledOnce(
+    ctx.db,
+    'like',
+    { ...actor, postId, now: ctx.clock.now() },
+    likeStatement,
+  );
   const { like_count: likeCount, written } = found(rows[0], 'post');
   announce(ctx, written ?? []);
   return { liked: true, likeCount };

@@ -5,6 +5,7 @@ import { canSeeProfile, connectionIds, profileIsLive } from '../../access/profil
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found } from '../../errors.ts';
+import { runCompiledOnce } from '../../platform/database/compile-once.ts';
 import { isLiveBetween } from '../connections/pair.ts';
 import { lastingUrl } from '../media/view.ts';
 import { cardRow, toCard, type CardRow } from './card.ts';
@@ -43,17 +44,30 @@ function relationshipOf(actor: Actor, row: Row): Relationship {
   return { state: row.connection?.[1] ?? 'none', connectionId: row.connection?.[0] ?? null };
 }
 
-export async function getProfile(ctx: Context, actor: Actor, profileId: string): Promise<Profile> {
-  const { rows } = await sql<Row>`
+function profileStatement({
+  shownId,
+  now,
+  ...actor
+}: Actor & { shownId: string; now: Date }): RawBuilder<Row> {
+  return sql`
     select ${cardRow('p')} as card, bio, disciplines, links, cover_media_id, created_at,
       case when rate_amount is not null
         then json_build_object('amount', rate_amount, 'currency', rate_currency, 'period', rate_period) end as rate,
       account_id = ${actor.accountId} as is_own, ${connectionWith(actor)} as connection,
       totals.posts, totals.likes, totals.originals + ${UNPOSTED_WORKS} as works,
       (select count(*) from ${connectionIds(sql`p.id`)} friend where ${profileIsLive('friend.id')}) as connections,
-      (select count(*) from jobs where poster_id = p.id and ${jobIsOpen('jobs', ctx.clock.now())}) as open_jobs
+      (select count(*) from jobs where poster_id = p.id and ${jobIsOpen('jobs', now)}) as open_jobs
     from profiles p, lateral (${POST_TOTALS}) totals
-    where p.id = ${profileId} and ${canSeeProfile(actor, 'p.id')}`.execute(ctx.db);
+    where p.id = ${shownId} and ${canSeeProfile(actor, 'p.id')}`;
+}
+
+export async function getProfile(ctx: Context, actor: Actor, shownId: string): Promise<Profile> {
+  const rows = await runCompiledOnce(
+    ctx.db,
+    'profile',
+    { ...actor, shownId, now: ctx.clock.now() },
+    profileStatement,
+  );
   const row = found(rows[0], 'profile');
   const { works, likes, connections, posts, open_jobs: openJobs } = row;
   return {

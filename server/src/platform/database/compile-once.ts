@@ -1,35 +1,40 @@
-import { randomUUID } from 'node:crypto';
 import type { CompiledQuery, Kysely, RawBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
 
-export type Statement<Name extends string, Row> = <Tables>(
-  db: Kysely<Tables>,
-  values: Record<Name, string>,
-) => Promise<Row[]>;
+/** Takes a value's place while a statement is built. */
+class StandIn {
+  constructor(readonly name: string) {}
+}
+
+const compiledByShape = new LRUCache<string, CompiledQuery>({ max: 1_000 });
 
 /**
- * For a large statement on a hot path, where building its text would take a quarter of the request's time.
- * `build` runs once, on stand-ins for the values, so it must pass them to `sql` untouched and bind nothing else that varies.
+ * Runs a large statement on a hot path, where building its text would take a third of the request's time.
+ * `build` runs once for each `shape`, which must name everything that it reads besides `values`.
+ * It gets stand-ins for the values: it may test one for null, and must otherwise pass it to `sql` untouched.
  */
-export function compileOnce<Name extends string, Row>(
-  build: (values: Record<Name, string>) => RawBuilder<Row>,
-): Statement<Name, Row> {
-  const nameOf = new Map<unknown, Name>();
-  let compiled: CompiledQuery<Row> | undefined;
+export async function runCompiledOnce<Tables, Values extends object, Row>(
+  db: Kysely<Tables>,
+  shape: string,
+  values: Values,
+  build: (values: Values) => RawBuilder<Row>,
+): Promise<Row[]> {
+  const given = values as Record<string, unknown>;
+  let key = shape;
+  for (const name in given) if (given[name] === null) key += ` -${name}`;
 
-  function standIn(name: Name): [Name, string] {
-    const token = randomUUID();
-    nameOf.set(token, name);
-    return [name, token];
+  let compiled = compiledByShape.get(key);
+  if (!compiled) {
+    const standIns = Object.keys(given).map((name) => [
+      name,
+      given[name] === null ? null : new StandIn(name),
+    ]);
+    compiled = build(Object.fromEntries(standIns) as Values).compile(db);
+    if (!compiled.parameters.every((bound) => bound instanceof StandIn)) {
+      throw new Error(`The statement "${shape}" binds a value that would be reused for every caller`);
+    }
+    compiledByShape.set(key, compiled);
   }
-
-  return async (db, values) => {
-    compiled ??= build(
-      Object.fromEntries((Object.keys(values) as Name[]).map(standIn)) as typeof values,
-    ).compile(db);
-    const parameters = compiled.parameters.map((bound) => {
-      const name = nameOf.get(bound);
-      return name === undefined ? bound : values[name];
-    });
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
-  };
+  const parameters = (compiled.parameters as StandIn[]).map(({ name }) => given[name]);
+  return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
 }
