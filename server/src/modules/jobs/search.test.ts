@@ -183,7 +183,7 @@ describe('the list', () => {
     await postAll({ 'Luthier a': {}, 'Luthier b': {}, 'Luthier c': {} });
     await sql`insert into jobs (id, poster_id, status, title, description, art_type, job_type, created_at)
       select gen_random_uuid(), ${poster.id}, 'open', 'Filler', '', 'visual_art', 'freelance', ${server.clock.now()}::timestamptz + interval '1 ms'
-      from generate_series(1, 2500)`.execute(server.ctx.db);
+      from generate_series(1, 8500)`.execute(server.ctx.db);
     server.clock.advance(1);
     await postAll({ 'Luthier d': {}, 'Luthier e': {}, 'Luthier f': {} });
     for (const limit of [1, 2, 20]) {
