@@ -10,12 +10,12 @@ import {
 } from '../server/test/applications.ts';
 import { postJob, postProject } from '../server/test/jobs.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { button } from './support/screen.ts';
 
 const ROLES = ['Cinematographer', 'Editor', 'Composer', 'Gaffer', 'Costume designer'];
 const PER_ROLE = 40;
 const QUESTION = 'Are you free in May?';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const tab = (page: Page, name: string | RegExp) => page.getByRole('tab', { name, exact: true });
 
 async function confirmSheet(page: Page, label: string, message?: string) {

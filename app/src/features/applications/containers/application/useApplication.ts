@@ -35,7 +35,7 @@ export function useApplication(applicationId: string): OpenApplication {
       title: 'Withdraw your application?',
       message:
         'The poster is told, and can no longer see your note, answers or files. You can apply again while the job is open.',
-      confirmLabel: 'Withdraw',
+      confirmLabel: 'Withdraw application',
       destructive: true,
     });
     if (isSure) withdrawal.mutate({ params, body: { status: 'withdrawn' } });

@@ -1,0 +1,180 @@
+import { api } from '@creative-network/contract';
+import type { Page } from '@playwright/test';
+import { letUndoTimePass } from '../server/test/applications.ts';
+import { postJob } from '../server/test/jobs.ts';
+import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { attach, button } from './support/screen.ts';
+
+async function attachResume(page: Page) {
+  await attach(page, 'Attach PDF', 'resume.pdf');
+  await expect(shown(page, /Uploaded · 588/)).toBeVisible();
+}
+
+test('acceptance check 10: the button reads "Applied", and no second application is created', async ({
+  server,
+  person,
+}) => {
+  const poster = await server.person();
+  const job = await postJob(poster);
+  const { page } = await person({}, `/jobs/${job.id}`);
+
+  // The server saves the first try, but its reply is lost.
+  await page.route(
+    '**/jobs/*/applications',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await button(page, 'Apply').click();
+  await button(page, 'Submit application').click();
+  await button(page, 'Retry').click();
+  await expect(shown(page, 'Application sent')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Applied').click();
+  await expect(shown(page, 'You have already applied')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(await poster.all(api.listApplicants, { params: { id: job.id } })).toHaveLength(1);
+});
+
+test('a solo musician hires a cover artist by invitation', async ({ server, person }) => {
+  const artist = await person({ displayName: 'June Park' }, '/my-jobs');
+  const painting = await artist.upload();
+  await artist.call(api.addPortfolioProject, { body: { title: 'Sleeves', mediaIds: [painting.id] } });
+  const musician = await person({ displayName: 'Theo Lind' }, `/profiles/${artist.id}`);
+  const job = await postJob(musician, {
+    title: 'Album cover',
+    currency: 'EUR',
+    budgetMin: 400,
+    budgetMax: 900,
+    questions: [{ text: 'Can you deliver by June?', kind: 'yes_no', required: true }],
+  });
+
+  await test.step('the musician invites her from her profile', async () => {
+    const { page } = musician;
+    await button(page, 'Invite to apply').click();
+    await button(page, 'Invite to Album cover').click();
+    await expect(shown(page, '19 invitations left today')).toBeVisible();
+    await expectAccessible(page);
+    await page.goto(`/app/jobs/${job.id}/applicants`);
+    await expect(shown(page, 'No applicants yet')).toBeVisible();
+  });
+
+  await test.step('she applies with a piece from her portfolio', async () => {
+    const { page } = artist;
+    await button(page, 'See the job').click();
+    await button(page, 'Apply').click();
+    await button(page, 'Choose from my work').click();
+    await page.getByRole('checkbox', { name: painting.name }).click();
+    await button(page, 'Done (1 of 6)').click();
+    await page.getByLabel('Cover note').fill('I paint sleeves by hand.');
+    await page.getByLabel('Your quote').fill('1,250.50');
+    await expect(shown(page, 'You ask EUR 1,250.50 fixed fee')).toBeVisible();
+    await attachResume(page);
+    await button(page, 'Submit application').click();
+    await expect(page.getByText('This question needs an answer', { exact: true })).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('checkbox', { name: 'Yes' }).click();
+    await button(page, 'Submit application').click();
+    await button(page, 'Applied').click();
+    await button(page, 'View').click();
+    await expect(shown(page, /If the poster writes to you/)).toBeVisible();
+  });
+
+  await test.step('they write to each other on the timeline, live', async () => {
+    const { page } = musician;
+    await expect(page.getByRole('article', { name: 'June Park' })).toContainText(/Invited.*EUR 1,250.50/);
+    await button(page, 'See the work of June Park').click();
+    await expect(button(page, 'Open resume.pdf')).toBeVisible();
+    await page.getByRole('tab', { name: 'Timeline' }).click();
+    await page.getByLabel('Write a message').fill('Could you do 900?');
+    await button(page, 'Send').click();
+
+    await expect(artist.page.getByRole('listitem').last()).toContainText('Could you do 900?');
+    await expect(artist.page.getByText('New message', { exact: true })).toHaveCount(0);
+    await artist.page.getByLabel('Write a message').fill('For this record, yes.');
+    await artist.page.keyboard.press('Enter');
+    await expect(page.getByRole('listitem').last()).toContainText('For this record, yes.');
+    await expect(artist.page.getByLabel('Write a message')).toHaveValue('');
+  });
+
+  await musician.page.getByRole('tab', { name: 'Application' }).click();
+  await button(musician.page, 'Hire June Park').click();
+  await button(musician.page, 'Hire').click();
+  await expect(shown(musician.page, 'June Park hired')).toBeVisible();
+  await letUndoTimePass(server);
+  await expect(artist.page.getByRole('listitem').last()).toContainText('Hired');
+});
+
+test('a draft survives a restart for its own profile only, and follows "Applying as"', async ({
+  server,
+  open,
+}) => {
+  const poster = await server.person();
+  const job = await postJob(poster);
+  const mira = await server.person({ displayName: 'Mira Okafor' });
+  const page = await open(mira, `/jobs/${job.id}`);
+  const note = page.getByLabel('Cover note');
+  const coverNote = 'A long note. '.repeat(100).trim();
+
+  await button(page, 'Apply').click();
+  await note.fill(coverNote);
+  await attachResume(page);
+  await page.reload();
+  await button(page, 'Apply').click();
+  await expect(note).toHaveValue(coverNote);
+  await expect(shown(page, 'resume.pdf')).toBeVisible();
+
+  await button(page, /^Applying as/).click();
+  await button(page, 'Create business profile').click();
+  await page.getByLabel(/name$/i).fill('Okafor Studio');
+  await page.getByLabel('Handle').fill(`okafor_${job.id.slice(0, 8)}`);
+  await button(page, /^Create/).click();
+  await expect(button(page, 'Applying as Okafor Studio. Switch')).toBeVisible();
+  await expect(note).toHaveValue(coverNote);
+  await button(page, 'Close').click();
+  await page.goto('/app/menu');
+  await button(page, /Switch profile/).click();
+  await page.getByRole('dialog').getByText('Mira Okafor').click();
+  await page.goto(`/app/jobs/${job.id}`);
+  await button(page, 'Apply').click();
+  await expect(note).toHaveValue('');
+
+  await button(page, /^Applying as/).click();
+  await page.getByRole('dialog', { name: 'Switch profile' }).getByText('Okafor Studio').click();
+  await expect(note).toHaveValue(coverNote);
+  await button(page, 'Submit application').click();
+  await expect(button(page, 'Applied')).toBeVisible();
+  expect(await poster.all(api.listApplicants, { params: { id: job.id } })).toMatchObject([
+    { applicant: { displayName: 'Okafor Studio' }, coverNote, document: { name: 'resume.pdf' } },
+  ]);
+});
+
+test('someone withdraws and starts to apply again, but the job closes meanwhile', async ({
+  server,
+  person,
+}) => {
+  const poster = await server.person();
+  const job = await postJob(poster);
+  const mira = await person();
+  const { id } = await mira.call(api.applyToJob, {
+    params: { id: job.id },
+    body: { coverNote: 'First go', documentMediaId: (await mira.upload('resume.pdf')).id },
+  });
+  const { page } = mira;
+
+  await page.goto(`/app/applications/${id}`);
+  await button(page, 'Withdraw').click();
+  await button(page, 'Withdraw application').click();
+  await expect(page.getByRole('listitem').last()).toContainText('Withdrawn');
+  await button(page, 'Apply again').click();
+  await expect(page.getByLabel('Cover note')).toHaveValue('First go');
+  await expect(shown(page, 'resume.pdf')).toBeVisible();
+  await poster.call(api.closeJob, { params: { id: job.id } });
+  await button(page, 'Submit application').click();
+  await expect(page.getByRole('alert')).toContainText('This job is closed');
+  await page.goto(`/app/jobs/${job.id}`);
+  await expect(button(page, 'This job is closed')).toBeDisabled();
+});
