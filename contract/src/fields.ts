@@ -44,3 +44,16 @@ export function page<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+/** A day as YYYY-MM-DD, within a range of years. */
+export function calendarDay(label: string, firstYear: number, lastYear: number): z.ZodISODate {
+  return z.iso
+    .date({
+      error: ({ input }) => (input ? `${label} must be a real date, written as YYYY-MM-DD` : `${label} is required`),
+      abort: true,
+    })
+    .refine(
+      (day) => parseInt(day) >= firstYear && parseInt(day) <= lastYear,
+      `${label} must be between ${firstYear} and ${lastYear}`,
+    );
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientId, id } from './fields.ts';
+import { calendarDay, clientId, id } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { ART_TYPES } from './rules/disciplines.ts';
 import { amount, currencyCode, DEFAULT_CURRENCY, placesProblem } from './rules/money.ts';
@@ -32,7 +32,7 @@ export const JOB_TYPE_LABELS: Record<JobType, string> = {
 };
 
 export const QUESTION_KINDS = ['text', 'yes_no'] as const;
-export type QuestionKind = (typeof QUESTION_KINDS)[number];
+
 
 /** Whether applicants may be asked for test work, and whether it is paid. */
 export const TEST_TERMS = ['none', 'paid', 'unpaid'] as const;
@@ -48,9 +48,7 @@ export function choice<const Values extends readonly string[]>(
   });
 }
 
-const day = z.iso
-  .date({ error: 'Use a real date, written as YYYY-MM-DD', abort: true })
-  .refine((value) => value >= '2000' && value < '2200', 'Use a year from 2000 to 2199');
+const day = (label: string): z.ZodISODate => calendarDay(label, 2000, 2199);
 
 export const questionInput = z.object({
   text: requiredText('Question', JOB_LIMITS.question),
@@ -82,8 +80,8 @@ const skills = z
 const setting = {
   location: optionalText('Location', LIMITS.location),
   remote: z.boolean('Remote must be true or false').optional(),
-  startsOn: day.nullish(),
-  endsOn: day.nullish(),
+  startsOn: day('Start date').nullish(),
+  endsOn: day('End date').nullish(),
 };
 
 const jobFields = z.object({
@@ -97,7 +95,7 @@ const jobFields = z.object({
   currency: currencyCode.optional(),
   budgetPeriod: choice('Pay period', BUDGET_PERIODS).optional(),
   /** The last day to apply, in `timeZone`. */
-  deadline: day.nullish(),
+  deadline: day('Deadline').nullish(),
   /** Left out, it is the zone that the account's app last reported. */
   timeZone: timeZone.optional(),
   openings: z

@@ -73,7 +73,7 @@ export const post = sharedPost.extend({
 export type Post = z.infer<typeof post>;
 
 /** A saved post that was deleted, or that you may no longer see. */
-export const unavailablePost = z.object({ id, unavailable: z.literal(true), saved: z.literal(true) });
+const unavailablePost = z.object({ id, unavailable: z.literal(true), saved: z.literal(true) });
 export const savedPost = z.union([post, unavailablePost]);
 export type SavedPost = z.infer<typeof savedPost>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { endpoints } from './endpoint.ts';
-import { clientId, id, timestamp } from './fields.ts';
+import { calendarDay, clientId, id, timestamp } from './fields.ts';
 import { LIMITS } from './limits.ts';
 import { media } from './media.ts';
 import { profileCard } from './profile-card.ts';
@@ -31,16 +31,7 @@ function year(label: string): z.ZodInt {
     .max(LAST_YEAR, message);
 }
 
-function day(label: string): z.ZodISODate {
-  return z.iso
-    .date({
-      error: (issue) => (issue.input ? `${label} must be a date, as YYYY-MM-DD` : `${label} is required`),
-    })
-    .refine(
-      (value) => !(parseInt(value) < FIRST_YEAR || parseInt(value) > LAST_YEAR),
-      `${label} must be between ${FIRST_YEAR} and ${LAST_YEAR}`,
-    );
-}
+const day = (label: string): z.ZodISODate => calendarDay(label, FIRST_YEAR, LAST_YEAR);
 
 export const portfolioInput = z.object({
   clientId,

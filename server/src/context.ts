@@ -1,5 +1,5 @@
 import type { Topic } from '@creative-network/contract';
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
 import type { MediaLinks } from './modules/media/links.ts';
@@ -39,4 +39,9 @@ export async function inTransaction<Result>(
     .execute((db) => work({ ...ctx, db, emit: (event) => held.push(event) }));
   for (const event of held) ctx.emit(event);
   return result;
+}
+
+/** Waits for any other transaction that named `key`, for work that has no row to lock. */
+export async function takeTurn(tx: Context, key: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(tx.db);
 }

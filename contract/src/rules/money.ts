@@ -20,7 +20,7 @@ export const CURRENCIES: readonly Currency[] = [
 const PLACES = new Map(CURRENCIES.map(({ code, places }) => [code, places]));
 
 export const DEFAULT_CURRENCY = 'USD';
-export const MAX_PLACES = 4;
+const MAX_PLACES = 4;
 /** With four places, this is the most that a JSON number holds exactly. */
 const MAX_AMOUNT = 99_999_999_999;
 

@@ -10,7 +10,7 @@ export function countCharacters(value: string): number {
   return countGraphemes(value);
 }
 
-export function fitsLength(value: string, max: number): boolean {
+function fitsLength(value: string, max: number): boolean {
   if (value.length <= max) return true;
   const maxBytes = max * BYTES_PER_CHARACTER;
   return (

@@ -13,3 +13,8 @@ export const DAY = 24 * HOUR;
 export function fromNow(clock: Clock, milliseconds: number): Date {
   return new Date(clock.now().getTime() + milliseconds);
 }
+
+/** Its `format` gives a moment's day in that zone as YYYY-MM-DD, which is how Swedish writes dates. */
+export function calendarIn(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short' });
+}

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ownProfileIds } from '../../access/profiles.ts';
 import { inTransaction, type Context } from '../../context.ts';
+import { drain } from '../../tasks/drain.ts';
 import type { Task } from '../../tasks/task.ts';
 import { graceCutoff } from './sessions.ts';
 
@@ -17,7 +18,7 @@ async function deleteInBatches(
 ): Promise<void> {
   const batch = sql`delete from ${sql.table(table)} where ctid = any(array(
     select ctid from ${sql.table(table)} where ${sql.ref(ownerColumn)} in ${ownProfileIds({ accountId })} limit ${sql.lit(BATCH)}))`;
-  while (Number((await batch.execute(ctx.db)).numAffectedRows) === BATCH);
+  await drain(BATCH, async () => Number((await batch.execute(ctx.db)).numAffectedRows));
 }
 
 /** Foreign keys and triggers remove the rest, and queue the account's files for the sweep of uploads. */

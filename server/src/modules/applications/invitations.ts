@@ -8,24 +8,19 @@ import {
 } from '@creative-network/contract';
 import { sql } from 'kysely';
 import { canSeeJob, jobIsOpen } from '../../access/jobs.ts';
-import { canSeeProfile, type Predicate } from '../../access/profiles.ts';
+import { type Predicate } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
-import type { Context } from '../../context.ts';
+import { takeTurn, type Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { found, Refusal } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
 import { DAY, fromNow } from '../../platform/clock.ts';
 import { notify } from '../notifications/notify.ts';
+import { visibleProfile } from '../profiles/lookup.ts';
 import { jobBriefRow, jobClosed, postedJob, refreshHiring, toJobBrief, type JobBriefRow } from './job.ts';
 
 async function requireInvitee(ctx: Context, actor: Actor, profileId: string): Promise<void> {
-  const invitee = await ctx.db
-    .selectFrom('profiles')
-    .select('account_id')
-    .where('id', '=', profileId)
-    .where(canSeeProfile(actor, 'profiles.id'))
-    .executeTakeFirst();
-  if (found(invitee, 'profile').account_id === actor.accountId) {
+  if ((await visibleProfile(ctx, actor, profileId)).isOwn) {
     throw new Refusal('forbidden', 'You cannot invite one of your own profiles');
   }
 }
@@ -75,9 +70,7 @@ export async function inviteToApply(
     { by: actor, route: `jobs/${jobId}/invitations`, input },
     async (tx, newId) => {
       // An account's invitations take turns, so that several at once cannot pass the limit.
-      await sql`select pg_advisory_xact_lock(hashtextextended(${`invitations ${actor.accountId}`}, 0))`.execute(
-        tx.db,
-      );
+      await takeTurn(tx, `invitations ${actor.accountId}`);
       const job = await postedJob(tx, actor, jobId);
       await requireInvitee(tx, actor, input.profileId);
       if (!job.is_open) throw jobClosed();

@@ -15,7 +15,7 @@ import { inTransaction, type Context } from '../../context.ts';
 import { fieldRefusal, found, violates } from '../../errors.ts';
 import { decodeCursor, toPage } from '../../paging.ts';
 import { setAttachments } from '../media/attachments.ts';
-import { announce, notificationInsert } from '../notifications/notify.ts';
+import { notifySelected } from '../notifications/notify.ts';
 import { notConnected } from './conversations.ts';
 import { messageRow, toMessage, type MessageRow } from './view.ts';
 
@@ -75,7 +75,7 @@ async function store(
   tx.emit({ type: 'message', conversationId, messageId: id });
   const notices = sql`select reader.id as recipient_id, messages.conversation_id as target_id, messages.sender_id as actor_id,
     null::text as detail ${readersOf(id)}`;
-  announce(tx, (await notificationInsert(tx.clock.now(), 'message', notices).execute(tx.db)).rows);
+  await notifySelected(tx, 'message', notices);
   return id;
 }
 

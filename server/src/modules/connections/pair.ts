@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Predicate } from '../../access/profiles.ts';
-import type { Context } from '../../context.ts';
+import { takeTurn, type Context } from '../../context.ts';
 
 /** The `connections` row is the one pending or accepted connection between two profiles. */
 export function isLiveBetween(one: string, other: string | RawBuilder<unknown>): Predicate {
@@ -11,5 +11,5 @@ export function isLiveBetween(one: string, other: string | RawBuilder<unknown>):
 
 /** Makes requests, answers and blocks between two profiles take turns, until the transaction ends. */
 export async function lockPair(tx: Context, one: string, other: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${[one, other].sort().join()}, 0))`.execute(tx.db);
+  await takeTurn(tx, [one, other].sort().join());
 }

@@ -1,11 +1,11 @@
 import { DECLINE_WAIT_DAYS, type Connection, type NewConnection } from '@creative-network/contract';
-import { canSeeProfile } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
-import { found, Refusal } from '../../errors.ts';
-import { DAY } from '../../platform/clock.ts';
+import { Refusal } from '../../errors.ts';
+import { DAY, fromNow } from '../../platform/clock.ts';
 import { notify, retract } from '../notifications/notify.ts';
+import { visibleProfile } from '../profiles/lookup.ts';
 import { getConnection } from './lists.ts';
 import { isLiveBetween, lockPair } from './pair.ts';
 
@@ -36,15 +36,15 @@ async function settle(tx: Context, pair: Pair, status: Answer): Promise<void> {
 }
 
 async function checkWaitIsOver(tx: Context, requesterId: string, addresseeId: string): Promise<void> {
-  const waitStart = tx.clock.now().getTime() - DECLINE_WAIT_DAYS * DAY;
+  const waitStart = fromNow(tx.clock, -DECLINE_WAIT_DAYS * DAY);
   const declined = await tx.db
     .selectFrom('connections')
     .select('changed_at')
     .where((eb) => eb.and({ requester_id: requesterId, addressee_id: addresseeId, status: 'declined' }))
-    .where('changed_at', '>', new Date(waitStart))
+    .where('changed_at', '>', waitStart)
     .executeTakeFirst();
   if (!declined) return;
-  const days = Math.ceil((declined.changed_at.getTime() - waitStart) / DAY);
+  const days = Math.ceil((declined.changed_at.getTime() - waitStart.getTime()) / DAY);
   throw new Refusal('conflict', `You can send another request in ${days} ${days === 1 ? 'day' : 'days'}`);
 }
 
@@ -57,13 +57,7 @@ export async function requestConnection(
   const requesterId = actor.profileId;
   const connectionId = await createOnce(ctx, { by: actor, route: 'connections', input }, async (tx, id) => {
     await lockPair(tx, requesterId, addresseeId);
-    const addressee = await tx.db
-      .selectFrom('profiles')
-      .select('account_id')
-      .where('id', '=', addresseeId)
-      .where(canSeeProfile(actor, 'profiles.id'))
-      .executeTakeFirst();
-    if (found(addressee, 'profile').account_id === actor.accountId)
+    if ((await visibleProfile(tx, actor, addresseeId)).isOwn)
       throw new Refusal('invalid', 'You cannot connect with your own profile');
 
     const live = await tx.db

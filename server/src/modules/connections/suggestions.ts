@@ -11,7 +11,7 @@ import { canSeeProfile, connectionIds, type Predicate } from '../../access/profi
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { cursorTime, decodeCursor, toPage } from '../../paging.ts';
-import { DAY } from '../../platform/clock.ts';
+import { DAY, fromNow } from '../../platform/clock.ts';
 import { cardOf, toCard, type CardRow } from '../profiles/card.ts';
 
 interface Row {
@@ -78,7 +78,7 @@ function tiersFor(actor: Actor, mine: string[]): Tier[] {
 
 /** Not the actor's own, nor anyone already connected, asked, asking or lately declined. */
 function isStranger(ctx: Context, actor: Actor): Predicate {
-  const waitStart = new Date(ctx.clock.now().getTime() - DECLINE_WAIT_DAYS * DAY);
+  const waitStart = fromNow(ctx.clock, -DECLINE_WAIT_DAYS * DAY);
   const isOpen = sql`(status in ('pending', 'accepted') or (status = 'declined' and changed_at > ${waitStart}))`;
   return sql`p.account_id <> ${actor.accountId} and p.id not in (
     select addressee_id from connections where requester_id = ${actor.profileId} and ${isOpen}

@@ -8,6 +8,7 @@ import { found, notFound, Refusal } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
 import { notify, retract } from '../notifications/notify.ts';
 import { cardOf, toCard } from '../profiles/card.ts';
+import { visibleProfile } from '../profiles/lookup.ts';
 
 function membershipOf(ctx: Context, groupId: string, profileId: string): Promise<Membership | undefined> {
   return ctx.db
@@ -97,13 +98,8 @@ export function leaveGroup(ctx: Context, actor: Actor, groupId: string): Promise
 export function inviteToGroup(ctx: Context, actor: Actor, groupId: string, profileId: string): Promise<void> {
   return changeMembers(ctx, actor, groupId, async (tx, mine) => {
     if (mine?.status !== 'active') throw new Refusal('forbidden', 'Only members can invite to this group');
-    const invitee = await tx.db
-      .selectFrom('profiles')
-      .select('id')
-      .where('id', '=', profileId)
-      .where(canSeeProfile(actor, 'profiles.id'))
-      .executeTakeFirst();
-    const theirs = await membershipOf(tx, groupId, found(invitee, 'profile').id);
+    await visibleProfile(tx, actor, profileId);
+const theirs = await membershipOf(tx, groupId, profileId);
     if (theirs && theirs.status !== 'removed') return;
     if (theirs && !isAdmin(mine))
       throw new Refusal('forbidden', 'Only an admin can invite someone who was removed');

@@ -1,12 +1,11 @@
-import { HOUR, MINUTE } from '../../platform/clock.ts';
+import { calendarIn, HOUR, MINUTE } from '../../platform/clock.ts';
 
 /** Every zone's offset is a whole number of these. */
 const STEP = 15 * MINUTE;
 
 /** The first instant after `day` in that zone. A search finds it even where a clock change skips midnight. */
 export function endOfDay(day: string, timeZone: string): Date {
-  // Swedish writes dates as YYYY-MM-DD.
-  const calendar = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short' });
+  const calendar = calendarIn(timeZone);
   const start = Date.parse(day);
   let [within, after] = [start / STEP, (start + 48 * HOUR) / STEP];
   while (after - within > 1) {

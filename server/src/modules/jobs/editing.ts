@@ -4,7 +4,7 @@ import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { fieldRefusal } from '../../errors.ts';
 import { invalidInput } from '../../http/validation.ts';
-import { announce, notificationInsert } from '../notifications/notify.ts';
+import { notifySelected } from '../notifications/notify.ts';
 import { getJob } from './detail.ts';
 import { posterOf, type Poster } from './poster.ts';
 import { columnsOf, inputOf, lockOwnJob, refusePassedDeadline, setReferences, type JobRow } from './store.ts';
@@ -21,7 +21,7 @@ function newsOf(before: JobInput, after: JobInput): string {
 async function tellApplicants(tx: Context, job: JobRow, news: string): Promise<void> {
   const notices = sql`select applicant_id as recipient_id, job_id as target_id, ${job.poster_id}::uuid as actor_id, ${news}::text as detail
     from applications where job_id = ${job.id} and status in ('submitted', 'shortlisted', 'hired')`;
-  announce(tx, (await notificationInsert(tx.clock.now(), 'job_changed', notices).execute(tx.db)).rows);
+  await notifySelected(tx, 'job_changed', notices);
 }
 
 async function refuseFewerOpeningsThanHires(tx: Context, jobId: string, openings: number): Promise<void> {

@@ -5,7 +5,7 @@ import type { Predicate } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { byTime, toPage } from '../../paging.ts';
-import { requireProfile } from './poster.ts';
+import { visibleProfile } from '../profiles/lookup.ts';
 import { jobCardRow, toJobCard, type JobCardRow } from './card.ts';
 
 interface Listing {
@@ -62,7 +62,7 @@ export async function listProfileJobs(
   query: PageQuery,
 ): Promise<Page<JobCard>> {
   const page = await listCards(ctx, actor, query, postedBy(ctx, profileId, 'open'));
-  if (page.items.length === 0) await requireProfile(ctx, actor, profileId);
+  if (page.items.length === 0) await visibleProfile(ctx, actor, profileId);
   return page;
 }
 

@@ -1,7 +1,5 @@
-import { canSeeProfile } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
-import { found } from '../../errors.ts';
 
 export interface Poster extends Actor {
   /** What a search can find their jobs by. */
@@ -19,12 +17,4 @@ export async function posterOf(ctx: Context, actor: Actor): Promise<Poster> {
   return { ...actor, names: `${row.display_name} ${row.handle}`, timeZone: row.time_zone };
 }
 
-export async function requireProfile(ctx: Context, actor: Actor, profileId: string): Promise<void> {
-  const profile = await ctx.db
-    .selectFrom('profiles')
-    .select('id')
-    .where('id', '=', profileId)
-    .where(canSeeProfile(actor, 'profiles.id'))
-    .executeTakeFirst();
-  found(profile, 'profile');
-}
+

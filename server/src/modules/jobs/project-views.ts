@@ -7,8 +7,8 @@ import { found } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
 import { attachedMedia, toMedia, type MediaRow } from '../media/view.ts';
 import { cardOf, toCard, type CardRow } from '../profiles/card.ts';
+import { visibleProfile } from '../profiles/lookup.ts';
 import { getRoles } from './detail.ts';
-import { requireProfile } from './poster.ts';
 import type { JobTables } from './tables.ts';
 
 type Row = Omit<Selectable<JobTables['projects']>, 'brief'> & {
@@ -66,7 +66,7 @@ export async function listProfileProjects(
     select ${cardColumns(ctx, actor)} from projects project
     where project.poster_id = ${profileId} and ${IS_PUBLISHED} and ${canSeeProject(actor, 'project')} and ${keyset.after}
     order by ${keyset.order} limit ${keyset.limit}`.execute(ctx.db);
-  if (rows.length === 0) await requireProfile(ctx, actor, profileId);
+  if (rows.length === 0) await visibleProfile(ctx, actor, profileId);
   return toPage(
     rows,
     query.limit,

@@ -86,7 +86,7 @@ async function lockOwnProject(tx: Context, actor: Actor, id: string): Promise<Pr
 }
 
 export async function createProject(ctx: Context, actor: Actor, input: NewProject): Promise<Project> {
-  const projectId = await createOnce(ctx, { by: actor, route: 'POST /projects', input }, async (tx, id) => {
+  const projectId = await createOnce(ctx, { by: actor, route: 'projects', input }, async (tx, id) => {
     const poster = await posterOf(tx, actor);
     const columns = projectColumns(input);
     await tx.db
@@ -112,7 +112,7 @@ export async function createProject(ctx: Context, actor: Actor, input: NewProjec
 }
 
 export async function addRole(ctx: Context, actor: Actor, projectId: string, input: NewRole): Promise<Job> {
-  const route = `POST /projects/${projectId}/roles`;
+  const route = `projects/${projectId}/roles`;
   const roleId = await createOnce(ctx, { by: actor, route, input }, async (tx, id) => {
     const project = await lockOwnProject(tx, actor, projectId);
     const roles = await tx.db

@@ -14,7 +14,8 @@ import type { Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { found, Refusal } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
-import { announce, notificationInsert } from '../notifications/notify.ts';
+import { notifySelected } from '../notifications/notify.ts';
+import { lockProfile } from '../profiles/lookup.ts';
 import { criteriaOf, meetsSavedSearch } from './filter.ts';
 
 interface Row {
@@ -55,15 +56,10 @@ export async function createSavedSearch(
   const filter = tidyFilter(input.filter);
   const searchId = await createOnce(
     ctx,
-    { by: actor, route: 'POST /saved-searches', input },
+    { by: actor, route: 'saved-searches', input },
     async (tx, id) => {
       // The lock keeps two racing saves from passing the limit or making twins.
-      await tx.db
-        .selectFrom('profiles')
-        .select('id')
-        .where('id', '=', actor.profileId)
-        .forNoKeyUpdate()
-        .execute();
+      await lockProfile(tx, actor.profileId);
       const earlier = await tx.db
         .selectFrom('saved_searches')
         .select(COLUMNS)
@@ -111,5 +107,5 @@ export async function alertSavedSearches(tx: Context, jobIds: string[]): Promise
   const notices = sql`select distinct wanted.profile_id as recipient_id, job.id as target_id, job.poster_id as actor_id, null::text as detail
     from jobs job join saved_searches wanted on ${meetsSavedSearch()}
     where job.id = any(${jobIds}::uuid[]) and job.status = 'open'`;
-  announce(tx, (await notificationInsert(tx.clock.now(), 'job_match', notices).execute(tx.db)).rows);
+  await notifySelected(tx, 'job_match', notices);
 }

@@ -11,7 +11,7 @@ import { alertSavedSearches } from './saved-searches.ts';
 import { insertJob, lockOwnJob, refusePassedDeadline, type JobRow } from './store.ts';
 
 export async function createJob(ctx: Context, actor: Actor, input: NewJob): Promise<Job> {
-  const jobId = await createOnce(ctx, { by: actor, route: 'POST /jobs', input }, async (tx, id) => {
+  const jobId = await createOnce(ctx, { by: actor, route: 'jobs', input }, async (tx, id) => {
     await insertJob(tx, await posterOf(tx, actor), input, { id, status: input.status });
     await alertSavedSearches(tx, [id]);
   });

@@ -3,16 +3,14 @@ import { inTransaction, type Context } from '../../context.ts';
 import { isKept } from '../../access/media.ts';
 import { DAY, fromNow } from '../../platform/clock.ts';
 import { sweepScratch } from '../../platform/files/scratch.ts';
+import { drain } from '../../tasks/drain.ts';
 import type { Task } from '../../tasks/task.ts';
 import { fileKeys } from './keys.ts';
 
 const UNATTACHED_LIFETIME = 30 * DAY;
 const BATCH = 200;
 
-/** Repeats a step that handles up to a batch, until it finds less. */
-async function drain(step: () => Promise<number>): Promise<void> {
-  while ((await step()) === BATCH);
-}
+
 
 function dropReleased(ctx: Context): Promise<number> {
   return inTransaction(ctx, async (tx) => {
@@ -60,8 +58,8 @@ export const sweepUploads: Task = {
       .where('first_attached_at', 'is', null)
       .where('created_at', '<=', fromNow(ctx.clock, -UNATTACHED_LIFETIME))
       .execute();
-    await drain(() => dropReleased(ctx));
-    await drain(() => emptyTrash(ctx));
+    await drain(BATCH, () => dropReleased(ctx));
+    await drain(BATCH, () => emptyTrash(ctx));
     await sweepScratch(ctx.config.dataDir, fromNow(ctx.clock, -DAY));
   },
 };

@@ -52,13 +52,18 @@ export function announce(ctx: Context, written: Written[]): void {
     ctx.emit({ type: 'notification', recipientId: row.recipient_id, notificationId: row.id });
 }
 
+/** Like `notify`, for notices that a query selects, as `notificationInsert` describes. */
+export async function notifySelected(tx: Context, type: NotificationType, notices: RawBuilder<unknown>): Promise<void> {
+  announce(tx, (await notificationInsert(tx.clock.now(), type, notices).execute(tx.db)).rows);
+}
+
 /** Call it inside the transaction of its cause. */
 export async function notify(tx: Context, type: NotificationType, notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
   const source = sql`select distinct on ("recipientId", "targetId")
       "recipientId" as recipient_id, "targetId" as target_id, "actorId" as actor_id, detail
     from jsonb_to_recordset(${JSON.stringify(notices)}::jsonb) as given("recipientId" uuid, "targetId" uuid, "actorId" uuid, detail text)`;
-  announce(tx, (await notificationInsert(tx.clock.now(), type, source).execute(tx.db)).rows);
+  await notifySelected(tx, type, source);
 }
 
 /** Takes back a notification whose cause is gone, such as a withdrawn request. */

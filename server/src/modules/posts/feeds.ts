@@ -2,12 +2,13 @@ import type { Page, PageQuery, Post } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { joinedGroupIds } from '../../access/groups.ts';
 import { canSeePost } from '../../access/posts.ts';
-import { canSeeProfile, connectionIds, type Predicate } from '../../access/profiles.ts';
+import { connectionIds, type Predicate } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
-import { found, Refusal } from '../../errors.ts';
+import { Refusal } from '../../errors.ts';
 import { byTime, decodeCursor, timeAndId, toPage } from '../../paging.ts';
 import { runCompiledOnce } from '../../platform/database/compile-once.ts';
+import { visibleProfile } from '../profiles/lookup.ts';
 import { groupAccess } from './service.ts';
 import { postOf, postRow, toPost, type PostRow } from './view.ts';
 
@@ -104,14 +105,7 @@ export async function listProfilePosts(
   query: PageQuery,
 ): Promise<Page<Post>> {
   const page = await listPosts(ctx, actor, sql`author_id = ${profileId}`, query);
-  if (page.items.length > 0) return page;
-  const visible = await ctx.db
-    .selectFrom('profiles')
-    .select('id')
-    .where('id', '=', profileId)
-    .where(canSeeProfile(actor, 'profiles.id'))
-    .executeTakeFirst();
-  found(visible, 'profile');
+  if (page.items.length === 0) await visibleProfile(ctx, actor, profileId);
   return page;
 }
 

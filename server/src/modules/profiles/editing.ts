@@ -2,6 +2,7 @@ import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { searchVector } from '../../platform/text-search.ts';
 import { sql } from 'kysely';
+import { lockProfile } from './lookup.ts';
 
 /** Runs an edit of the acting profile. Edits of one profile take turns, so its limits and order hold. */
 export function editOwnProfile(
@@ -10,12 +11,7 @@ export function editOwnProfile(
   edit: (tx: Context) => Promise<void>,
 ): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    await tx.db
-      .selectFrom('profiles')
-      .select('id')
-      .where('id', '=', actor.profileId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockProfile(tx, actor.profileId);
     await edit(tx);
     tx.emit({ type: 'changed', profileId: actor.profileId, topics: ['profiles'] });
   });

@@ -4,7 +4,7 @@ import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
-import { DAY, fromNow } from '../../platform/clock.ts';
+import { calendarIn, DAY, fromNow } from '../../platform/clock.ts';
 import type { Task } from '../../tasks/task.ts';
 import { cardOf, toCard } from './card.ts';
 
@@ -20,8 +20,8 @@ export async function recordView(ctx: Context, actor: Actor, profileId: string):
   if (accountId === actor.accountId) return;
 
   const now = ctx.clock.now();
-  // Node checked the zone's name, and may know names that the database does not. Swedish writes YYYY-MM-DD.
-  const day = now.toLocaleDateString('sv-SE', { timeZone });
+  // Node checked the zone's name, and may know names that the database does not.
+  const day = calendarIn(timeZone).format(now);
   await ctx.db
     .insertInto('profile_views')
     .values({ viewed_id: profileId, viewer_id: actor.profileId, day, viewed_at: now })
