@@ -49,7 +49,8 @@ export function page<Item extends z.ZodType>(
 export function calendarDay(label: string, firstYear: number, lastYear: number): z.ZodISODate {
   return z.iso
     .date({
-      error: ({ input }) => (input ? `${label} must be a real date, written as YYYY-MM-DD` : `${label} is required`),
+      error: ({ input }) =>
+        input ? `${label} must be a real date, written as YYYY-MM-DD` : `${label} is required`,
       abort: true,
     })
     .refine(

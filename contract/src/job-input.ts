@@ -33,7 +33,6 @@ export const JOB_TYPE_LABELS: Record<JobType, string> = {
 
 export const QUESTION_KINDS = ['text', 'yes_no'] as const;
 
-
 /** Whether applicants may be asked for test work, and whether it is paid. */
 export const TEST_TERMS = ['none', 'paid', 'unpaid'] as const;
 export type TestTerms = (typeof TEST_TERMS)[number];

@@ -17,8 +17,13 @@ test('a missing or unknown token gets 401', async () => {
 
 test("another account's profile in X-Profile-Id gets 403", async () => {
   const [mira, tomas] = [await server.person(), await server.person()];
-  const answer = await new Client(server.url, mira.token, tomas.id).attempt(api.listNotifications);
-  expect(answer).toMatchObject({ status: 403, body: { message: 'That profile is not yours' } });
+  const mixedUp = new Client(server.url, mira.token, tomas.id);
+  for (const endpoint of [api.listNotifications, api.getMe, api.deleteAccount]) {
+    expect(await mixedUp.attempt(endpoint)).toMatchObject({
+      status: 403,
+      body: { message: 'That profile is not yours' },
+    });
+  }
 });
 
 test('malformed JSON gets 400 and changes nothing', async () => {

@@ -73,9 +73,12 @@ export function createRouter(server: FastifyInstance, authenticator: Authenticat
   return <E extends Endpoint>(endpoint: E, handler: (call: Call<E>) => Promise<Reply<E>>) => {
     async function authenticate(request: FastifyRequest): Promise<void> {
       const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+      const profileId = request.headers[PROFILE_HEADER]?.toString();
+      // An account's route needs no profile, but one that is named must still be its own.
+      if (endpoint.access === 'account' && profileId) await authenticator.actor(token, profileId);
       request.caller = await (endpoint.access === 'account'
         ? authenticator.session(token)
-        : authenticator.actor(token, request.headers[PROFILE_HEADER]?.toString()));
+        : authenticator.actor(token, profileId));
     }
 
     server.route({

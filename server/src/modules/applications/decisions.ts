@@ -10,7 +10,7 @@ import { Refusal } from '../../errors.ts';
 import { fromNow } from '../../platform/clock.ts';
 import { closeJob } from '../jobs/service.ts';
 import { notify } from '../notifications/notify.ts';
-import { postedJob, refreshHiring, type PostedJob } from './job.ts';
+import { countHires, postedJob, refreshHiring, type PostedJob } from './job.ts';
 
 interface Verdict {
   status: Decision;
@@ -36,17 +36,6 @@ async function hold(
   return rows.length;
 }
 
-async function countHires(tx: Context, actor: Actor, job: PostedJob): Promise<number> {
-  const { hires } = await tx.db
-    .selectFrom('applications')
-    .select((eb) => eb.fn.countAll<number>().as('hires'))
-    .where('job_id', '=', job.id)
-    .where('review_status', '=', 'hired')
-    .where(canSeeApplication(actor, 'applications'))
-    .executeTakeFirstOrThrow();
-  return hires;
-}
-
 /** Runs `change` under the job's lock, and rolls it back if it hires more people than there are openings. */
 async function withinOpenings(
   tx: Context,
@@ -54,10 +43,10 @@ async function withinOpenings(
   job: PostedJob,
   change: () => Promise<void>,
 ): Promise<void> {
-  const before = await countHires(tx, actor, job);
+  const before = await countHires(tx, actor, job.id);
   await change();
   const left = Math.max(job.openings - before, 0);
-  if ((await countHires(tx, actor, job)) - before <= left) return;
+  if ((await countHires(tx, actor, job.id)) - before <= left) return;
   const problem =
     left === 0
       ? 'Every opening is filled'

@@ -1,5 +1,6 @@
 import { HIRING_LIMITS, type JobBrief } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { canSeeApplication } from '../../access/applications.ts';
 import { jobIsOpen } from '../../access/jobs.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
@@ -52,6 +53,18 @@ export async function postedJob(ctx: Context, actor: Actor, jobId: string): Prom
     .$if(ctx.db.isTransaction, (query) => query.forNoKeyUpdate())
     .executeTakeFirst();
   return found(row, 'list of applicants');
+}
+
+/** The openings that the poster sees filled. */
+export async function countHires(ctx: Context, poster: Actor, jobId: string): Promise<number> {
+  const { hires } = await ctx.db
+    .selectFrom('applications')
+    .select((eb) => eb.fn.countAll<number>().as('hires'))
+    .where('job_id', '=', jobId)
+    .where('review_status', '=', 'hired')
+    .where(canSeeApplication(poster, 'applications'))
+    .executeTakeFirstOrThrow();
+  return hires;
 }
 
 export function jobClosed(): Refusal {

@@ -275,6 +275,16 @@ describe('decisions', () => {
     expect((await poster.call(api.getHiringOverview, { params })).role.counts.hired).toBe(2);
   });
 
+  test('openings can be lowered to the hires that the poster sees, and no further', async () => {
+    const { poster, params, sent } = await hiring(2, { openings: 2 });
+    for (const each of sent) await tell(poster, each, 'hired');
+    const lower = () => poster.call(api.editJob, { params, body: { openings: 1 } });
+    await expect(lower()).rejects.toThrow('You have already hired 2 people');
+
+    await sent[0].person.call(api.deleteAccount);
+    expect(await lower()).toMatchObject({ openings: 1, applicants: { hired: 1 } });
+  });
+
   test('neither a bulk hire nor an Undo can overfill the openings', async () => {
     const { poster, job, sent } = await hiring(2);
     await expect(decide(poster, job, sent, 'hired')).rejects.toThrow('Only 1 opening is left');

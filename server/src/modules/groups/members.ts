@@ -99,7 +99,7 @@ export function inviteToGroup(ctx: Context, actor: Actor, groupId: string, profi
   return changeMembers(ctx, actor, groupId, async (tx, mine) => {
     if (mine?.status !== 'active') throw new Refusal('forbidden', 'Only members can invite to this group');
     await visibleProfile(tx, actor, profileId);
-const theirs = await membershipOf(tx, groupId, profileId);
+    const theirs = await membershipOf(tx, groupId, profileId);
     if (theirs && theirs.status !== 'removed') return;
     if (theirs && !isAdmin(mine))
       throw new Refusal('forbidden', 'Only an admin can invite someone who was removed');

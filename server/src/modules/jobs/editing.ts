@@ -4,6 +4,7 @@ import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { fieldRefusal } from '../../errors.ts';
 import { invalidInput } from '../../http/validation.ts';
+import { countHires } from '../applications/job.ts';
 import { notifySelected } from '../notifications/notify.ts';
 import { getJob } from './detail.ts';
 import { posterOf, type Poster } from './poster.ts';
@@ -24,15 +25,14 @@ async function tellApplicants(tx: Context, job: JobRow, news: string): Promise<v
   await notifySelected(tx, 'job_changed', notices);
 }
 
-async function refuseFewerOpeningsThanHires(tx: Context, jobId: string, openings: number): Promise<void> {
-  const hires = await tx.db
-    .selectFrom('applications')
-    .select('id')
-    .where('job_id', '=', jobId)
-    .where('review_status', '=', 'hired')
-    .execute();
-  if (hires.length > openings)
-    throw fieldRefusal('openings', `You have already hired ${hires.length} people for this job`);
+async function refuseFewerOpeningsThanHires(
+  tx: Context,
+  poster: Poster,
+  jobId: string,
+  openings: number,
+): Promise<void> {
+  const hires = await countHires(tx, poster, jobId);
+  if (hires > openings) throw fieldRefusal('openings', `You have already hired ${hires} people for this job`);
 }
 
 /** Lays an edit over a locked job, checks the result as a whole, and tells its applicants what matters to them. */
@@ -54,7 +54,7 @@ export async function applyEdit(tx: Context, poster: Poster, job: JobRow, edit: 
   const columns = columnsOf(after, poster, project?.title, job.questions);
   if (columns.closes_at?.getTime() !== job.closes_at?.getTime()) refusePassedDeadline(tx, columns.closes_at);
   if (edit.openings && edit.openings < job.openings)
-    await refuseFewerOpeningsThanHires(tx, job.id, edit.openings);
+    await refuseFewerOpeningsThanHires(tx, poster, job.id, edit.openings);
 
   await tx.db.updateTable('jobs').set(columns).where('id', '=', job.id).execute();
   await setReferences(tx, poster, job.id, edit.referenceMediaIds);

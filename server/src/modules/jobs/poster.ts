@@ -16,5 +16,3 @@ export async function posterOf(ctx: Context, actor: Actor): Promise<Poster> {
     .executeTakeFirstOrThrow();
   return { ...actor, names: `${row.display_name} ${row.handle}`, timeZone: row.time_zone };
 }
-
-

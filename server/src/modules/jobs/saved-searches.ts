@@ -54,38 +54,34 @@ export async function createSavedSearch(
   input: NewSavedSearch,
 ): Promise<SavedSearch> {
   const filter = tidyFilter(input.filter);
-  const searchId = await createOnce(
-    ctx,
-    { by: actor, route: 'saved-searches', input },
-    async (tx, id) => {
-      // The lock keeps two racing saves from passing the limit or making twins.
-      await lockProfile(tx, actor.profileId);
-      const earlier = await tx.db
-        .selectFrom('saved_searches')
-        .select(COLUMNS)
-        .where('profile_id', '=', actor.profileId)
-        .execute();
-      const twin = earlier.find((search) => isDeepStrictEqual(search.filter, filter));
-      if (twin) return twin.id;
-      if (earlier.length >= JOB_LIMITS.savedSearches) {
-        throw new Refusal(
-          'limit_reached',
-          `You can save ${JOB_LIMITS.savedSearches} searches. Delete one first`,
-        );
-      }
-      await tx.db
-        .insertInto('saved_searches')
-        .values({
-          ...criteriaOf(filter),
-          id,
-          profile_id: actor.profileId,
-          filter: JSON.stringify(filter),
-          created_at: tx.clock.now(),
-        })
-        .execute();
-      return id;
-    },
-  );
+  const searchId = await createOnce(ctx, { by: actor, route: 'saved-searches', input }, async (tx, id) => {
+    // The lock keeps two racing saves from passing the limit or making twins.
+    await lockProfile(tx, actor.profileId);
+    const earlier = await tx.db
+      .selectFrom('saved_searches')
+      .select(COLUMNS)
+      .where('profile_id', '=', actor.profileId)
+      .execute();
+    const twin = earlier.find((search) => isDeepStrictEqual(search.filter, filter));
+    if (twin) return twin.id;
+    if (earlier.length >= JOB_LIMITS.savedSearches) {
+      throw new Refusal(
+        'limit_reached',
+        `You can save ${JOB_LIMITS.savedSearches} searches. Delete one first`,
+      );
+    }
+    await tx.db
+      .insertInto('saved_searches')
+      .values({
+        ...criteriaOf(filter),
+        id,
+        profile_id: actor.profileId,
+        filter: JSON.stringify(filter),
+        created_at: tx.clock.now(),
+      })
+      .execute();
+    return id;
+  });
   const row = await ctx.db
     .selectFrom('saved_searches')
     .select(COLUMNS)

@@ -10,8 +10,6 @@ import { fileKeys } from './keys.ts';
 const UNATTACHED_LIFETIME = 30 * DAY;
 const BATCH = 200;
 
-
-
 function dropReleased(ctx: Context): Promise<number> {
   return inTransaction(ctx, async (tx) => {
     // Locked first and judged after, so that an upload being attached right now is left alone.

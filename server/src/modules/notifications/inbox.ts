@@ -56,6 +56,8 @@ function visibleTo(reader: Actor): RawBuilder<unknown> {
       select actor.id from unnest(n.actor_ids) with ordinality actor(id, recency)
       where ${canSeeProfile(reader, 'actor.id')}
         and (n.type <> 'like' or exists (select from likes where post_id = n.target_id and profile_id = actor.id))
+        and (n.type <> 'comment' or exists (select from comments
+          where post_id = n.target_id and author_id = actor.id and deleted_at is null))
       order by recency limit 1
     ) latest on true
     where n.recipient_id = ${reader.profileId} and target.subject is not null

@@ -56,6 +56,15 @@ test('it names nobody who is blocked, and goes with its subject', async () => {
   expect(await unread(author)).toBe(0);
 });
 
+test('it does not name someone whose comment was deleted', async () => {
+  const [author, first, second] = await people(3);
+  const post = await publish(author);
+  await commentOn(first, post);
+  const { id } = await commentOn(second, post);
+  await second.call(api.deleteComment, { params: { id } });
+  expect(await author.all(api.listNotifications)).toMatchObject([{ type: 'comment', actorId: first.id }]);
+});
+
 test("a toggle silences its own kind only, and one's own profiles never notify", async () => {
   const [author, fan] = await people(2);
   const post = await publish(author);

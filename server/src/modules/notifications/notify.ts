@@ -53,7 +53,11 @@ export function announce(ctx: Context, written: Written[]): void {
 }
 
 /** Like `notify`, for notices that a query selects, as `notificationInsert` describes. */
-export async function notifySelected(tx: Context, type: NotificationType, notices: RawBuilder<unknown>): Promise<void> {
+export async function notifySelected(
+  tx: Context,
+  type: NotificationType,
+  notices: RawBuilder<unknown>,
+): Promise<void> {
   announce(tx, (await notificationInsert(tx.clock.now(), type, notices).execute(tx.db)).rows);
 }
 

@@ -129,6 +129,16 @@ describe('editing and deleting', () => {
     expect(await mira.all(api.getFeed)).toEqual([]);
   });
 
+  test('an author who left a private group can still delete what they posted there', async () => {
+    const [admin, author] = [await server.person(), await server.person()];
+    const group = await makeGroup(admin, { privacy: 'private' }, [author]);
+    const post = await publish(author, { groupId: group.id });
+    await author.call(api.leaveGroup, at(group));
+
+    await author.call(api.deletePost, at(post));
+    expect(await admin.all(api.listGroupPosts, at(group))).toEqual([]);
+  });
+
   test('a deleted post leaves its shares without an original and its saves unavailable', async () => {
     const [mira, tomas] = await people(2);
     const post = await publish(mira);

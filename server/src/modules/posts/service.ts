@@ -134,8 +134,17 @@ export function updatePost(ctx: Context, actor: Actor, postId: string, changes: 
   });
 }
 
+/** Your own post can be taken back even where you no longer see it, as in a private group that you left. */
 export function deletePost(ctx: Context, actor: Actor, postId: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
+    const own = await tx.db
+      .selectFrom('posts')
+      .select('author_id')
+      .where((eb) => eb.and({ id: postId, account_id: actor.accountId, deleted_at: null }))
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    if (own) return takeDownPost(tx, postId, own.author_id);
+
     const post = await visiblePost(tx, actor, postId);
     if (!post.can_delete)
       throw new Refusal('forbidden', "Only its author or the group's admin can delete a post");
