@@ -13,7 +13,7 @@ const DAY = 86_400_000;
 /** From this many days before the end, a card counts down. */
 const CLOSING_SOON_DAYS = 3;
 
-export const PERIOD_NAMES: Record<BudgetPeriod, string> = {
+const PERIOD_NAMES: Record<BudgetPeriod, string> = {
   fixed: 'Fixed fee',
   hourly: 'Per hour',
   daily: 'Per day',
