@@ -38,7 +38,9 @@ export async function pickFiles({ source, kinds, limit }: PickRequest): Promise<
         allowsMultipleSelection: limit > 1,
         selectionLimit: limit,
         orderedSelection: true,
-        // H.264 in place of HEVC, which many browsers cannot play.
+        // H.264 in place of HEVC, which many browsers cannot play. With no preset, iOS copies the original
+        // whatever the mode says, and fails on a video that is kept only in iCloud.
+        videoExportPreset: ImagePicker.VideoExportPreset.HighestQuality,
         preferredAssetRepresentationMode:
           ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
       })
