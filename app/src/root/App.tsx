@@ -26,7 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 
 async function restore(): Promise<void> {
   await restoreSession();
-  if (!sessionToken()) await holdOpeningLink();
+  if (Platform.OS !== 'web' || !sessionToken()) await holdOpeningLink();
 }
 
 function useIsReady(): boolean {

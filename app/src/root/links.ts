@@ -20,7 +20,9 @@ const CONFIGS: Record<SessionStage, LinkConfig> = {
 };
 
 export function linkingFor(stage: SessionStage): LinkingOptions<RootParams> {
-  return { prefixes: [`${APP_SCHEME}://`], config: CONFIGS[stage] };
+  // A phone's opening link is held instead. The navigator would give up on it after 150 ms on a slow start,
+  // and would open it again at each later sign-in. A browser does not use `getInitialURL`.
+  return { prefixes: [`${APP_SCHEME}://`], config: CONFIGS[stage], getInitialURL: () => null };
 }
 
 function stateOf(url: string): InitialState | undefined {
