@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/styles';
 import type { Choice } from '../basics/choice';
 import { Icon } from '../basics/Icon';
@@ -62,7 +62,10 @@ export function SelectField<Value extends string>(props: SelectFieldProps<Value>
             label={field.label}
             aria-valuetext={chosen?.label ?? placeholder}
             aria-expanded={isActive}
-            onPress={() => setIsActive(!isActive)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setIsActive(!isActive);
+            }}
             style={box}
           >
             {face}

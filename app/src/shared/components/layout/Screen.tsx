@@ -37,8 +37,11 @@ export function Screen({
 
   useEffect(() => navigation?.setOptions({ title: header.title }), [navigation, header.title]);
 
+  // The keyboard covers the home bar, so the room that the footer leaves for that can go behind it.
+  const keyboardOffset = footer ? Math.min(0, space.sm - insets.bottom) : 0;
+
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.page}>
       <View
         style={[
           styles.column,

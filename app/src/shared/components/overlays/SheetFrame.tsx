@@ -60,7 +60,8 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }): ReactElem
       onRequestClose={onClose}
       onDismiss={Platform.OS === 'ios' ? onClosed : undefined}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      {/* The keyboard covers the home bar, so the room left for that can go behind it. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.scrim}>
         <View style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}>
           <View
             aria-hidden
