@@ -1,5 +1,7 @@
-import { api } from '@creative-network/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { api, type Media } from '@creative-network/contract';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { openViewer } from '@/features/media';
 import { openScreen } from '@/shared/routes';
 import { choose, openApp, person } from '../../../test/app';
 
@@ -61,4 +63,17 @@ test("a project's unfinished roles are listed under Posted", async () => {
   await press('Add role');
   act(() => openScreen('MyJobs', { tab: 'posted' }));
   expect(await screen.findByText('Draft on this device · 2 roles')).toBeOnTheScreen();
+});
+
+test('the viewer opens inside the preview, the only place where iOS can show it', async () => {
+  const poster = await person();
+  const job = await poster.call(api.createJob, { body: { ...JOB, title: 'Sign writer' } });
+  await openApp(poster, 'JobForm', { copyJobId: job.id });
+  await press('Preview');
+  await screen.findByText('This is what applicants will see.');
+
+  act(() => openViewer({ media: [{ kind: 'image' } as Media] }));
+  const preview = screen.UNSAFE_getAllByType(Modal).find((modal) => modal.props['aria-label'] === 'Preview');
+  expect(screen.getAllByTestId('viewer-stage')).toHaveLength(1);
+  expect(within(preview).getByTestId('viewer-stage')).toBeTruthy();
 });

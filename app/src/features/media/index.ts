@@ -1,6 +1,7 @@
 import type { Feature } from '@/shared/routes';
 import { Viewer } from './containers/viewer/Viewer';
 
+export { Viewer };
 export { DocumentCard } from './components/DocumentCard';
 export { MediaCarousel } from './components/MediaCarousel';
 export { MediaThumbnail } from './components/MediaThumbnail';

@@ -33,6 +33,7 @@ export { confirm, showMenu, type MenuAction } from './overlays/dialogs';
 export * from './overlays/Overlays';
 export * from './overlays/Sheet';
 export * from './overlays/useDiscardGuard';
+export * from './overlays/useIsTopmost';
 export * from './states/EmptyState';
 export * from './states/QueryView';
 export * from './states/Skeleton';

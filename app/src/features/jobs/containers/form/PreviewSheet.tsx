@@ -2,6 +2,7 @@ import type { JobInput, Media } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
+import { Viewer } from '@/features/media';
 import { Button, PersonRow, Sheet, Text } from '@/shared/components';
 import { plural, toDate, useActiveProfile } from '@/shared/services';
 import { makeStyles, space } from '@/styles';
@@ -83,6 +84,7 @@ export function PreviewSheet({ actions, submitLabel, canKeepAsDraft }: PreviewSh
           <JobBody job={contentOf(role, referencesOf(index))} byline={!project && poster} />
         </View>
       ))}
+      <Viewer />
     </Sheet>
   );
 }

@@ -1,17 +1,18 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { Modal, View } from 'react-native';
-import { Overlays } from '@/shared/components';
+import { Overlays, useIsTopmost } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import { navigationRef } from '@/shared/routes';
 import { makeStyles } from '@/styles';
 import { closeViewer, useViewing } from '../../services/viewer';
 import { Stage } from './Stage';
 
-/** Shows whatever `openViewer` was last given, over the whole app. */
+/** Shows whatever `openViewer` was last given, over the whole app. A sheet that can open it holds one of its own. */
 export function Viewer(): ReactElement | null {
   const styles = useStyles();
   const viewing = useViewing(({ current }) => current);
+  const isTopmost = useIsTopmost('viewer');
   const isStill = useReducedMotion();
 
   useEffect(() => {
@@ -22,7 +23,7 @@ export function Viewer(): ReactElement | null {
     };
   }, []);
 
-  if (!viewing) return null;
+  if (!viewing || !isTopmost) return null;
   return (
     <Modal
       transparent

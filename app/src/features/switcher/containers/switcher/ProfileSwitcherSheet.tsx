@@ -1,5 +1,5 @@
 import { LIMITS } from '@creative-network/contract';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Sheet, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
@@ -18,9 +18,16 @@ export function ProfileSwitcherSheet({ visible, onClose }: ProfileSwitcherSheetP
   const active = useActiveProfile();
   const unreadFor = useUnread();
   const hasRoom = profiles.filter(({ kind }) => kind === 'business').length < LIMITS.businessProfiles;
+  const wantsNewProfile = useRef(false);
+
+  // Leaving the screen also hides a sheet under this one, and iOS cannot dismiss two at once.
+  function openFormIfWanted(): void {
+    if (wantsNewProfile.current) openScreen('CreateBusinessProfile');
+    wantsNewProfile.current = false;
+  }
 
   return (
-    <Sheet visible={visible} title="Switch profile" onClose={onClose}>
+    <Sheet visible={visible} title="Switch profile" onClose={onClose} onClosed={openFormIfWanted}>
       <View style={styles.profiles}>
         {profiles.map((profile) => (
           <ProfileChoice
@@ -41,8 +48,8 @@ export function ProfileSwitcherSheet({ visible, onClose }: ProfileSwitcherSheetP
         icon="add"
         disabled={!hasRoom}
         onPress={() => {
+          wantsNewProfile.current = true;
           onClose();
-          openScreen('CreateBusinessProfile');
         }}
       />
       {!hasRoom && (
