@@ -1,6 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, FloatingButton, IconButton, PagedList, Screen, SearchPill } from '@/shared/components';
+import {
+  EmptyState,
+  FloatingButton,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchPill,
+  useIsReadingOn,
+} from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { refreshTopics } from '@/shared/services';
 import { space } from '@/styles';
@@ -15,6 +23,8 @@ export function JobsScreen(): ReactElement {
   const jobs = useJobs();
   const { filter, setFilter } = jobs;
   const [isFiltering, setIsFiltering] = useState(false);
+  const listKey = JSON.stringify([filter, jobs.sort]);
+  const [isReadingOn, onScroll] = useIsReadingOn(listKey);
   const activeFilters = partsOf(filter).length;
 
   const empty = jobs.isFiltered ? (
@@ -61,7 +71,7 @@ export function JobsScreen(): ReactElement {
       </View>
       <PagedList
         // A new search starts from the top.
-        key={JSON.stringify([filter, jobs.sort])}
+        key={listKey}
         query={jobs.list}
         onRefresh={() => refreshTopics('jobs')}
         header={<ResultsHeader jobs={jobs} />}
@@ -69,8 +79,11 @@ export function JobsScreen(): ReactElement {
         skeleton={<JobsSkeleton />}
         empty={empty}
         underFloatingButton
+        onScroll={onScroll}
       />
-      <FloatingButton extended icon="add" label="Post job" onPress={() => openScreen('JobForm')} />
+      {!isReadingOn && (
+        <FloatingButton extended icon="add" label="Post job" onPress={() => openScreen('JobForm')} />
+      )}
       <FilterSheet
         visible={isFiltering}
         filter={filter}

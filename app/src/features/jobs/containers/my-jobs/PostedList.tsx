@@ -10,6 +10,7 @@ import {
   IconButton,
   PagedList,
   Row,
+  useIsReadingOn,
 } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { joinFacts, plural, usePagedQuery } from '@/shared/services';
@@ -50,6 +51,7 @@ function DraftRow({ draft }: { draft: PostingDraft }): ReactElement {
 export function PostedList(): ReactElement {
   const [status, setStatus] = useState<JobStatus>();
   const jobs = usePagedQuery(api.listPostedJobs, { query: { status } });
+  const [isReadingOn, onScroll] = useIsReadingOn();
   const allDrafts = usePostingDrafts();
   const drafts = status === undefined || status === 'draft' ? allDrafts : [];
   const emptyTitle = VIEWS.find((view) => view.status === status)?.empty ?? '';
@@ -89,8 +91,11 @@ export function PostedList(): ReactElement {
           )
         }
         underFloatingButton
+        onScroll={onScroll}
       />
-      <FloatingButton extended icon="add" label="Post job" onPress={() => openScreen('JobForm')} />
+      {!isReadingOn && (
+        <FloatingButton extended icon="add" label="Post job" onPress={() => openScreen('JobForm')} />
+      )}
     </>
   );
 }

@@ -1,30 +1,11 @@
 import { api, type Post } from '@creative-network/contract';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import { EmptyState, FloatingButton, IconButton, Screen } from '@/shared/components';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { EmptyState, FloatingButton, IconButton, Screen, useIsReadingOn } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { useActiveProfile, usePagedQuery, useUnread } from '@/shared/services';
 import { useLastPublished } from '../../services/published';
 import { PostList } from '../card/PostList';
-
-/** Less than this is a resting thumb, not a change of direction. */
-const SCROLL_SLACK = 30;
-
-/** Whether the reader last moved down the list, and the scroll handler that tells. */
-function useIsReadingOn(): [boolean, (event: NativeSyntheticEvent<NativeScrollEvent>) => void] {
-  const [isReadingOn, setIsReadingOn] = useState(false);
-  const turnedAt = useRef(0);
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const { y } = contentOffset;
-    const isAtAnEnd = y <= SCROLL_SLACK || y + layoutMeasurement.height >= contentSize.height - SCROLL_SLACK;
-    if (!isAtAnEnd && Math.abs(y - turnedAt.current) < SCROLL_SLACK) return;
-    setIsReadingOn(!isAtAnEnd && y > turnedAt.current);
-    turnedAt.current = y;
-  }
-  return [isReadingOn, onScroll];
-}
 
 /** Apart from the screen, so that each profile starts at the top of its own feed. */
 function Feed(): ReactElement {
