@@ -93,6 +93,8 @@ export interface FormDraft {
 export function useFormDraft<Values extends FieldValues>(
   name: string,
   form: Pick<UseFormReturn<Values>, 'getValues' | 'reset' | 'subscribe'>,
+  /** A field that only chooses which others show. Changing it alone makes no draft. */
+  mode?: keyof Values,
 ): FormDraft {
   const key = useDraftKey(name);
   const storedId = useDrafts((drafts) => drafts[key]?.clientId);
@@ -120,7 +122,8 @@ export function useFormDraft<Values extends FieldValues>(
     }
   });
   const keep = useEffectEvent((values: Values) => {
-    if (!isResetting.current) save(key, JSON.parse(JSON.stringify(values)), blank, freshId);
+    const untouched = mode ? { ...blank, [mode]: values[mode] } : blank;
+    if (!isResetting.current) save(key, JSON.parse(JSON.stringify(values)), untouched, freshId);
   });
 
   const { subscribe } = form;

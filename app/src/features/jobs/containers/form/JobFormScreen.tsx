@@ -24,7 +24,7 @@ interface FormProps {
 /** Something new, kept on the device as it is typed. */
 function DraftedForm({ params, initial }: FormProps): ReactElement {
   const form = usePostingValues(initial);
-  const draft = useFormDraft(draftName(params), form);
+  const draft = useFormDraft(draftName(params), form, 'kind');
   const actions = usePostingActions(form, params, { clientId: draft.clientId, release: draft.clear });
 
   function startAfresh(): void {
