@@ -81,10 +81,10 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
     backgroundColor: colors.page,
     boxShadow: shadow,
   },
-  item: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
-  disc: { width: 40, height: 40, alignItems: 'center', justifyContent: 'center', borderRadius: 20 },
+  item: { flex: 1, gap: 3, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disc: { width: 48, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   activeDisc: { backgroundColor: colors.selected },
-  badge: { position: 'absolute', top: 0, left: 22 },
+  badge: { position: 'absolute', top: -4, left: 26 },
   // Wider than its item, so that the longest name stays whole on the narrowest phone.
   label: { width: 80, textAlign: 'center', letterSpacing: -0.2, pointerEvents: 'none' },
 }));

@@ -46,7 +46,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
         </View>
       )}
       <View style={styles.words}>
-        <Text variant="small" numberOfLines={3}>
+        <Text variant="small">
           <Text weight="semibold">{who}</Text> {did} <Text weight="semibold">{what}</Text>
         </Text>
         {quote ? (

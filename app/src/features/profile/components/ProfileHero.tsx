@@ -128,7 +128,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.page,
   },
-  inset: { paddingHorizontal: space.lg },
+  inset: { maxWidth: '100%', paddingHorizontal: space.lg },
   details: { gap: space.sm, paddingVertical: space.sm },
   centred: { justifyContent: 'center' },
   pill: { alignSelf: 'center', minHeight: 28, marginVertical: 3 },

@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1.5,
   },
-  small: { minHeight: 38, paddingHorizontal: space.md },
+  small: { minHeight: 38, marginVertical: 3, paddingHorizontal: space.md },
   bare: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
 });

@@ -74,6 +74,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: space.xs,
     minHeight: 36,
+    marginVertical: 4,
     maxWidth: '100%',
     paddingHorizontal: space.md,
     borderRadius: radius.pill,

@@ -18,7 +18,8 @@ export function Text({ variant, color, weight, align, style, children, ...rest }
   const isNested = use(IsNested);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      // A title is large already, and at twice its size ordinary words break in two.
+      maxFontSizeMultiplier={variant === 'title' ? 1.5 : 2}
       {...rest}
       style={[
         // Otherwise a browser lets a right-to-left name at the start turn the whole sentence round.

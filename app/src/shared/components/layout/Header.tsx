@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { size, space } from '@/styles';
 import { goBack } from '../../routes';
 import { IconButton } from '../basics/IconButton';
@@ -7,6 +7,7 @@ import { Text } from '../basics/Text';
 
 /** Longer titles, such as people's names, are set smaller. */
 const LARGE_TITLE_LENGTH = 16;
+const TITLE_ROOM = 180;
 
 export interface HeaderProps {
   title: string;
@@ -24,8 +25,9 @@ export function Header({ title, center, back = true, left, actions }: HeaderProp
     const { width } = event.nativeEvent.layout;
     setWidths((known) => ({ ...known, [side]: width }));
   };
-  // Equal sides keep the title in the middle of the screen.
-  const minWidth = center ? 0 : Math.max(size.target, widths.left, widths.right);
+  // Equal sides keep the title in the middle of the screen, as far as that leaves it room.
+  const widestSide = (useWindowDimensions().width - TITLE_ROOM) / 2;
+  const minWidth = center ? 0 : Math.min(widestSide, Math.max(size.target, widths.left, widths.right));
 
   return (
     <View style={styles.bar}>

@@ -69,7 +69,7 @@ export function AppliedList(): ReactElement {
   return (
     <PagedList
       query={applications}
-      header={header}
+      header={<View style={styles.header}>{header}</View>}
       renderItem={renderApplication}
       onRefresh={invitations.refresh}
       empty={
@@ -85,5 +85,6 @@ export function AppliedList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  header: { paddingTop: space.sm },
   invitations: { gap: space.sm, paddingHorizontal: space.sm, paddingBottom: space.sm },
 });

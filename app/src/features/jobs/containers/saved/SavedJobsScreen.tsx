@@ -1,8 +1,10 @@
 import { api, type SavedSearch } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, PagedList, Row, Screen, Tabs } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { useApiMutation, usePagedQuery } from '@/shared/services';
+import { space } from '@/styles';
 import { JobsSkeleton } from '../../components/JobsSkeleton';
 import { describeFilter, useRememberedSearch } from '../../services/filters';
 import { JobCard } from '../card/JobCard';
@@ -78,7 +80,9 @@ export function SavedJobsScreen(): ReactElement {
   return (
     <Screen title="Saved jobs">
       <Tabs tabs={TABS} value={tab} onChange={setTab} />
-      {tab === 'jobs' ? <SavedJobs /> : <SavedSearches />}
+      <View style={styles.list}>{tab === 'jobs' ? <SavedJobs /> : <SavedSearches />}</View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ list: { flex: 1, paddingTop: space.sm } });
