@@ -1,14 +1,10 @@
 import { api } from '@creative-network/contract';
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { apply } from '../server/test/applications.ts';
 import { postJob, postProject } from '../server/test/jobs.ts';
 import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+import { button, field } from './support/screen.ts';
 
-type Scope = Page | Locator;
-
-const button = (scope: Scope, name: string | RegExp) => scope.getByRole('button', { name, exact: true });
-const field = (scope: Scope, label: string) =>
-  scope.getByLabel(label, { exact: true }).filter({ visible: true });
 const sheet = (page: Page) => page.getByRole('dialog');
 
 async function fillJob(page: Page, title: string, titleLabel = 'Title') {

@@ -3,10 +3,9 @@ import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { fileForm } from '../server/test/media.ts';
 import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+import { button } from './support/screen.ts';
 
 type Chosen = string | { name: string; mimeType: string; buffer: Buffer };
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function choose(page: Page, buttonName: string, ...files: Chosen[]) {
   const choosing = page.waitForEvent('filechooser');

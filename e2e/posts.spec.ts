@@ -3,16 +3,10 @@ import type { Page } from '@playwright/test';
 import { makeGroup } from '../server/test/groups.ts';
 import { connect } from '../server/test/network.ts';
 import { like, publish } from '../server/test/posts.ts';
-import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { attach, button } from './support/screen.ts';
 
 const at = ({ id }) => ({ params: { id } });
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-
-async function attach(page: Page, source: string, ...names: string[]) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, source).click();
-  await (await chooser).setFiles(names.map(inputPath));
-}
 
 async function openFromMenu(page: Page, name: string) {
   await page.getByRole('tab', { name: 'Menu' }).click();

@@ -21,6 +21,10 @@
       #root {
         display: flex;
       }
+      /* A hard swipe turns one page, as on a phone. */
+      * {
+        scroll-snap-stop: always;
+      }
     </style>
   </head>
   <body>
