@@ -56,7 +56,9 @@ export function ApplicantsHeader({
         </>
       ) : (
         <View style={styles.job}>
-          <Text variant="heading">{role.title}</Text>
+          <Text variant="heading" numberOfLines={3}>
+            {role.title}
+          </Text>
           <Text variant="small" color="secondary">
             {progressOf(role)}
           </Text>
