@@ -5,13 +5,17 @@ export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
 
-/** Builds a style sheet once for each theme, and returns the hook that picks between them. */
+/** Builds a style sheet on its first use in each theme, and returns the hook that picks between them. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const light = StyleSheet.create(build(lightTheme));
-  const dark = StyleSheet.create(build(darkTheme));
+  const sheets = new Map<Theme, Styles>();
+  function sheetFor(theme: Theme): Styles {
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  }
   return function useStyles() {
-    return useTheme().dark ? dark : light;
+    return sheetFor(useTheme());
   };
 }

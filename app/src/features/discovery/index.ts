@@ -1,5 +1,7 @@
-import { lazyScreens, type Feature } from '@/shared/routes';
+import type { Feature } from '@/shared/routes';
+import { DiscoveryScreen } from './containers/discovery/DiscoveryScreen';
 
 export { DisciplineChips } from './components/DisciplineChips';
 
-export const discoveryFeature: Feature = { screens: lazyScreens(() => import('./screens'), ['Discovery']) };
+// In the first load, so that its pictures do not wait for one more request.
+export const discoveryFeature: Feature = { screens: { Discovery: DiscoveryScreen } };

@@ -5,6 +5,8 @@ export * from './basics/Chip';
 export * from './basics/choice';
 export * from './basics/Icon';
 export * from './basics/IconButton';
+export { Still } from './basics/Still';
+export type { StillProps } from './basics/Still.types';
 export * from './basics/Tabs';
 export * from './basics/Tappable';
 export * from './basics/Text';

@@ -1,8 +1,8 @@
 import { pictureUrl, type ProfileCard } from '@creative-network/contract';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { avatarSize, makeStyles, radius } from '@/styles';
+import { Still } from './Still';
 import { Text } from './Text';
 
 const RING_AND_GAP = 4;
@@ -36,10 +36,8 @@ export function Avatar({ profile, size = 'row', ring = false }: AvatarProps): Re
           {initialsOf(profile.displayName)}
         </Text>
         {profile.avatarUrl && (
-          <Image
+          <Still
             source={pictureUrl(profile.avatarUrl, PixelRatio.getPixelSizeForLayoutSize(inner))}
-            recyclingKey={profile.avatarUrl}
-            accessibilityLabel=""
             style={StyleSheet.absoluteFill}
           />
         )}

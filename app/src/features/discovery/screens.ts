@@ -1,1 +1,0 @@
-export { DiscoveryScreen as Discovery } from './containers/discovery/DiscoveryScreen';

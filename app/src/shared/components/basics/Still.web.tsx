@@ -1,0 +1,44 @@
+import type { ReactElement, SyntheticEvent } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { thumbHashToAverageRGBA } from 'thumbhash';
+import { identityOf, type StillProps } from './Still.types';
+
+function averageColor(placeholder: string): string {
+  const { r, g, b, a } = thumbHashToAverageRGBA(Uint8Array.from(atob(placeholder), (c) => c.charCodeAt(0)));
+  return `color(srgb ${r} ${g} ${b} / ${a})`;
+}
+
+function show({ currentTarget }: SyntheticEvent<HTMLImageElement>): void {
+  Object.assign(currentTarget.style, { backgroundColor: '', opacity: '' });
+}
+
+function hideBrokenIcon({ currentTarget }: SyntheticEvent<HTMLImageElement>): void {
+  currentTarget.style.opacity = '0';
+}
+
+/** A bare `img`. Expo's renders several times for each picture and forces a layout in each, which stalls a scroll. */
+export function Still({ source, placeholder, alt, fit = 'cover', style }: StillProps): ReactElement {
+  return (
+    <View style={[styles.box, style]}>
+      <img
+        key={identityOf(source)}
+        src={source}
+        alt={alt ?? ''}
+        loading="lazy"
+        decoding="async"
+        draggable={false}
+        onLoad={show}
+        onError={hideBrokenIcon}
+        style={{
+          position: 'absolute',
+          width: '100%',
+          height: '100%',
+          objectFit: fit,
+          backgroundColor: placeholder && fit === 'cover' ? averageColor(placeholder) : undefined,
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ box: { overflow: 'hidden' } });
