@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { api } from '@creative-network/contract';
 import {
   test as base,
   expect,
@@ -10,6 +9,7 @@ import {
 import type { Client } from '../../server/test/client.ts';
 import { startTestServer, type TestServer } from '../../server/test/server.ts';
 import { expectAccessible, watchForFaults } from './guards.ts';
+import { signedInState } from './signed-in.ts';
 
 export { expect, expectAccessible };
 export { inputPath } from '../../server/test/client.ts';
@@ -21,17 +21,6 @@ interface Fixtures {
   open: (client: Client | null, appPath?: string, options?: BrowserContextOptions) => Promise<Page>;
   /** A new account with a personal profile: its API client, with a signed-in `page`. */
   person: (fields?: Parameters<Client['addProfile']>[0], appPath?: string) => Promise<Person>;
-}
-
-/** What the app keeps in the browser after a sign-in. */
-async function signedInState(client: Client) {
-  const { profiles } = await client.call(api.getMe);
-  const identity = { state: { profiles, activeProfileId: client.id || null }, version: 0 };
-  const localStorage = [
-    { name: 'session-token', value: client.token },
-    { name: 'identity', value: JSON.stringify(identity) },
-  ];
-  return { cookies: [], origins: [{ origin: client.url, localStorage }] };
 }
 
 export const test = base.extend<Fixtures, { server: TestServer }>({

@@ -5,6 +5,7 @@ import {
   pathOf,
   type BodyInput,
   type Endpoint,
+  type Page,
   type Params,
   type QueryInput,
   type Reply,
@@ -66,9 +67,10 @@ export class Client {
   /** Follows a list's cursors to its end. */
   async all<E extends Endpoint>(endpoint: E, args: Args<E> = {}) {
     const items = [];
-    let cursor;
+    let cursor: string | null | undefined;
     do {
-      const page = await this.call(endpoint, { ...args, query: { ...args.query, cursor } });
+      const query = { ...(args.query as object), cursor } as QueryInput<E>;
+      const page = (await this.call(endpoint, { ...args, query })) as Page<unknown>;
       items.push(...page.items);
       cursor = page.nextCursor;
     } while (cursor);

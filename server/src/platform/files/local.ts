@@ -22,9 +22,15 @@ async function readBytes(file: string, range?: ByteRange): Promise<StoredBytes> 
   return { body: buffer.subarray(0, bytesRead), length: bytesRead };
 }
 
+const MEDIA_FOLDER = 'media';
+
+export function localFilePath(dataDir: string, key: string): string {
+  return path.join(dataDir, MEDIA_FOLDER, key.slice(0, 2), key);
+}
+
 export function localFileStore(dataDir: string): FileStore {
-  const root = path.join(dataDir, 'media');
-  const pathOf = (key: string): string => path.join(root, key.slice(0, 2), key);
+  const root = path.join(dataDir, MEDIA_FOLDER);
+  const pathOf = (key: string): string => localFilePath(dataDir, key);
 
   return {
     put: (key, content) =>
