@@ -69,7 +69,7 @@ export class Client {
     const items = [];
     let cursor: string | null | undefined;
     do {
-      const query = { ...(args.query as object), cursor } as QueryInput<E>;
+      const query = Object.assign({}, args.query, { cursor });
       const page = (await this.call(endpoint, { ...args, query })) as Page<unknown>;
       items.push(...page.items);
       cursor = page.nextCursor;
