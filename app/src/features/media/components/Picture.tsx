@@ -13,5 +13,7 @@ export interface PictureProps extends Omit<StillProps, 'source'> {
 }
 
 export function Picture({ url, width, whole, ...still }: PictureProps): ReactElement {
-  return <Still source={whole ? url : pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))} {...still} />;
+  return (
+    <Still source={whole ? url : pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))} {...still} />
+  );
 }
