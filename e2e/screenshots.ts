@@ -7,6 +7,19 @@ import { Client } from '../server/test/client.ts';
 import { expect, test } from './support/fixtures.ts';
 import { button } from './support/screen.ts';
 
+/** A picture of the screen once it has loaded and stopped changing. */
+async function settledPicture(page: Page) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  let picture = Buffer.alloc(0);
+  await expect(async () => {
+    const earlier = picture;
+    await expect(page.getByLabel('Loading').filter({ visible: true })).toHaveCount(0);
+    picture = await page.screenshot();
+    expect(picture.equals(earlier)).toBe(true);
+  }).toPass({ intervals: [1_500] });
+  return picture;
+}
+
 /** Redraws the pictures in docs/images from the demo's generated content. */
 test('screenshots', async ({ server, open }) => {
   server.ctx.config.demo = true;
@@ -27,9 +40,7 @@ test('screenshots', async ({ server, open }) => {
   ) {
     const page = await open(client, appPath, { colorScheme });
     await act?.(page);
-    await page.waitForLoadState('networkidle');
-    await expect(page.getByRole('progressbar')).toHaveCount(0);
-    const picture = await page.screenshot({ animations: 'disabled' });
+    const picture = await settledPicture(page);
     await sharp(picture)
       .png({ palette: true })
       .toFile(path.join(import.meta.dirname, `../docs/images/${name}.png`));
@@ -44,10 +55,9 @@ test('screenshots', async ({ server, open }) => {
   const [role] = (await studio.all(api.listPostedJobs)).sort(
     (a, b) => b.applicants.total - a.applicants.total,
   );
-  const [application] = await studio.all(api.listApplicants, {
-    params: { id: role.id },
-    query: { status: ['shortlisted'] },
-  });
+  const application = (await studio.all(api.listApplicants, { params: { id: role.id } })).find(
+    ({ status, hasNewMessage }) => status === 'submitted' && !hasNewMessage,
+  );
   const creator = (await director.call(api.getDiscovery)).items.find(
     ({ author }) => author.kind === 'personal',
   ).author;
