@@ -195,10 +195,11 @@ test('the viewer answers to fingers', async ({ server, open }) => {
   const viewer = page.getByRole('dialog', { name: 'Viewer' });
   await expect(viewer.getByText('1 of 3')).toBeVisible();
 
+  // A thumb's reach. Chromium lets a flick from edge to edge coast past the next page before it snaps.
   await swipe(page, [
     [
-      [370, 420],
-      [10, 420],
+      [310, 420],
+      [90, 420],
     ],
   ]);
   await expect(viewer.getByText('2 of 3')).toBeVisible();

@@ -21,7 +21,7 @@
       #root {
         display: flex;
       }
-      /* A hard swipe turns one page, as on a phone. */
+      /* A flick stops at the next page. */
       * {
         scroll-snap-stop: always;
       }
