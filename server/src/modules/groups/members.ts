@@ -5,9 +5,8 @@ import { canSeeProfile } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { found, notFound, Refusal } from '../../errors.ts';
-import { byTime, toPage } from '../../paging.ts';
 import { notify, retract } from '../notifications/notify.ts';
-import { cardOf, toCard } from '../profiles/card.ts';
+import { pageOfCards } from '../profiles/card-page.ts';
 import { visibleProfile } from '../profiles/lookup.ts';
 
 function membershipOf(ctx: Context, groupId: string, profileId: string): Promise<Membership | undefined> {
@@ -135,27 +134,23 @@ export async function listMembers(
   const maySee = { active: true, invited: mine?.status === 'active', removed: isAdmin(mine) };
   if (!group || !maySee[query.status]) throw notFound('list of members');
 
-  const keyset = byTime(query, 'member.since', 'member.profile_id', 'asc');
-  const rows = await ctx.db
+  const members = ctx.db
     .selectFrom('group_members as member')
-    .select(['profile_id', 'role', 'status', 'joined_at', 'since', cardOf('member.profile_id').as('card')])
+    .select(['profile_id', 'since as time', 'profile_id as key', 'role', 'status', 'joined_at'])
     .where((eb) => eb.and({ group_id: groupId, status: query.status }))
-    .where(canSeeProfile(actor, 'member.profile_id'))
-    .where(keyset.after)
-    .orderBy(keyset.order)
-    .limit(keyset.limit)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => [row.since, row.profile_id],
-    (row) => ({
+    .where(canSeeProfile(actor, 'member.profile_id'));
+  return pageOfCards(
+    ctx,
+    query,
+    members,
+    (profile, { role, status, joined_at: joinedAt }) => ({
       groupId,
-      profileId: row.profile_id,
-      profile: toCard(ctx, row.card),
-      role: row.role,
-      status: row.status,
-      joinedAt: row.joined_at?.toISOString() ?? null,
+      profileId: profile.id,
+      profile,
+      role,
+      status,
+      joinedAt: joinedAt?.toISOString() ?? null,
     }),
+    'asc',
   );
 }

@@ -8,7 +8,7 @@ import { found } from '../../errors.ts';
 import { byTime, toPage } from '../../paging.ts';
 import { runCompiledOnce } from '../../platform/database/compile-once.ts';
 import { announce, notificationInsert, type Written } from '../notifications/notify.ts';
-import { cardOf, toCard } from '../profiles/card.ts';
+import { pageOfCards } from '../profiles/card-page.ts';
 import { visiblePost } from './service.ts';
 import { postRow, toPost, type PostRow } from './view.ts';
 
@@ -64,22 +64,12 @@ export async function listLikers(
   query: PageQuery,
 ): Promise<Page<ProfileCard>> {
   await visiblePost(ctx, actor, postId);
-  const keyset = byTime(query, 'likes.created_at', 'likes.profile_id');
-  const rows = await ctx.db
+  const likes = ctx.db
     .selectFrom('likes')
-    .select(['created_at', 'profile_id', cardOf('likes.profile_id').as('card')])
+    .select(['profile_id', 'created_at as time', 'profile_id as key'])
     .where('post_id', '=', postId)
-    .where(canSeeProfile(actor, 'likes.profile_id'))
-    .where(keyset.after)
-    .orderBy(keyset.order)
-    .limit(keyset.limit)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => [row.created_at, row.profile_id],
-    (row) => toCard(ctx, row.card),
-  );
+    .where(canSeeProfile(actor, 'likes.profile_id'));
+  return pageOfCards(ctx, query, likes, (profile) => profile);
 }
 
 export async function listLiked(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Post>> {

@@ -3,10 +3,9 @@ import { canSeeProfile } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
 import { found } from '../../errors.ts';
-import { byTime, toPage } from '../../paging.ts';
 import { calendarIn, DAY, fromNow } from '../../platform/clock.ts';
 import type { Task } from '../../tasks/task.ts';
-import { cardOf, toCard } from './card.ts';
+import { pageOfCards } from './card-page.ts';
 
 export async function recordView(ctx: Context, actor: Actor, profileId: string): Promise<void> {
   const viewed = await ctx.db
@@ -29,30 +28,20 @@ export async function recordView(ctx: Context, actor: Actor, profileId: string):
     .execute();
 }
 
-export async function listViews(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<ProfileView>> {
-  const keyset = byTime(query, 'viewed_at', 'visit.id');
-  const rows = await ctx.db
+export function listViews(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<ProfileView>> {
+  const views = ctx.db
     .selectFrom('profile_views as visit')
-    .select(['id', 'viewer_id', 'viewed_at', cardOf('visit.viewer_id').as('card')])
+    .select(['viewer_id as profile_id', 'viewed_at as time', 'id as key'])
     .where('viewed_id', '=', actor.profileId)
     .where('viewed_at', '>', fromNow(ctx.clock, -VIEWER_DAYS * DAY))
-    .where(canSeeProfile(actor, 'visit.viewer_id'))
-    .where(keyset.after)
-    .orderBy(keyset.order)
-    .limit(keyset.limit)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => [row.viewed_at, row.id],
-    (row) => ({
-      id: row.id,
-      viewedId: actor.profileId,
-      viewerId: row.viewer_id,
-      viewer: toCard(ctx, row.card),
-      viewedAt: row.viewed_at.toISOString(),
-    }),
-  );
+    .where(canSeeProfile(actor, 'visit.viewer_id'));
+  return pageOfCards(ctx, query, views, (viewer, { key, time }) => ({
+    id: key,
+    viewedId: actor.profileId,
+    viewerId: viewer.id,
+    viewer,
+    viewedAt: time.toISOString(),
+  }));
 }
 
 export const dropOldViews: Task = {

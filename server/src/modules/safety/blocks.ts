@@ -3,10 +3,9 @@ import { canNameProfile } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { found, Refusal } from '../../errors.ts';
-import { byTime, toPage } from '../../paging.ts';
 import { lockPair } from '../connections/pair.ts';
 import { disconnect } from '../connections/service.ts';
-import { cardOf, toCard } from '../profiles/card.ts';
+import { pageOfCards } from '../profiles/card-page.ts';
 
 function refreshBlocker(tx: Context, { profileId }: Actor): void {
   tx.emit({ type: 'changed', profileId, topics: ['safety', 'connections', 'chat', 'notifications'] });
@@ -59,21 +58,11 @@ export function unblockProfile(ctx: Context, actor: Actor, profileId: string): P
   });
 }
 
-export async function listBlocks(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Block>> {
-  const keyset = byTime(query, 'created_at', 'blocked_id');
-  const rows = await ctx.db
+export function listBlocks(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<Block>> {
+  const blocks = ctx.db
     .selectFrom('blocks as mine')
-    .select(['blocked_id', 'created_at', cardOf('mine.blocked_id').as('card')])
+    .select(['blocked_id as profile_id', 'created_at as time', 'blocked_id as key'])
     .where('blocker_id', '=', actor.profileId)
-    .where(canNameProfile(actor, 'mine.blocked_id'))
-    .where(keyset.after)
-    .orderBy(keyset.order)
-    .limit(keyset.limit)
-    .execute();
-  return toPage(
-    rows,
-    query.limit,
-    (row) => [row.created_at, row.blocked_id],
-    (row) => ({ profile: toCard(ctx, row.card), createdAt: row.created_at.toISOString() }),
-  );
+    .where(canNameProfile(actor, 'mine.blocked_id'));
+  return pageOfCards(ctx, query, blocks, (profile, { time }) => ({ profile, createdAt: time.toISOString() }));
 }
