@@ -40,6 +40,7 @@ export const jobCard = z.object({
   poster: profileCard,
   project: z.object({ id, title: z.string() }).nullable(),
   title: z.string(),
+  description: z.string(),
   artType: z.enum(ART_TYPES),
   jobType: z.enum(JOB_TYPES),
   location: z.string().nullable(),
@@ -72,7 +73,6 @@ export const posterRecord = z.object({
 export type PosterRecord = z.infer<typeof posterRecord>;
 
 export const job = jobCard.extend({
-  description: z.string(),
   timeZone: z.string(),
   startsOn: day,
   endsOn: day,

@@ -10,7 +10,6 @@ export const size = {
   /** Fields and main buttons. */
   control: 50,
   tabBar: 70,
-  floatingButton: 56,
   /** The centred column on a wide screen: one for reading, one for grids. */
   column: 680,
   wideColumn: 1100,

@@ -23,8 +23,6 @@ export * from './fields/TextField';
 export * from './layout/ActionBar';
 export * from './layout/Card';
 export { useBottomClearance, useTabBarOffset } from './layout/clearance';
-export * from './layout/FloatingButton';
-export * from './layout/useIsReadingOn';
 export * from './layout/PageCover';
 export * from './layout/PagedList';
 export * from './layout/Person';

@@ -10,6 +10,7 @@ export type JobCardRow = [
   poster: CardRow,
   project: JobCard['project'],
   title: string,
+  description: string,
   artType: ArtType,
   jobType: JobType,
   location: string | null,
@@ -30,6 +31,7 @@ export type JobCardRow = [
 
 const PLAIN_COLUMNS = [
   'title',
+  'description',
   'art_type',
   'job_type',
   'location',
@@ -71,6 +73,7 @@ export function toJobCard(ctx: Context, row: JobCardRow): JobCard {
     poster,
     project,
     title,
+    description,
     artType,
     jobType,
     location,
@@ -96,6 +99,7 @@ export function toJobCard(ctx: Context, row: JobCardRow): JobCard {
     poster: toCard(ctx, poster),
     project,
     title,
+    description,
     artType,
     jobType,
     location,

@@ -13,7 +13,6 @@ type RecordRow = [memberSince: string, hires: number, answered: number, due: num
 
 type DetailRow = Pick<
   Selectable<JobTables['jobs']>,
-  | 'description'
   | 'time_zone'
   | 'starts_on'
   | 'ends_on'
@@ -47,7 +46,6 @@ function toJob(ctx: Context, actor: Actor, row: DetailRow): Job {
   const card: JobCard = toJobCard(ctx, row.card);
   return {
     ...card,
-    description: row.description,
     timeZone: row.time_zone,
     startsOn: row.starts_on,
     endsOn: row.ends_on,
@@ -71,7 +69,7 @@ async function selectJobs(
   otherRoles: RawBuilder<unknown>,
 ): Promise<Job[]> {
   const { rows } = await sql<DetailRow>`
-    select ${jobCardRow(actor, 'job')} as card, job.description, job.time_zone, job.starts_on, job.ends_on, job.skills,
+    select ${jobCardRow(actor, 'job')} as card, job.time_zone, job.starts_on, job.ends_on, job.skills,
       job.questions, job.deliverables, job.usage_rights, job.credit, job.test_terms,
       ${attachedMedia('job.id', 'job.references')} as files, poster.account_id = ${actor.accountId} as own,
       ${recordOfPoster(ctx.clock.now())} as record, ${otherRoles} as other_roles

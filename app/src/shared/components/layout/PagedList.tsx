@@ -13,7 +13,7 @@ import {
   type RefObject,
 } from 'react';
 import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
-import { size, space, useTheme } from '@/styles';
+import { space, useTheme } from '@/styles';
 import { isOnline, showError, type PagedQuery } from '../../services';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
@@ -44,7 +44,6 @@ export interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedT
   /** Space at the sides, and between items. Both are 10 unless set. */
   inset?: number;
   gap?: number;
-  underFloatingButton?: boolean;
   /** What else a pull should refresh. */
   onRefresh?: () => unknown;
   ref?: Ref<FlashListRef<Item>>;
@@ -77,9 +76,9 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     ref,
     ...more
   } = props;
-  const { inset = space.sm, gap = space.sm, underFloatingButton, onRefresh, ...flashList } = more;
+  const { inset = space.sm, gap = space.sm, onRefresh, ...flashList } = more;
   const { colors } = useTheme();
-  const clearance = useBottomClearance() + (underFloatingButton ? size.floatingButton + space.md : 0);
+  const clearance = useBottomClearance();
   const list = useRef<FlashListRef<Item>>(null);
   useImperativeHandle(ref, () => list.current as FlashListRef<Item>);
   const isInTab = useIsInTab();

@@ -1,15 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  EmptyState,
-  FloatingButton,
-  IconButton,
-  PagedList,
-  Screen,
-  SearchPill,
-  useIsReadingOn,
-} from '@/shared/components';
-import { openScreen } from '@/shared/routes';
+import { EmptyState, IconButton, PagedList, Screen, SearchPill } from '@/shared/components';
 import { refreshTopics } from '@/shared/services';
 import { space } from '@/styles';
 import { JobsSkeleton } from '../../components/JobsSkeleton';
@@ -17,6 +8,7 @@ import { partsOf } from '../../services/filters';
 import { JobCard } from '../card/JobCard';
 import { FilterSheet } from './FilterSheet';
 import { ResultsHeader } from './ResultsHeader';
+import { Shortcuts } from './Shortcuts';
 import { useJobs } from './useJobs';
 
 export function JobsScreen(): ReactElement {
@@ -24,7 +16,6 @@ export function JobsScreen(): ReactElement {
   const { filter, setFilter } = jobs;
   const [isFiltering, setIsFiltering] = useState(false);
   const listKey = JSON.stringify([filter, jobs.sort]);
-  const [isReadingOn, onScroll] = useIsReadingOn(listKey);
   const activeFilters = partsOf(filter).length;
 
   const empty = jobs.isFiltered ? (
@@ -43,17 +34,7 @@ export function JobsScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title="Jobs"
-      left={<IconButton icon="md:assignment" label="My jobs" onPress={() => openScreen('MyJobs')} />}
-      actions={
-        <IconButton
-          icon="md:bookmark-border"
-          label="Saved jobs and searches"
-          onPress={() => openScreen('SavedJobs')}
-        />
-      }
-    >
+    <Screen title="Jobs">
       <View style={styles.search}>
         <SearchPill
           label="Search jobs"
@@ -74,16 +55,16 @@ export function JobsScreen(): ReactElement {
         key={listKey}
         query={jobs.list}
         onRefresh={() => refreshTopics('jobs')}
-        header={<ResultsHeader jobs={jobs} />}
+        header={
+          <>
+            <Shortcuts />
+            <ResultsHeader jobs={jobs} />
+          </>
+        }
         renderItem={(job) => <JobCard job={job} />}
         skeleton={<JobsSkeleton />}
         empty={empty}
-        underFloatingButton
-        onScroll={onScroll}
       />
-      {!isReadingOn && (
-        <FloatingButton extended icon="add" label="Post job" onPress={() => openScreen('JobForm')} />
-      )}
       <FilterSheet
         visible={isFiltering}
         filter={filter}

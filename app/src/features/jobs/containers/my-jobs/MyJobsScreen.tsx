@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppliedList } from '@/features/applications';
-import { Screen, Tabs } from '@/shared/components';
-import type { ScreenProps } from '@/shared/routes';
+import { IconButton, Screen, Tabs } from '@/shared/components';
+import { openScreen, type ScreenProps } from '@/shared/routes';
 import { useActiveProfile } from '@/shared/services';
 import { PostedList } from './PostedList';
 
@@ -14,7 +14,20 @@ export function MyJobsScreen({ route, navigation }: ScreenProps<'MyJobs'>): Reac
   const isStudio = useActiveProfile().kind === 'business';
   const tab = route.params?.tab ?? (isStudio ? 'posted' : 'applied');
   return (
-    <Screen title="My jobs">
+    <Screen
+      title="My jobs"
+      actions={
+        tab === 'posted' && (
+          <IconButton
+            icon="md:add"
+            label="Post job"
+            background="brand"
+            color="onBrand"
+            onPress={() => openScreen('JobForm')}
+          />
+        )
+      }
+    >
       <Tabs tabs={TABS} value={tab} onChange={(next) => navigation.setParams({ tab: next })} />
       {tab === 'posted' ? <PostedList /> : <AppliedList />}
     </Screen>

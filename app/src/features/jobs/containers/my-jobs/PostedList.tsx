@@ -1,17 +1,7 @@
 import { api, type JobStatus } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Chip,
-  ChipRow,
-  confirm,
-  EmptyState,
-  FloatingButton,
-  IconButton,
-  PagedList,
-  Row,
-  useIsReadingOn,
-} from '@/shared/components';
+import { Chip, ChipRow, confirm, EmptyState, IconButton, PagedList, Row } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { joinFacts, plural, usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
@@ -51,52 +41,45 @@ function DraftRow({ draft }: { draft: PostingDraft }): ReactElement {
 export function PostedList(): ReactElement {
   const [status, setStatus] = useState<JobStatus>();
   const jobs = usePagedQuery(api.listPostedJobs, { query: { status } });
-  const [isReadingOn, onScroll] = useIsReadingOn();
   const allDrafts = usePostingDrafts();
   const drafts = status === undefined || status === 'draft' ? allDrafts : [];
   const emptyTitle = VIEWS.find((view) => view.status === status)?.empty ?? '';
 
   return (
-    <>
-      <PagedList
-        query={jobs}
-        header={
-          <View style={styles.header}>
-            <ChipRow>
-              {VIEWS.map((view) => (
-                <Chip
-                  key={view.label}
-                  label={view.label}
-                  selected={view.status === status}
-                  onPress={() => setStatus(view.status)}
-                />
-              ))}
-            </ChipRow>
-            {drafts.map((draft) => (
-              <DraftRow key={JSON.stringify(draft.params)} draft={draft} />
+    <PagedList
+      query={jobs}
+      header={
+        <View style={styles.header}>
+          <ChipRow>
+            {VIEWS.map((view) => (
+              <Chip
+                key={view.label}
+                label={view.label}
+                selected={view.status === status}
+                onPress={() => setStatus(view.status)}
+              />
             ))}
-          </View>
-        }
-        renderItem={(job) => <JobCard job={job} hidePoster />}
-        skeleton={<JobsSkeleton />}
-        empty={
-          drafts.length > 0 ? (
-            <View />
-          ) : (
-            <EmptyState
-              icon="megaphone-outline"
-              title={emptyTitle}
-              message="Post a job, or a project with several roles, as this profile."
-            />
-          )
-        }
-        underFloatingButton
-        onScroll={onScroll}
-      />
-      {!isReadingOn && (
-        <FloatingButton extended icon="add" label="Post job" onPress={() => openScreen('JobForm')} />
-      )}
-    </>
+          </ChipRow>
+          {drafts.map((draft) => (
+            <DraftRow key={JSON.stringify(draft.params)} draft={draft} />
+          ))}
+        </View>
+      }
+      renderItem={(job) => <JobCard job={job} hidePoster />}
+      skeleton={<JobsSkeleton />}
+      empty={
+        drafts.length > 0 ? (
+          <View />
+        ) : (
+          <EmptyState
+            icon="megaphone-outline"
+            title={emptyTitle}
+            message="Post a job, or a project with several roles, as this profile."
+            action={{ label: 'Post a job', onPress: () => openScreen('JobForm') }}
+          />
+        )
+      }
+    />
   );
 }
 

@@ -18,8 +18,6 @@ export interface PostCardProps {
   post: Post;
   /** On a group's own page, where naming the group says nothing. */
   hideGroup?: boolean;
-  /** Keeps the text, with its tags, out of a floating button's way. */
-  besideButton?: boolean;
   /** On the post's own screen, where the text is whole and the comments are at hand. */
   detail?: { onComment: () => void; onGone: () => void };
 }
@@ -45,12 +43,7 @@ function GroupLink({ group }: { group: NonNullable<Post['group']> }): ReactEleme
 }
 
 /** A post from edge to edge of the screen's column. */
-export const PostCard = memo(function PostCard({
-  post,
-  hideGroup,
-  besideButton,
-  detail,
-}: PostCardProps): ReactElement {
+export const PostCard = memo(function PostCard({ post, hideGroup, detail }: PostCardProps): ReactElement {
   const styles = useStyles();
   const width = useColumnWidth(0);
   const like = useLike(post);
@@ -61,7 +54,7 @@ export const PostCard = memo(function PostCard({
   const isCaption = post.media.some(({ kind }) => kind !== 'document');
   const shownText = detail ? post.text : excerptOf(post.text);
   const words = post.text !== '' && (
-    <View style={[styles.inset, besideButton && styles.besideButton]}>
+    <View style={styles.inset}>
       <PostText
         text={shownText}
         variant={isCaption || isShare ? 'small' : 'body'}
@@ -120,7 +113,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   shrinks: { flexShrink: 1 },
   body: { gap: space.sm, paddingBottom: 2 },
-  besideButton: { paddingRight: size.floatingButton + space.md },
   inset: { paddingHorizontal: space.sm },
   more: {
     alignSelf: 'flex-start',

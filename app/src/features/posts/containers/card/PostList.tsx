@@ -18,9 +18,7 @@ export function PostList({ hideGroup, ...list }: PostListProps): ReactElement {
       skeleton={<PostSkeleton />}
       getItemType={buildOf}
       {...list}
-      renderItem={(post) => (
-        <PostCard post={post} hideGroup={hideGroup} besideButton={list.underFloatingButton} />
-      )}
+      renderItem={(post) => <PostCard post={post} hideGroup={hideGroup} />}
     />
   );
 }

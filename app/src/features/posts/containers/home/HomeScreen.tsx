@@ -1,9 +1,11 @@
 import { api, type Post } from '@creative-network/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { EmptyState, FloatingButton, IconButton, Screen, useIsReadingOn } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { EmptyState, IconButton, Screen } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { useActiveProfile, usePagedQuery, useUnread } from '@/shared/services';
+import { space } from '@/styles';
 import { useLastPublished } from '../../services/published';
 import { PostList } from '../card/PostList';
 
@@ -11,31 +13,25 @@ import { PostList } from '../card/PostList';
 function Feed(): ReactElement {
   const feed = usePagedQuery(api.getFeed, {}, { offline: true });
   const list = useRef<FlashListRef<Post>>(null);
-  const [isReadingOn, onScroll] = useIsReadingOn();
 
   useEffect(() => useLastPublished.subscribe(() => list.current?.scrollToOffset({ offset: 0 })), []);
 
   return (
-    <>
-      <PostList
-        ref={list}
-        query={feed}
-        underFloatingButton
-        onScroll={onScroll}
-        empty={
-          <EmptyState
-            icon="people-outline"
-            title="Connect with creatives to fill your feed"
-            message="Posts from your connections and groups show here, along with your own."
-            action={{
-              label: 'Discover People',
-              onPress: () => openScreen('Network', { tab: 'suggestions' }),
-            }}
-          />
-        }
-      />
-      {!isReadingOn && <FloatingButton label="New post" onPress={() => openScreen('Composer')} />}
-    </>
+    <PostList
+      ref={list}
+      query={feed}
+      empty={
+        <EmptyState
+          icon="people-outline"
+          title="Connect with creatives to fill your feed"
+          message="Posts from your connections and groups show here, along with your own."
+          action={{
+            label: 'Discover People',
+            onPress: () => openScreen('Network', { tab: 'suggestions' }),
+          }}
+        />
+      }
+    />
   );
 }
 
@@ -45,7 +41,19 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title="Home"
-      left={<IconButton icon="md:search" label="Search" onPress={() => openScreen('Search')} />}
+      left={
+        <>
+          <IconButton
+            icon="md:add"
+            label="New post"
+            background="brand"
+            color="onBrand"
+            onPress={() => openScreen('Composer')}
+            style={styles.compose}
+          />
+          <IconButton icon="md:search" label="Search" onPress={() => openScreen('Search')} />
+        </>
+      }
       actions={
         <IconButton icon="md:chat" label="Inbox" badge={messages} onPress={() => openScreen('Inbox')} />
       }
@@ -54,3 +62,5 @@ export function HomeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ compose: { marginLeft: space.xs } });
