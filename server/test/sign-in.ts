@@ -5,6 +5,7 @@ export interface SignInAttempt {
   email: string;
   password: string;
   register?: boolean;
+  newPassword?: string;
 }
 
 /** Goes through the built-in provider as the phone app and its browser do. `reach` may send a request elsewhere. */
@@ -53,9 +54,10 @@ export function signInBrowser(serverUrl: string, reach = (url: string) => url) {
   }
 
   /** Sends the form. `code` is there if it was accepted. */
-  async function submit({ email, password, register }: SignInAttempt) {
+  async function submit({ register, ...form }: SignInAttempt) {
     const { formUrl, exchange } = await begin();
-    const response = await visit(formUrl + (register ? '?register' : ''), { email, password });
+    const purpose = register ? '?register' : form.newPassword ? '?change-password' : '';
+    const response = await visit(formUrl + purpose, form);
     const back = response.status === 303 && (await visit(String(response.headers.get('location'))));
     const code = back ? new URL(String(back.headers.get('location'))).searchParams.get('code') : null;
     return {

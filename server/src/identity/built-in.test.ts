@@ -93,10 +93,34 @@ describe('the built-in provider', () => {
     expect((await submit({ email, password })).status).toBe(303);
   });
 
+  test('a changed password keeps the account, and ends all that the old one had won', async () => {
+    const email = 'changing@example.com';
+    const newPassword = 'a better password';
+    const { submit } = signInBrowser(server.url);
+    const before = await signIn({ email, password, register: true });
+    const profile = await before.client.addProfile();
+    const unspent = await submit({ email, password });
+
+    expect((await submit({ email, password: 'a wrong guess', newPassword })).page).toContain('do not match');
+    expect((await submit({ email, password, newPassword: 'short' })).page).toContain('Use at least 8');
+    expect((await before.client.attempt(api.getMe)).status).toBe(200);
+
+    const after = await signIn({ email, password, newPassword });
+    expect((await after.client.call(api.getMe)).profiles.map(({ id }) => id)).toEqual([profile.id]);
+    expect((await before.client.attempt(api.getMe)).status).toBe(401);
+    expect((await server.anonymous.attempt(api.signIn, { body: { idToken: before.idToken } })).status).toBe(
+      401,
+    );
+    expect((await unspent.exchange(unspent.code)).status).toBe(400);
+    expect((await submit({ email, password })).status).toBe(400);
+    expect((await signIn({ email, password: newPassword })).isNew).toBe(false);
+  });
+
   test("the operator's reset replaces the password and ends sessions", async () => {
     const email = 'forgot@example.com';
-    const { client } = await signIn({ email, password, register: true });
+    const { client, idToken } = await signIn({ email, password, register: true });
     const fresh = await resetPassword(server.ctx, 'Forgot@example.com');
+    expect((await server.anonymous.attempt(api.signIn, { body: { idToken } })).status).toBe(401);
     expect((await client.attempt(api.getMe)).status).toBe(401);
     expect((await signInBrowser(server.url).submit({ email, password })).status).toBe(400);
     expect((await signIn({ email, password: fresh })).token).toBeTruthy();

@@ -21,31 +21,40 @@ const password = z
   .min(1, 'Password is required')
   .max(1_024, 'This password is too long');
 const signInForm = z.object({ email: emailAddress, password });
-const registerForm = signInForm.extend({
-  password: password.refine(
-    (typed) => countCharacters(typed) >= SHORTEST_PASSWORD,
-    `Use at least ${SHORTEST_PASSWORD} characters`,
-  ),
-});
+const newPassword = password.refine(
+  (typed) => countCharacters(typed) >= SHORTEST_PASSWORD,
+  `Use at least ${SHORTEST_PASSWORD} characters`,
+);
+const registerForm = signInForm.extend({ password: newPassword });
+const changeForm = signInForm.extend({ newPassword });
 
-async function admit(
+type Credentials = z.output<typeof signInForm>;
+
+async function admit<Form extends Credentials>(
   ctx: Context,
-  form: typeof signInForm,
+  form: z.ZodType<Form>,
   typed: unknown,
   address: string,
-): Promise<z.output<typeof signInForm>> {
+): Promise<Form> {
   const parsed = form.safeParse(typed);
   if (!parsed.success) throw invalidInput(parsed.error);
   await countAttempt(ctx, { email: parsed.data.email, address });
   return parsed.data;
 }
 
-async function subjectFor(ctx: Context, typed: z.output<typeof signInForm>): Promise<string | null> {
-  const known = await ctx.db
+function credentialsOf(
+  ctx: Context,
+  email: string,
+): Promise<{ id: string; password_hash: string } | undefined> {
+  return ctx.db
     .selectFrom('credentials')
     .select(['id', 'password_hash'])
-    .where('email', '=', typed.email)
+    .where('email', '=', email)
     .executeTakeFirst();
+}
+
+async function subjectFor(ctx: Context, typed: Credentials): Promise<string | null> {
+  const known = await credentialsOf(ctx, typed.email);
   // An unknown email takes as long as a wrong password.
   if (!known) return hashPassword(typed.password).then(() => null);
   if (!(await passwordMatches(typed.password, known.password_hash))) return null;
@@ -53,11 +62,14 @@ async function subjectFor(ctx: Context, typed: z.output<typeof signInForm>): Pro
   return known.id;
 }
 
-/** Returns the person's subject. */
-export async function checkCredentials(ctx: Context, typed: unknown, address: string): Promise<string> {
-  const subject = await subjectFor(ctx, await admit(ctx, signInForm, typed, address));
+function matched(subject: string | null): string {
   if (subject) return subject;
   throw new Refusal('invalid', 'That email and password do not match');
+}
+
+/** Returns the person's subject. */
+export async function checkCredentials(ctx: Context, typed: unknown, address: string): Promise<string> {
+  return matched(await subjectFor(ctx, await admit(ctx, signInForm, typed, address)));
 }
 
 /** Returns the new person's subject. Sending the same form again, as after a lost reply, signs them in. */
@@ -88,27 +100,44 @@ export async function emailOf(ctx: Context, subject: string): Promise<string | u
   return known?.email;
 }
 
-/** Gives a person a new random password, which it returns, and signs them out everywhere. */
-export async function resetPassword(ctx: Context, typedEmail: string): Promise<string> {
-  const email = emailAddress.safeParse(typedEmail).data ?? typedEmail;
-  const newPassword = randomBytes(12).toString('base64url');
-  const hash = await hashPassword(newPassword);
-  await inTransaction(ctx, async (tx) => {
+/**
+ * Signs the person out everywhere, and returns their new subject, or null if the old one is gone.
+ * The subject changes so that codes and identity tokens won with the old password name nobody.
+ */
+async function replacePassword(ctx: Context, subject: string, password: string): Promise<string | null> {
+  const hash = await hashPassword(password);
+  return inTransaction(ctx, async (tx) => {
     const changed = await tx.db
       .updateTable('credentials')
-      .set({ password_hash: hash })
-      .where('email', '=', email)
+      .set({ id: randomUUID(), password_hash: hash })
+      .where('id', '=', subject)
+      .returning(['id', 'email'])
+      .executeTakeFirst();
+    if (!changed) return null;
+    const account = await tx.db
+      .updateTable('accounts')
+      .set({ provider_subject: changed.id })
+      .where('issuer', '=', BUILT_IN_ISSUER)
+      .where('provider_subject', '=', subject)
       .returning('id')
       .executeTakeFirst();
-    if (!changed) throw new Refusal('not_found', `Nobody signs in with a password as ${email}`);
-    const account = await tx.db
-      .selectFrom('accounts')
-      .select('id')
-      .where('issuer', '=', BUILT_IN_ISSUER)
-      .where('provider_subject', '=', changed.id)
-      .executeTakeFirst();
     if (account) await endAllSessions(tx, account.id);
-    await forgiveAttempts(tx, email);
+    await forgiveAttempts(tx, changed.email);
+    return changed.id;
   });
-  return newPassword;
+}
+
+/** Returns the person's subject. */
+export async function changePassword(ctx: Context, typed: unknown, address: string): Promise<string> {
+  const form = await admit(ctx, changeForm, typed, address);
+  return matched(await replacePassword(ctx, matched(await subjectFor(ctx, form)), form.newPassword));
+}
+
+/** Gives a person a new random password, which it returns. */
+export async function resetPassword(ctx: Context, typedEmail: string): Promise<string> {
+  const email = emailAddress.safeParse(typedEmail).data ?? typedEmail;
+  const known = await credentialsOf(ctx, email);
+  const random = randomBytes(12).toString('base64url');
+  if (known && (await replacePassword(ctx, known.id, random))) return random;
+  throw new Refusal('not_found', `Nobody signs in with a password as ${email}`);
 }

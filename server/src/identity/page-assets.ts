@@ -22,33 +22,42 @@ label { font-size: 0.875rem; font-weight: 600; }
 .box { position: relative; }
 input { width: 100%; min-height: 50px; padding: 0 15px; border: 1px solid var(--outline); border-radius: 10px;
   background: var(--card); color: inherit; font: inherit; }
-#password { padding-right: 4.5rem; }
+input:not(:last-child) { padding-right: 4.5rem; }
 input:focus-visible { outline-offset: -1px; }
 input[aria-invalid] { border-color: var(--error); outline-color: var(--error); }
 .error { color: var(--error); font-size: 0.875rem; }
 form > .error { padding: 15px; border-radius: 10px; background: var(--card); }
 button, .button { border: 0; font: inherit; font-weight: 600; cursor: pointer; }
-#reveal { position: absolute; inset: 0 0 0 auto; padding: 0 15px; border-radius: 10px; background: none;
+.reveal { position: absolute; inset: 0 0 0 auto; padding: 0 15px; border-radius: 10px; background: none;
   color: var(--brand); font-size: 0.875rem; }
 .button { display: grid; place-items: center; min-height: 50px; border-radius: 25px; background: var(--brand);
   color: var(--on-brand); text-decoration: none; }
+.link { justify-self: center; padding: 12px; margin: -10px; color: var(--brand); font-size: 0.875rem; font-weight: 600; }
 a:active, button:active { opacity: 0.7; }
 :focus-visible { outline: 2px solid var(--brand); outline-offset: 2px; }
 `;
 
-/** Adds the Show button, and holds back a second submit, which would find the sign-in already used. */
+/**
+ * Adds the Show buttons, carries a typed email from one form to the next,
+ * and holds back a second submit, which would find the sign-in already used.
+ */
 export const SCRIPT = /* js */ `
-const reveal = document.getElementById('reveal');
-const password = document.getElementById('password');
-reveal.hidden = false;
-reveal.onclick = () => {
-  const show = password.type === 'password';
-  password.type = show ? 'text' : 'password';
-  reveal.textContent = show ? 'Hide' : 'Show';
-  reveal.ariaLabel = reveal.textContent + ' password';
-};
+const [form] = document.forms;
+for (const reveal of document.querySelectorAll('.reveal')) {
+  const input = reveal.previousElementSibling;
+  reveal.hidden = false;
+  reveal.onclick = () => {
+    const show = input.type === 'password';
+    input.type = show ? 'text' : 'password';
+    reveal.textContent = show ? 'Hide' : 'Show';
+    reveal.ariaLabel = reveal.ariaLabel.replace(/^\\w+/, reveal.textContent);
+  };
+}
+form.email.value ||= sessionStorage.getItem('typed-email') ?? '';
+sessionStorage.removeItem('typed-email');
+for (const link of document.links) link.onclick = () => sessionStorage.setItem('typed-email', form.email.value);
 let sentAt = 0;
-password.form.onsubmit = (event) => {
+form.onsubmit = (event) => {
   if (Date.now() - sentAt < 5000) event.preventDefault();
   else sentAt = Date.now();
 };

@@ -3,8 +3,10 @@ import type { ErrorBody } from '@creative-network/contract';
 import { SHORTEST_PASSWORD } from './credentials.ts';
 import { SCRIPT, STYLE } from './page-assets.ts';
 
+export type Purpose = 'sign-in' | 'register' | 'change-password';
+
 export interface FormState {
-  registering: boolean;
+  purpose: Purpose;
   email?: string;
   problem?: ErrorBody;
 }
@@ -19,6 +21,21 @@ interface Field {
 }
 
 const PRODUCT = 'Creative Network';
+const WORDS: Record<Purpose, { title: string; action: string; foot: string }> = {
+  'sign-in': {
+    title: 'Welcome back',
+    action: 'Sign in',
+    foot: /* html */ `<a class="link" href="?change-password">Change your password</a>
+<p class="note">Forgot it? Whoever runs this network can reset it.</p>`,
+  },
+  register: { title: 'Join the network', action: 'Create account', foot: '' },
+  'change-password': {
+    title: 'Change your password',
+    action: 'Change and sign in',
+    foot: '<p class="note">This signs you out on every other device.</p>',
+  },
+};
+
 const sourceOf = (inline: string): string =>
   `'sha256-${createHash('sha256').update(inline).digest('base64')}'`;
 
@@ -58,17 +75,31 @@ ${note ? `<p id="${name}-note" ${error ? 'class="error" role="alert"' : 'class="
 </div>`;
 }
 
-export function formPage({ registering, email = '', problem }: FormState): string {
+function passwordField(
+  shown: Omit<Field, 'attributes' | 'after'>,
+  age: 'new' | 'current',
+  first = false,
+): string {
+  return field({
+    ...shown,
+    attributes: `type="password" autocomplete="${age}-password" ${first ? 'autofocus' : ''}`,
+    hint: age === 'new' ? `At least ${SHORTEST_PASSWORD} characters.` : undefined,
+    after: `<button class="reveal" type="button" aria-label="Show ${shown.label.toLowerCase()}" hidden>Show</button>`,
+  });
+}
+
+export function formPage({ purpose, email = '', problem }: FormState): string {
   const errors = problem?.fields ?? {};
-  const tab = (label: string, href: string, current: boolean): string =>
-    `<a href="${href}" ${current ? 'aria-current="page"' : ''}>${label}</a>`;
+  const { title, action, foot } = WORDS[purpose];
+  const registering = purpose === 'register';
+  const changing = purpose === 'change-password';
+  const tab = (target: Purpose): string =>
+    `<a href="?${target}" ${target === purpose ? 'aria-current="page"' : ''}>${WORDS[target].action}</a>`;
   const startAtPassword = Boolean(problem) && !errors.email;
 
   return page(
-    registering ? 'Join the network' : 'Welcome back',
-    /* html */ `<nav aria-label="Sign in or register">
-${tab('Sign in', '?', !registering)}${tab('Create account', '?register', registering)}
-</nav>
+    title,
+    /* html */ `<nav aria-label="Sign in or register">${tab('sign-in')}${tab('register')}</nav>
 <form method="post" novalidate>
 ${problem && !problem.fields ? `<p class="error" role="alert">${escaped(problem.message)}</p>` : ''}
 ${field({
@@ -78,17 +109,15 @@ ${field({
   hint: registering ? 'Only for signing in. Nobody else sees it.' : undefined,
   error: errors.email,
 })}
-${field({
-  name: 'password',
-  label: 'Password',
-  attributes: `type="password" autocomplete="${registering ? 'new' : 'current'}-password" ${startAtPassword ? 'autofocus' : ''}`,
-  hint: registering ? `At least ${SHORTEST_PASSWORD} characters.` : undefined,
-  error: errors.password,
-  after: '<button id="reveal" type="button" aria-label="Show password" hidden>Show</button>',
-})}
-<button class="button">${registering ? 'Create account' : 'Sign in'}</button>
+${passwordField(
+  { name: 'password', label: changing ? 'Current password' : 'Password', error: errors.password },
+  registering ? 'new' : 'current',
+  startAtPassword,
+)}
+${changing ? passwordField({ name: 'newPassword', label: 'New password', error: errors.newPassword }, 'new') : ''}
+<button class="button">${action}</button>
 </form>
-${registering ? '' : '<p class="note">Forgot your password? Whoever runs this network can reset it.</p>'}
+${foot}
 <script>${SCRIPT}</script>`,
   );
 }

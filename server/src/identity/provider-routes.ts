@@ -4,13 +4,18 @@ import { errors } from 'oidc-provider';
 import type { Context } from '../context.ts';
 import { Refusal } from '../errors.ts';
 import { TooManyAttempts } from './attempts.ts';
-import { checkCredentials, register } from './credentials.ts';
-import { formPage, PAGE_HEADERS, problemPage } from './pages.ts';
+import { changePassword, checkCredentials, register } from './credentials.ts';
+import { formPage, PAGE_HEADERS, problemPage, type Purpose } from './pages.ts';
 import { FORM_PATH, PROVIDER_PATH } from './provider.ts';
 
-type FormRequest = FastifyRequest<{ Querystring: { register?: string }; Body?: Record<string, string> }>;
+type FormRequest = FastifyRequest<{ Querystring: Record<string, unknown>; Body?: Record<string, string> }>;
 
 const UNLISTED = { hide: true };
+const SUBMIT = { 'sign-in': checkCredentials, register, 'change-password': changePassword };
+
+function purposeOf({ query }: FormRequest): Purpose {
+  return (['register', 'change-password'] as const).find((purpose) => purpose in query) ?? 'sign-in';
+}
 
 function serveForm(server: FastifyInstance, ctx: Context, engine: Provider): void {
   async function finish(request: FormRequest, reply: FastifyReply, accountId: string): Promise<string> {
@@ -25,12 +30,12 @@ function serveForm(server: FastifyInstance, ctx: Context, engine: Provider): voi
   }
 
   async function answer(request: FormRequest, reply: FastifyReply): Promise<FastifyReply> {
-    const registering = request.query.register !== undefined;
+    const purpose = purposeOf(request);
     reply.headers(PAGE_HEADERS);
     try {
       await engine.interactionDetails(request.raw, reply.raw);
-      if (request.method !== 'POST') return reply.send(formPage({ registering }));
-      const subject = await (registering ? register : checkCredentials)(ctx, request.body ?? {}, request.ip);
+      if (request.method !== 'POST') return reply.send(formPage({ purpose }));
+      const subject = await SUBMIT[purpose](ctx, request.body ?? {}, request.ip);
       return reply.redirect(await finish(request, reply, subject), 303);
     } catch (error) {
       if (error instanceof errors.SessionNotFound)
@@ -39,7 +44,7 @@ function serveForm(server: FastifyInstance, ctx: Context, engine: Provider): voi
       if (error instanceof TooManyAttempts) reply.header('retry-after', error.retryAfterSeconds);
       return reply
         .code(error.status)
-        .send(formPage({ registering, email: request.body?.email, problem: error.body }));
+        .send(formPage({ purpose, email: request.body?.email, problem: error.body }));
     }
   }
 
