@@ -2,17 +2,17 @@ import { api, pictureUrl } from '@creative-network/contract';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { fileForm } from '../server/test/media.ts';
-import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
-import { button } from './support/screen.ts';
+import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { attach, button } from './support/screen.ts';
 
-type Chosen = string | { name: string; mimeType: string; buffer: Buffer };
-
-async function choose(page: Page, buttonName: string, ...files: Chosen[]) {
+async function choose(
+  page: Page,
+  source: string,
+  file: string | { name: string; mimeType: string; buffer: Buffer },
+) {
   const choosing = page.waitForEvent('filechooser');
-  await button(page, buttonName).click();
-  await (
-    await choosing
-  ).setFiles(files.map((file) => (typeof file === 'string' ? inputPath(file) : file)) as string[]);
+  await button(page, source).click();
+  await (await choosing).setFiles(file);
 }
 
 async function swipe(page: Page, fingers: [from: [number, number], to: [number, number]][]) {
@@ -34,7 +34,7 @@ test('files that cannot be taken say why, and the others stay', async ({ person 
   const sent: string[] = [];
   page.on('request', (request) => request.url().endsWith('/media') && sent.push(request.url()));
 
-  await choose(page, 'Library', '181-seconds.mp4');
+  await attach(page, 'Library', '181-seconds.mp4');
   await expect(shown(page, 'A video can be at most 3 minutes long')).toBeVisible();
   await choose(page, 'Files', {
     name: 'book.pdf',
@@ -46,7 +46,7 @@ test('files that cannot be taken say why, and the others stay', async ({ person 
   await expect(shown(page, /Can't add logo\.svg/)).toBeVisible();
   expect(sent).toEqual([]);
 
-  await choose(page, 'Library', 'phone.heic', 'cut-short.jpg');
+  await attach(page, 'Library', 'phone.heic', 'cut-short.jpg');
   await expect(shown(page, 'This picture is damaged')).toBeVisible();
   await expect(shown(page, /^Uploaded/)).toHaveCount(1);
   await expect(button(page, 'Publish')).toBeDisabled();
@@ -55,20 +55,30 @@ test('files that cannot be taken say why, and the others stay', async ({ person 
   await expect(button(page, 'Publish')).toBeEnabled();
 });
 
-test('an interrupted upload is retried alone, and a draft asks again for a file that is gone', async ({
+test('an interrupted or stalled upload is retried alone, and a draft asks again for a file that is gone', async ({
   person,
 }) => {
   const me = await person({}, '/compose');
   const { page } = me;
-  await choose(page, 'Library', 'adobe-rgb.jpg');
+  await attach(page, 'Library', 'adobe-rgb.jpg');
   await expect(shown(page, /^Uploaded/)).toHaveCount(1);
   await button(page, 'Add alt text to adobe-rgb.jpg').click();
   await page.getByLabel('Alt text for adobe-rgb.jpg').fill('Four colours');
 
   await page.route('**/media', (route) => route.abort());
-  await choose(page, 'Files', 'resume.pdf', 'transparent.png');
+  await attach(page, 'Files', 'resume.pdf', 'transparent.png');
   await expect(button(page, /^Retry .+\./)).toHaveCount(2);
   await page.unroute('**/media');
+
+  await page.clock.install();
+  await page.route('**/media', () => undefined, { times: 1 });
+  await Promise.all([page.waitForRequest('**/media'), button(page, 'Retry resume.pdf').click()]);
+  await page.clock.fastForward(50_000);
+  await expect(page.getByRole('progressbar', { name: 'Uploading resume.pdf' })).toBeVisible();
+  const abandoned = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/media'));
+  await page.clock.fastForward(10_000);
+  await abandoned;
+  await expect(shown(page, 'The upload stalled')).toBeVisible();
   await button(page, 'Retry resume.pdf').click();
   await expect(shown(page, /^Uploaded/)).toHaveCount(2);
 
@@ -77,7 +87,7 @@ test('an interrupted upload is retried alone, and a draft asks again for a file 
     .toContain('application/pdf\\",\\"sizeBytes');
   await page.reload();
   await expect(shown(page, 'This file is no longer here')).toHaveCount(1);
-  await choose(page, 'Choose transparent.png again', 'animated.gif');
+  await attach(page, 'Choose transparent.png again', 'animated.gif');
   await expect(shown(page, /^Uploaded/)).toHaveCount(3);
   await button(page, 'Move animated.gif up').click();
   await button(page, 'Publish').click();
@@ -97,16 +107,14 @@ test('a picture past the limit is made smaller instead of refused', async ({ per
   await sharp({ create: { width: 5_000, height: 4_000, channels: 3, background: 'teal' } })
     .png({ compressionLevel: 0 })
     .toFile(heavy);
-  const choosing = me.page.waitForEvent('filechooser');
-  await button(me.page, 'Library').click();
-  await (await choosing).setFiles(heavy);
+  await choose(me.page, 'Library', heavy);
   await expect(shown(me.page, /^Uploaded/)).toBeVisible({ timeout: 60_000 });
 });
 
 test('a video gets a poster, then plays and seeks in the viewer', async ({ person }) => {
   const me = await person({}, '/compose');
   const { page } = me;
-  await choose(page, 'Library', 'clip-with-gps.mp4');
+  await attach(page, 'Library', 'clip-with-gps.mp4');
   await button(page, 'Publish').click();
   await expect(shown(page, 'Post published')).toBeVisible();
   const [{ media }] = await me.all(api.getFeed);
@@ -195,11 +203,10 @@ test('the viewer answers to fingers', async ({ server, open }) => {
   const viewer = page.getByRole('dialog', { name: 'Viewer' });
   await expect(viewer.getByText('1 of 3')).toBeVisible();
 
-  // A thumb's reach. Chromium lets a flick from edge to edge coast past the next page before it snaps.
   await swipe(page, [
     [
-      [310, 420],
-      [90, 420],
+      [389, 420],
+      [0, 420],
     ],
   ]);
   await expect(viewer.getByText('2 of 3')).toBeVisible();

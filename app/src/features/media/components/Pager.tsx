@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from '@/shared/device';
+import { useOnePagePerSwipe } from '../device/useOnePagePerSwipe';
 import { clamp } from '../services/shape';
 
 export interface PagerHandle {
@@ -42,6 +43,7 @@ export function Pager({
   const within = (page: number): number => clamp(Math.round(page), 0, count - 1);
   const keepPlace = (): void => scroller.current?.scrollTo({ x: index * width, animated: false });
 
+  useOnePagePerSwipe(scroller);
   useImperativeHandle(ref, () => ({
     turnBy: (pages) => scroller.current?.scrollTo({ x: within(index + pages) * width, animated }),
   }));
