@@ -21,6 +21,7 @@ export const postChanges = z.object({
   mediaIds: mediaIds.optional(),
   /** Alt text by media id. */
   alts: z.record(id, altText).optional(),
+  /** With null, the post takes its author's first. */
   discipline: discipline.nullish(),
 });
 export type PostChanges = z.infer<typeof postChanges>;

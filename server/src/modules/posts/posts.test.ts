@@ -71,7 +71,10 @@ describe('publishing', () => {
   test("the discipline is the author's first unless one is chosen", async () => {
     const mira = await server.person({ disciplines: ['film', 'music'] });
     expect((await publish(mira)).discipline).toBe('film');
-    expect((await publish(mira, { discipline: 'Visual Art' })).discipline).toBe('visual_art');
+    const { id, discipline } = await publish(mira, { discipline: 'Visual Art' });
+    expect(discipline).toBe('visual_art');
+    const edited = await mira.call(api.updatePost, { params: { id }, body: { discipline: null } });
+    expect(edited.discipline).toBe('film');
   });
 
   test('text and alt text are findable, and a tag only as that exact tag', async () => {

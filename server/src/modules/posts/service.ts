@@ -1,5 +1,5 @@
 import { EMPTY_POST_MESSAGE, type NewPost, type Post, type PostChanges } from '@creative-network/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { joinedGroupIds } from '../../access/groups.ts';
 import { canDeletePost, canSeePost } from '../../access/posts.ts';
 import type { Actor } from '../../actor.ts';
@@ -59,6 +59,10 @@ async function originalToShare(tx: Context, actor: Actor, postId: string): Promi
   return post.shared_post_id ? originalToShare(tx, actor, post.shared_post_id) : post.id;
 }
 
+function firstDisciplineOf(profileId: string): RawBuilder<string | null> {
+  return sql`(select disciplines[1] from profiles where id = ${profileId})`;
+}
+
 /** Sets a post's attachments, and returns the columns that follow from its content. */
 async function writeContent(
   tx: Context,
@@ -98,8 +102,7 @@ export async function createPost(ctx: Context, actor: Actor, input: NewPost): Pr
         group_id: input.groupId,
         is_private: group?.isPrivate ?? false,
         shared_post_id: originalId,
-        discipline:
-          input.discipline ?? sql`(select disciplines[1] from profiles where id = ${actor.profileId})`,
+        discipline: input.discipline ?? firstDisciplineOf(actor.profileId),
         created_at: tx.clock.now(),
       })
       .execute();
@@ -125,7 +128,7 @@ export function updatePost(ctx: Context, actor: Actor, postId: string, changes: 
       .updateTable('posts')
       .set({
         ...(await writeContent(tx, actor, postId, { text, mediaIds, alts })),
-        discipline: changes.discipline,
+        discipline: changes.discipline === null ? firstDisciplineOf(current.authorId) : changes.discipline,
         edited_at: tx.clock.now(),
       })
       .where('id', '=', postId)
