@@ -13,6 +13,26 @@ async function openFromMenu(page: Page, name: string) {
   await button(page, name).click();
 }
 
+/** Watches the post during an action, and for some frames after it. */
+async function isAnythingScaledBy(page: Page, action: () => Promise<void>) {
+  const watch = await page.getByRole('article').evaluateHandle((post) => {
+    const seen = { frames: 0, isScaled: false };
+    requestAnimationFrame(function look() {
+      const scales = [...post.querySelectorAll('*')].map(
+        (part) => new DOMMatrix(getComputedStyle(part).transform).a,
+      );
+      seen.isScaled ||= scales.some((scale) => scale !== 1);
+      seen.frames += 1;
+      requestAnimationFrame(look);
+    });
+    return seen;
+  });
+  await action();
+  const { frames } = await watch.jsonValue();
+  await page.waitForFunction(([seen, until]) => seen.frames > until, [watch, frames + 10]);
+  return (await watch.jsonValue()).isScaled;
+}
+
 test('acceptance check 7: two photos and a PDF are published to the top of the feed', async ({
   server,
   open,
@@ -127,6 +147,34 @@ test('a like queued offline stays with its profile through a switch, and counts 
   await expect(button(page, '8 likes')).toBeVisible();
   await page.goto(`/app/profiles/${mira.id}?tab=posts`);
   await expect(button(page, 'Unlike, 8 likes')).toBeVisible();
+});
+
+test('an unsent like and save survive a restart, and the heart keeps still under reduced motion', async ({
+  server,
+  open,
+}) => {
+  const [mira, tomas] = [await server.person(), await server.person()];
+  const post = await publish(mira, { mediaIds: [(await mira.upload()).id] });
+  const page = await open(tomas, `/posts/${post.id}`, { reducedMotion: 'reduce' });
+  const marks = /\/(like|save)$/;
+  await page.route(marks, (route) => route.abort());
+
+  expect(await isAnythingScaledBy(page, () => button(page, 'Like, 0 likes').click())).toBe(false);
+  expect(await isAnythingScaledBy(page, () => button(page, 'Picture').dblclick())).toBe(false);
+  await button(page, 'Save').click();
+  await expect(button(page, 'Unsave')).toBeVisible();
+
+  await page.reload();
+  await expect(button(page, 'Unlike, 1 like')).toBeVisible();
+  expect(await tomas.call(api.getPost, at(post))).toMatchObject({ liked: false, saved: false });
+  await page.unroute(marks);
+  await expect
+    .poll(() => tomas.call(api.getPost, at(post)))
+    .toMatchObject({ liked: true, saved: true, likeCount: 1 });
+
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await button(page, 'Unlike, 1 like').click();
+  expect(await isAnythingScaledBy(page, () => button(page, 'Like, 0 likes').click())).toBe(true);
 });
 
 test('a share shows its original until that is deleted, and then "Original post removed"', async ({

@@ -8,10 +8,11 @@ export { MediaThumbnail } from './components/MediaThumbnail';
 export { Picture } from './components/Picture';
 export { Pill } from './components/Pill';
 export { AttachmentsField } from './containers/attachments/AttachmentsField';
-export { PictureField } from './containers/attachments/PictureField';
+export { PictureField, type PictureFieldProps } from './containers/attachments/PictureField';
 export { describeMedia } from './services/labels';
 export { tileRatio } from './services/shape';
 export { savedUploads, type SavedUpload, type Upload } from './services/uploadQueue';
+export { useFormUploads } from './services/useFormUploads';
 export { useUploads, type Uploads } from './services/useUploads';
 export { openViewer } from './services/viewer';
 

@@ -12,6 +12,7 @@ export * from './basics/Tappable';
 export * from './basics/Text';
 export * from './fields/ChipsField';
 export * from './fields/DateField';
+export * from './fields/DraftNotice';
 export * from './fields/Field';
 export * from './fields/formFields';
 export * from './fields/FormRate';

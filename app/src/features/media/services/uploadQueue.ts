@@ -56,8 +56,12 @@ export function savedUploads(media: Media[]): SavedUpload[] {
   });
 }
 
-export function toSaved({ key, kind, name, alt, media, file, attached }: Upload): SavedUpload {
+export function toSaved({ key, kind, name, alt, media, file, attached }: SavedUpload): SavedUpload {
   return { key, kind, name, alt, media, file, attached };
+}
+
+export function areSame(one: SavedUpload[], other: SavedUpload[]): boolean {
+  return JSON.stringify(one.map(toSaved)) === JSON.stringify(other.map(toSaved));
 }
 
 function toUpload(saved: SavedUpload): Upload {
@@ -169,6 +173,7 @@ export function createUploadQueue(kinds: readonly MediaKind[], initial: SavedUpl
       }),
     setAlt: (key, alt) => update(key, { alt }),
     reset(saved = []) {
+      if (areSame(saved, store.getState())) return;
       change(() => saved.map(toUpload));
       refreshAll();
     },

@@ -4,7 +4,14 @@ import { useStore } from 'zustand';
 import { plural, showError } from '@/shared/services';
 import type { PickSource } from '../device/localFile';
 import { chooseFiles } from './choose';
-import { createUploadQueue, toSaved, type SavedUpload, type Upload, type UploadQueue } from './uploadQueue';
+import {
+  areSame,
+  createUploadQueue,
+  toSaved,
+  type SavedUpload,
+  type Upload,
+  type UploadQueue,
+} from './uploadQueue';
 
 export interface UploadOptions {
   /** With 1, a new file replaces the old. */
@@ -44,8 +51,7 @@ export function useUploads({ max, kinds = MEDIA_KINDS, initial = [], onChange }:
   const items = useStore(store);
 
   const announce = useEffectEvent((now: Upload[], before: Upload[]) => {
-    const saved = now.map(toSaved);
-    if (JSON.stringify(saved) !== JSON.stringify(before.map(toSaved))) onChange?.(saved);
+    if (!areSame(now, before)) onChange?.(now.map(toSaved));
   });
   useEffect(() => queue.store.subscribe((now, before) => announce(now, before)), [queue]);
   useEffect(() => queue.run(), [queue]);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable, Text } from '@/shared/components';
 import { formatCount, plural } from '@/shared/services';
-import { size } from '@/styles';
+import { size, space } from '@/styles';
 
 interface CountProps {
   count: number | undefined;
@@ -51,7 +51,9 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   count: {
     flexGrow: 1,
-    flexBasis: 90,
+    // Large text widens a count past this, and then it wraps instead of running into the next.
+    minWidth: '33%',
+    paddingHorizontal: space.xs,
     minHeight: size.target,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
-import { Icon } from '@/shared/components';
+import { Icon, ScrollBody } from '@/shared/components';
 import { makeStyles, radius, size, space } from '@/styles';
 import { DragHandle } from './DragHandle';
+import { useEdgeScroll } from './useEdgeScroll';
 
 const GAP = space.sm;
 
@@ -11,11 +12,14 @@ interface Drag {
   to: number;
 }
 
-interface DragListProps<Item> {
+export interface DragListProps<Item> {
   items: Item[];
   /** Rows must be equally high. Each puts `handle` somewhere in itself. */
   renderRow: (item: Item, index: number, handle: ReactNode) => ReactNode;
   onMove: (from: number, to: number) => void;
+  /** These scroll with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
 }
 
 /** How many rows the one at `index` steps aside while another is dragged past. */
@@ -24,17 +28,19 @@ function stepOf(index: number, { from, to }: Drag): number {
   return index < from && index >= to ? 1 : 0;
 }
 
-/** Rows that are reordered by dragging their handles. Screen readers skip the handles, so offer buttons too. */
+/** A page of rows that are reordered by dragging their handles. Screen readers skip the handles, so offer buttons too. */
 export function DragList<Item extends { id: string }>({
   items,
   renderRow,
   onMove,
+  header,
+  footer,
 }: DragListProps<Item>): ReactElement {
   const styles = useStyles();
-  const [height, setHeight] = useState(0);
+  const [box, setBox] = useState({ y: 0, height: 0 });
   const [drag, setDrag] = useState<Drag | null>(null);
   const [travel] = useState(() => new Animated.Value(0));
-  const pitch = (height + GAP) / items.length;
+  const pitch = (box.height + GAP) / items.length;
 
   const within = (from: number, distance: number): number =>
     Math.min(Math.max(distance, -from * pitch), (items.length - 1 - from) * pitch);
@@ -47,34 +53,43 @@ export function DragList<Item extends { id: string }>({
     setDrag((current) => (current?.to === to ? current : { from, to }));
   }
 
+  const scroll = useEdgeScroll(drag !== null, (distance) => drag && follow(drag.from, distance));
+  const withScrolling = (from: number, distance: number): number =>
+    scroll.hold({ top: box.y + from * pitch, height: pitch - GAP }, distance);
+
   function drop(from: number, distance: number | null): void {
-    const to = landing(from, distance ?? 0);
+    const to = distance === null ? from : landing(from, withScrolling(from, distance));
+    scroll.release();
     setDrag(null);
     if (to !== from) onMove(from, to);
   }
 
   return (
-    <View style={styles.list} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {items.map((item, index) => {
-        const isLifted = drag?.from === index;
-        const translateY = isLifted ? travel : drag ? stepOf(index, drag) * pitch : 0;
-        const handle = (
-          <DragHandle
-            onDrag={(distance) => follow(index, distance)}
-            onRelease={(distance) => drop(index, distance)}
-          >
-            <View style={styles.handle}>
-              <Icon name="md:drag-indicator" color="secondary" />
-            </View>
-          </DragHandle>
-        );
-        return (
-          <Animated.View key={item.id} style={[isLifted && styles.lifted, { transform: [{ translateY }] }]}>
-            {renderRow(item, index, items.length > 1 && handle)}
-          </Animated.View>
-        );
-      })}
-    </View>
+    <ScrollBody {...scroll.props}>
+      {header}
+      <View style={styles.list} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
+        {items.map((item, index) => {
+          const isLifted = drag?.from === index;
+          const translateY = isLifted ? travel : drag ? stepOf(index, drag) * pitch : 0;
+          const handle = (
+            <DragHandle
+              onDrag={(distance) => follow(index, withScrolling(index, distance))}
+              onRelease={(distance) => drop(index, distance)}
+            >
+              <View style={styles.handle}>
+                <Icon name="md:drag-indicator" color="secondary" />
+              </View>
+            </DragHandle>
+          );
+          return (
+            <Animated.View key={item.id} style={[isLifted && styles.lifted, { transform: [{ translateY }] }]}>
+              {renderRow(item, index, items.length > 1 && handle)}
+            </Animated.View>
+          );
+        })}
+      </View>
+      {footer}
+    </ScrollBody>
   );
 }
 

@@ -13,11 +13,11 @@ import {
 import { makeStyles, radius, size, space } from '@/styles';
 import { moved } from '../services/order';
 import type { Summary } from '../services/summaries';
-import { DragList } from './DragList';
+import { DragList, type DragListProps } from './DragList';
 
 const PICTURE = 44;
 
-interface OrderedRowsProps {
+interface OrderedRowsProps extends Pick<DragListProps<Summary>, 'header' | 'footer'> {
   rows: Summary[];
   /** Stands in for a row's picture. */
   icon: IconName;
@@ -27,7 +27,14 @@ interface OrderedRowsProps {
 }
 
 /** Rows that move by drag, or by the buttons in each one's menu. */
-export function OrderedRows({ rows, icon, onReorder, onOpen, actionsOf }: OrderedRowsProps): ReactElement {
+export function OrderedRows({
+  rows,
+  icon,
+  onReorder,
+  onOpen,
+  actionsOf,
+  ...around
+}: OrderedRowsProps): ReactElement {
   const styles = useStyles();
   const hasSubtitles = rows.some((row) => row.subtitle);
 
@@ -53,6 +60,7 @@ export function OrderedRows({ rows, icon, onReorder, onOpen, actionsOf }: Ordere
 
   return (
     <DragList
+      {...around}
       items={rows}
       onMove={move}
       renderRow={(row, index, handle) => (

@@ -1,6 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space } from '@/styles';
 import { IconButton } from '../basics/IconButton';
@@ -75,19 +82,19 @@ export function Screen({
   );
 }
 
-interface ScrollBodyProps {
+interface ScrollBodyProps extends ScrollViewProps {
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
   ref?: Ref<ScrollView>;
 }
 
 /** Scrolling content, inset 20, with a gap of 20 between its children. */
-export function ScrollBody({ children, style, ref }: ScrollBodyProps): ReactElement {
+export function ScrollBody({ children, style, ...scroll }: ScrollBodyProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useBottomClearance() + space.lg;
   return (
     <ScrollView
-      ref={ref}
+      {...scroll}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.body, { paddingBottom }, style]}

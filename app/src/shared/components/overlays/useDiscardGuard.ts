@@ -12,13 +12,17 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before leaving a form that keeps no draft. Call the result after saving, to leave without the question. */
-export function useDiscardGuard(hasChanges: boolean): () => void {
+/** Asks before leaving a form with changes. Call the result after saving, to leave without the question. */
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
   const navigation = useNavigation();
   const mayLeave = useRef(false);
   usePreventRemove(hasChanges, ({ data }) => {
-    if (mayLeave.current) navigation.dispatch(data.action);
-    else void confirmDiscard().then((confirmed) => confirmed && navigation.dispatch(data.action));
+    if (mayLeave.current) return navigation.dispatch(data.action);
+    void confirmDiscard().then((confirmed) => {
+      if (!confirmed) return;
+      navigation.dispatch(data.action);
+      onDiscard?.();
+    });
   });
   return () => {
     mayLeave.current = true;

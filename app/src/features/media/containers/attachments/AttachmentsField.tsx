@@ -4,13 +4,9 @@ import { Button, Field, showMenu, Text, type FieldProps } from '@/shared/compone
 import { space } from '@/styles';
 import { usesMouse } from '../../device/pointer';
 import type { Uploads } from '../../services/useUploads';
-import { UploadRow } from './UploadRow';
+import { UploadRow, type UploadRowProps } from './UploadRow';
 
-export interface AttachmentsFieldProps extends Partial<FieldProps> {
-  uploads: Uploads;
-  /** Offers alt text for each picture and video. */
-  withAlt?: boolean;
-}
+export type AttachmentsFieldProps = Partial<FieldProps> & Omit<UploadRowProps, 'item'>;
 
 function openCamera({ kinds, pick }: Uploads): void {
   // Only the iOS camera can switch between photo and video by itself.
@@ -47,7 +43,7 @@ function Sources({ uploads }: { uploads: Uploads }): ReactElement {
 
 export function AttachmentsField({
   uploads,
-  withAlt = false,
+  describeWith,
   label,
   ...field
 }: AttachmentsFieldProps): ReactElement {
@@ -58,7 +54,7 @@ export function AttachmentsField({
   return (
     <Field label={label ?? 'Attachments'} hideLabel={!label && !count} {...field} aside={count}>
       {items.map((item) => (
-        <UploadRow key={item.key} item={item} uploads={uploads} withAlt={withAlt} />
+        <UploadRow key={item.key} item={item} uploads={uploads} describeWith={describeWith} />
       ))}
       {items.length < max && <Sources uploads={uploads} />}
     </Field>

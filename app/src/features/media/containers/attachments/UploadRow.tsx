@@ -1,4 +1,4 @@
-import { LIMITS, type MediaKind } from '@creative-network/contract';
+import { CAPTION_LIMIT, LIMITS, type MediaKind } from '@creative-network/contract';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,10 +17,16 @@ const ICONS: Record<MediaKind, IconName> = {
   document: 'document-text-outline',
 };
 
-interface UploadRowProps {
+const DESCRIPTIONS = {
+  alt: { name: 'Alt text', placeholder: "Describe it for people who can't see it", max: LIMITS.altText },
+  caption: { name: 'Caption', placeholder: 'Caption (optional)', max: CAPTION_LIMIT },
+};
+
+export interface UploadRowProps {
   item: Upload;
   uploads: Uploads;
-  withAlt: boolean;
+  /** Offers words for each picture and video. Either kind arrives as the upload's `alt`. */
+  describeWith?: keyof typeof DESCRIPTIONS;
 }
 
 function statusOf({ error, media, progress }: Upload): string {
@@ -29,12 +35,12 @@ function statusOf({ error, media, progress }: Upload): string {
   return progress < 1 ? `Uploading ${Math.round(progress * 100)}%` : 'Processing';
 }
 
-export function UploadRow({ item, uploads, withAlt }: UploadRowProps): ReactElement {
+export function UploadRow({ item, uploads, describeWith }: UploadRowProps): ReactElement {
   const styles = useStyles();
   const { key, name, kind, status } = item;
   const media = shownMedia(item);
-  const [isDescribing, setIsDescribing] = useState(item.alt !== '');
-  const canDescribe = withAlt && kind !== 'document' && !item.error;
+  const [isDescribing, setIsDescribing] = useState(item.alt !== '' || describeWith === 'caption');
+  const description = describeWith && kind !== 'document' && !item.error ? DESCRIPTIONS[describeWith] : null;
 
   return (
     <View style={styles.card}>
@@ -78,7 +84,7 @@ export function UploadRow({ item, uploads, withAlt }: UploadRowProps): ReactElem
               onPress={() => uploads.pick(kind === 'document' ? 'files' : 'library', key)}
             />
           )}
-          {canDescribe && !isDescribing && (
+          {description && !isDescribing && (
             <Tappable
               label={`Add alt text to ${name}`}
               onPress={() => setIsDescribing(true)}
@@ -107,15 +113,15 @@ export function UploadRow({ item, uploads, withAlt }: UploadRowProps): ReactElem
           />
         </View>
       </View>
-      {canDescribe && isDescribing && (
+      {description && isDescribing && (
         <TextField
           hideLabel
-          label={`Alt text for ${name}`}
-          placeholder="Describe it for people who can't see it"
+          label={`${description.name} for ${name}`}
+          placeholder={description.placeholder}
           value={item.alt}
           onChangeText={(alt) => uploads.setAlt(key, alt)}
-          max={LIMITS.altText}
-          lines={2}
+          max={description.max}
+          multiline
           style={styles.description}
         />
       )}

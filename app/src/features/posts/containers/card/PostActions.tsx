@@ -40,7 +40,6 @@ function canBeShared(post: Post): boolean {
   return post.group?.privacy !== 'private' && (post.sharedPostId === null || post.sharedPost !== null);
 }
 
-/** All four keep to the left, so that Home's floating button never lies over one. */
 export function PostActions({
   post,
   like,
@@ -70,6 +69,7 @@ export function PostActions({
           onPress={() => openScreen('Composer', { sharePostId: post.sharedPostId ?? post.id })}
         />
       )}
+      <View style={styles.spacer} />
       <Action
         icon={saved ? 'bookmark' : 'bookmark-outline'}
         label={saved ? 'Unsave' : 'Save'}
@@ -82,6 +82,7 @@ export function PostActions({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  spacer: { flex: 1 },
   action: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { AttachmentsField } from '@/features/media';
 import { ActingAsRow } from '@/features/switcher';
 import {
   Button,
-  confirm,
+  DraftNotice,
   FormScreen,
   FormSelect,
   FormText,
@@ -51,26 +51,6 @@ function disciplineChoices(editing: Post | undefined): Choice[] {
   ];
 }
 
-function RestoredNotice({ onDiscard }: { onDiscard: () => void }): ReactElement {
-  async function discard(): Promise<void> {
-    const isSure = await confirm({
-      title: 'Discard this draft?',
-      message: "This can't be undone.",
-      confirmLabel: 'Discard',
-      destructive: true,
-    });
-    if (isSure) onDiscard();
-  }
-  return (
-    <View style={styles.restored}>
-      <Text variant="small" color="secondary" style={styles.grow}>
-        Your draft was kept.
-      </Text>
-      <Button small variant="text" label="Discard draft" onPress={discard} />
-    </View>
-  );
-}
-
 function ComposerForm({ onDone, ...task }: FormProps): ReactElement {
   const { editing, sharing } = task;
   const composer = useComposer(task, onDone);
@@ -99,7 +79,7 @@ function ComposerForm({ onDone, ...task }: FormProps): ReactElement {
       }
     >
       {!editing && <ActingAsRow label={sharing ? 'Sharing as' : 'Posting as'} />}
-      {composer.wasRestored && <RestoredNotice onDiscard={composer.discard} />}
+      <DraftNotice draft={composer.draft} />
       <FormText
         control={control}
         name="text"
@@ -108,7 +88,7 @@ function ComposerForm({ onDone, ...task }: FormProps): ReactElement {
         lines={isShare ? 2 : 5}
         max={LIMITS.postText}
       />
-      {!isShare && <AttachmentsField label="Attachments" uploads={composer.uploads} withAlt />}
+      {!isShare && <AttachmentsField label="Attachments" uploads={composer.uploads} describeWith="alt" />}
       {!editing && <TargetField control={control} />}
       {isShare ? (
         <SharedPostCard post={sharing ?? editing?.sharedPost ?? null} width={width} />
@@ -160,6 +140,4 @@ export function ComposerScreen({ route, navigation }: ScreenProps<'Composer'>): 
 
 const styles = StyleSheet.create({
   footer: { flex: 1, gap: space.xs },
-  restored: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.sm },
-  grow: { flex: 1 },
 });

@@ -1,12 +1,13 @@
 import { api, LIMITS, postText, type Post } from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
-import { savedUploads, useUploads, type SavedUpload, type Uploads } from '@/features/media';
+import { savedUploads, useFormUploads, type SavedUpload, type Uploads } from '@/features/media';
 import { openScreen } from '@/shared/routes';
 import {
   type ApiError,
+  type FormDraft,
   showError,
   showToast,
   useActiveProfile,
@@ -41,9 +42,8 @@ interface Composer {
   isSending: boolean;
   /** The last try failed, and the draft is still here. */
   hasFailed: boolean;
-  wasRestored: boolean;
+  draft: FormDraft;
   send: () => void;
-  discard: () => void;
 }
 
 function draftNameOf({ editing, sharing, groupId }: ComposerTask): string {
@@ -72,14 +72,7 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   });
   const { control } = form;
   const draft = useFormDraft(draftNameOf(task), form);
-  const uploads = useUploads({
-    max: LIMITS.postAttachments,
-    initial: form.getValues('files'),
-    onChange: (saved) => form.setValue('files', saved),
-  });
-  const showFiles = (): void => uploads.reset(form.getValues('files'));
-  const showRestoredFiles = useEffectEvent(showFiles);
-  useEffect(() => showRestoredFiles(), [profileId]);
+  const uploads = useFormUploads(form, 'files', { max: LIMITS.postAttachments });
 
   const sendLatest = useRef<() => void>(undefined);
   const [hasFailed, setHasFailed] = useState(false);
@@ -130,6 +123,8 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   });
 
   function send(): void {
+    // The toast's Retry gets here even while the button is disabled.
+    if (!uploads.ready) return showError('Every file has to be uploaded first');
     form.clearErrors();
     if (editing)
       return update.mutate({
@@ -161,11 +156,7 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
     hasFailed,
     canSend: hasContent && postText.safeParse(text).success && !obstacle,
     isSending: create.isPending || update.isPending,
-    wasRestored: draft.wasRestored,
+    draft,
     send,
-    discard: () => {
-      draft.clear();
-      showFiles();
-    },
   };
 }

@@ -1,6 +1,6 @@
 import { SECTION_LIMITS, type ProfileSection, type ProfileSections } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { Button, EmptyState, FormScreen, Text } from '@/shared/components';
+import { Button, EmptyState, Screen, Text } from '@/shared/components';
 import { OrderedRows } from '../../components/OrderedRows';
 import { useDeleteItem, useReorder } from '../../services/sectionEdits';
 import { summariesOf } from '../../services/summaries';
@@ -29,10 +29,21 @@ export function SectionEditor({ section, sections }: SectionEditorProps): ReactE
   );
 
   return (
-    <FormScreen title={label} footer={section !== 'skills' && addButton}>
-      {section === 'skills' && <NewSkillField />}
-      {rows.length === 0 && <EmptyState icon={icon} title={emptyTitle} message={invitation} />}
+    <Screen title={label} footer={section !== 'skills' && addButton}>
       <OrderedRows
+        header={
+          <>
+            {section === 'skills' && <NewSkillField />}
+            {rows.length === 0 && <EmptyState icon={icon} title={emptyTitle} message={invitation} />}
+          </>
+        }
+        footer={
+          rows.length > 1 && (
+            <Text variant="detail" color="secondary" align="center">
+              Drag to set the order on your profile.
+            </Text>
+          )
+        }
         rows={rows}
         icon={icon}
         onReorder={reorder}
@@ -42,11 +53,6 @@ export function SectionEditor({ section, sections }: SectionEditorProps): ReactE
           { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: () => deleteItem(id, title) },
         ]}
       />
-      {rows.length > 1 && (
-        <Text variant="detail" color="secondary" align="center">
-          Drag to set the order on your profile.
-        </Text>
-      )}
-    </FormScreen>
+    </Screen>
   );
 }

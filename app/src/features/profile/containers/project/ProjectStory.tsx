@@ -23,14 +23,18 @@ function Piece({ media, viewable }: { media: Media; viewable: Media[] }): ReactE
     );
   }
   const index = viewable.indexOf(media);
-  const ratio =
-    media.width && media.height ? Math.max(media.width / media.height, TALLEST_RATIO) : tileRatio(media);
+  const ratio = media.width && media.height ? media.width / media.height : tileRatio(media);
   return (
     <Tappable
       label={media.alt ?? `Piece ${index + 1} of ${viewable.length}`}
       onPress={() => openViewer({ media: viewable, index })}
     >
-      <MediaThumbnail media={media} width={width} height={width / ratio} />
+      <MediaThumbnail
+        media={media}
+        width={width}
+        height={width / Math.max(ratio, TALLEST_RATIO)}
+        fit={ratio < TALLEST_RATIO ? 'cover' : 'contain'}
+      />
     </Tappable>
   );
 }

@@ -1,29 +1,37 @@
-import { api, SECTION_LIMITS } from '@creative-network/contract';
+import { api, SECTION_LIMITS, type GalleryItem, type Media } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
-import { AttachmentsField, useUploads } from '@/features/media';
-import { Button, FormScreen, Text, useDiscardGuard } from '@/shared/components';
-import { goBack } from '@/shared/routes';
-import { call, refreshTopics, showError } from '@/shared/services';
+import { useForm } from 'react-hook-form';
+import { AttachmentsField, useFormUploads, type SavedUpload } from '@/features/media';
+import { Button, DraftNotice, FormScreen } from '@/shared/components';
+import { ApiError, call, refreshTopics, showError } from '@/shared/services';
 import { showSaved } from '../../../services/sectionEdits';
+import { useKeptForm } from './useKeptForm';
 
 const AT_ONCE = 20;
 
+/** The upload's id is also the client id, so a retry adds only the pieces that are missing. */
+async function addPiece({ id: mediaId, alt: caption }: Media): Promise<GalleryItem> {
+  try {
+    return await call(api.addGalleryItem, { body: { mediaId, caption, clientId: mediaId } });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.existingId)) throw error;
+    return call(api.editGalleryItem, { params: { id: error.existingId }, body: { mediaId, caption } });
+  }
+}
+
 export function GalleryUploadForm({ present }: { present: number }): ReactElement {
-  const uploads = useUploads({
+  const form = useForm<{ files: SavedUpload[] }>({ defaultValues: { files: [] } });
+  const { draft, leaveSaved } = useKeptForm('gallery/new', form);
+  const uploads = useFormUploads(form, 'files', {
     max: Math.min(AT_ONCE, SECTION_LIMITS.gallery - present),
     kinds: ['image', 'video'],
   });
   const [isSaving, setIsSaving] = useState(false);
-  const allowLeaving = useDiscardGuard(uploads.items.length > 0);
 
   async function addAll(): Promise<void> {
-    // Each upload's id is also its client id, so a retry adds only those that are missing.
-    for (const mediaId of uploads.mediaIds) {
-      showSaved('gallery', await call(api.addGalleryItem, { body: { mediaId, clientId: mediaId } }));
-    }
+    for (const media of uploads.media) showSaved('gallery', await addPiece(media));
     void refreshTopics('profiles');
-    allowLeaving();
-    goBack();
+    leaveSaved();
   }
 
   function save(): void {
@@ -46,10 +54,13 @@ export function GalleryUploadForm({ present }: { present: number }): ReactElemen
         />
       }
     >
-      <AttachmentsField uploads={uploads} label="Pictures and clips" />
-      <Text variant="small" color="secondary">
-        After saving, tap a piece in the list to give it a caption.
-      </Text>
+      <DraftNotice draft={draft} />
+      <AttachmentsField
+        uploads={uploads}
+        label="Pictures and clips"
+        hint={`Up to ${uploads.max} at a time.`}
+        describeWith="caption"
+      />
     </FormScreen>
   );
 }

@@ -4,28 +4,27 @@ import {
   ART_TYPE_LABELS,
   LIMITS,
   TOPICS,
-  type Media,
   type Profile,
 } from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
-import { PictureField } from '@/features/media';
+import { useForm } from 'react-hook-form';
 import {
   Button,
   choicesOf,
+  DraftNotice,
   FormChips,
   FormRate,
   FormScreen,
   FormSelect,
   FormText,
   Section,
-  useDiscardGuard,
 } from '@/shared/components';
-import { goBack } from '@/shared/routes';
 import { showError, updateCached, useApiMutation } from '@/shared/services';
 import { headerValuesOf, typedHeader } from '../../../services/headerForm';
+import { HeaderPicture } from './HeaderPicture';
 import { LinkFields } from './LinkFields';
+import { useKeptForm } from './useKeptForm';
 
 const DISCIPLINES = choicesOf(ART_TYPE_LABELS);
 const AVAILABILITY = choicesOf({ unsaid: 'Not shown', ...AVAILABILITY_LABELS });
@@ -33,11 +32,9 @@ const AVAILABILITY = choicesOf({ unsaid: 'Not shown', ...AVAILABILITY_LABELS });
 export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
   const form = useForm({ resolver: zodResolver(typedHeader), defaultValues: headerValuesOf(profile) });
   const { control } = form;
-  const { isDirty, errors } = useFormState({ control });
-  const [pictures, setPictures] = useState({ avatar: profile.avatarUrl, cover: profile.coverUrl });
   const [uploading, setUploading] = useState({ avatar: false, cover: false });
   const isUploading = uploading.avatar || uploading.cover;
-  const allowLeaving = useDiscardGuard(isDirty || isUploading);
+  const { draft, leaveSaved } = useKeptForm('header', form, isUploading);
   const isStudio = profile.kind === 'business';
 
   const update = useApiMutation(api.updateProfile, {
@@ -47,8 +44,7 @@ export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
     successMessage: 'Profile saved',
     onSuccess(saved) {
       updateCached(api.getProfile, (seen) => (seen.id === saved.id ? saved : seen));
-      allowLeaving();
-      goBack();
+      leaveSaved();
     },
   });
   const save = form.handleSubmit(
@@ -57,18 +53,10 @@ export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
   );
 
   function pictureField(shape: 'avatar' | 'cover', label: string): ReactElement {
-    const name = `${shape}MediaId` as const;
-    function change(media: Media | null): void {
-      setPictures((shown) => ({ ...shown, [shape]: media?.url ?? null }));
-      form.setValue(name, media?.id ?? null, { shouldDirty: true });
-    }
     return (
-      <PictureField
-        label={label}
-        shape={shape}
-        url={pictures[shape]}
-        error={errors[name]?.message}
-        onChange={change}
+      <HeaderPicture
+        {...{ form, label, shape }}
+        savedUrl={profile[`${shape}Url`]}
         onBusyChange={(isBusy) => setUploading((busy) => ({ ...busy, [shape]: isBusy }))}
       />
     );
@@ -79,6 +67,7 @@ export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
       title="Header"
       footer={<Button grow label="Save" disabled={isUploading} loading={update.isPending} onPress={save} />}
     >
+      <DraftNotice draft={draft} />
       {pictureField('cover', 'Cover')}
       {pictureField('avatar', isStudio ? 'Logo' : 'Photo')}
       <FormText control={control} name="displayName" label="Name" max={LIMITS.name} />

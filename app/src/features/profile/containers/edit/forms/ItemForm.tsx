@@ -1,11 +1,11 @@
 import type { BodyInput, ProfileSection } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button, FormScreen, useDiscardGuard } from '@/shared/components';
-import { goBack } from '@/shared/routes';
-import { useApiMutation, useClientId } from '@/shared/services';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { Button, DraftNotice, FormScreen } from '@/shared/components';
+import { useApiMutation } from '@/shared/services';
 import { SECTION_ENDPOINTS, showSaved } from '../../../services/sectionEdits';
 import { SECTIONS } from '../../../services/wording';
+import { useKeptForm } from './useKeptForm';
 
 type ItemBody = BodyInput<(typeof SECTION_ENDPOINTS)[ProfileSection]['add']>;
 
@@ -14,24 +14,21 @@ interface ItemFormProps<Values extends FieldValues, Body> {
   /** Left out, the item is new. */
   id: string | undefined;
   form: UseFormReturn<Values, unknown, Body>;
-  /** Files that are part of the item but not of the form. */
-  files?: { hasChanged: boolean; isReady: boolean; fields: Partial<Body> };
+  /** The item's uploads, and the fields that they add to what is saved. */
+  files?: { isReady: boolean; fields: Partial<Body> };
   children: ReactNode;
 }
 
-/** The screen around any item's fields: it adds or replaces, and asks before unsaved words are lost. */
+/** The screen around any item's fields, which adds the item or replaces it. */
 export function ItemForm<Values extends FieldValues, Body extends ItemBody>(
   props: ItemFormProps<Values, Body>,
 ): ReactElement {
   const { section, id, form, files, children } = props;
-  const [clientId] = useClientId();
-  const { isDirty } = useFormState({ control: form.control });
-  const allowLeaving = useDiscardGuard(isDirty || Boolean(files?.hasChanged));
+  const { draft, leaveSaved } = useKeptForm(`${section}/${id ?? 'new'}`, form);
 
   function finish(saved: { id: string }): void {
     showSaved(section, saved);
-    allowLeaving();
-    goBack();
+    leaveSaved();
   }
   const edit = useApiMutation(SECTION_ENDPOINTS[section].edit, { form, onSuccess: finish });
   const add = useApiMutation(SECTION_ENDPOINTS[section].add, {
@@ -42,7 +39,7 @@ export function ItemForm<Values extends FieldValues, Body extends ItemBody>(
   const save = form.handleSubmit((values) => {
     const body = { ...values, ...files?.fields };
     if (id) edit.mutate({ params: { id }, body });
-    else add.mutate({ body: { ...body, clientId } });
+    else add.mutate({ body: { ...body, clientId: draft.clientId } });
   });
 
   return (
@@ -58,6 +55,7 @@ export function ItemForm<Values extends FieldValues, Body extends ItemBody>(
         />
       }
     >
+      <DraftNotice draft={draft} />
       {children}
     </FormScreen>
   );

@@ -5,34 +5,32 @@ import {
   type PortfolioProject,
 } from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { AttachmentsField, savedUploads, useUploads } from '@/features/media';
+import { AttachmentsField, savedUploads, useFormUploads, type SavedUpload } from '@/features/media';
 import { FormText } from '@/shared/components';
 import { typedYear } from '../../../services/typedYear';
 import { ItemForm } from './ItemForm';
 
+type ProjectValues = Record<'title' | 'description' | 'year', string> & { files: SavedUpload[] };
+
 const typedProject = z.preprocess(
-  (typed: Record<'title' | 'description' | 'year', string>) => ({ ...typed, year: typedYear(typed.year) }),
+  (typed: ProjectValues) => ({ ...typed, year: typedYear(typed.year) }),
   portfolioInput,
 );
 
 export function ProjectForm({ item }: { item: PortfolioProject | undefined }): ReactElement {
-  const [hasChanged, setHasChanged] = useState(false);
-  const uploads = useUploads({
-    max: PORTFOLIO_MEDIA_LIMIT,
-    initial: savedUploads(item?.media ?? []),
-    onChange: () => setHasChanged(true),
-  });
   const form = useForm({
     resolver: zodResolver(typedProject),
     defaultValues: {
       title: item?.title ?? '',
       year: item?.year?.toString() ?? '',
       description: item?.description ?? '',
+      files: savedUploads(item?.media ?? []),
     },
   });
+  const uploads = useFormUploads(form, 'files', { max: PORTFOLIO_MEDIA_LIMIT });
   const { control } = form;
   const { mediaIds, alts, ready } = uploads;
 
@@ -41,10 +39,15 @@ export function ProjectForm({ item }: { item: PortfolioProject | undefined }): R
       section="portfolio"
       id={item?.id}
       form={form}
-      files={{ hasChanged, isReady: ready, fields: { mediaIds, alts } }}
+      files={{ isReady: ready, fields: { mediaIds, alts } }}
     >
       <FormText control={control} name="title" label="Title" max={LIMITS.title} />
-      <AttachmentsField uploads={uploads} label="Work" hint="The first file is the cover." withAlt />
+      <AttachmentsField
+        uploads={uploads}
+        label="Work"
+        hint="The first file is the cover."
+        describeWith="alt"
+      />
       <FormText control={control} name="year" label="Year" optional inputMode="numeric" />
       <FormText
         control={control}
