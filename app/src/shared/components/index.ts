@@ -20,6 +20,7 @@ export * from './fields/SearchPill';
 export * from './fields/SelectField';
 export * from './fields/SendField';
 export * from './fields/SwitchField';
+export * from './fields/TagsField';
 export * from './fields/TextField';
 export * from './layout/ActionBar';
 export * from './layout/Card';

@@ -32,6 +32,14 @@ export function lapseTime(alias: string): RawBuilder<Date | null> {
   return sql`(least(${job}.closed_at, ${job}.closes_at) + ${sql.lit(`${HIRING_LIMITS.lapseDays * 24} hours`)}::interval)`;
 }
 
+/** Once a job is open again, those still waiting count in its reminders, and hear of its next lapse. */
+export async function forgetLapse(tx: Context, jobId: string): Promise<void> {
+  await sql`update applications a set lapse_announced = false from jobs
+    where jobs.id = ${jobId} and ${jobIsOpen('jobs', tx.clock.now())} and a.job_id = jobs.id and a.lapse_announced`.execute(
+    tx.db,
+  );
+}
+
 export interface PostedJob {
   id: string;
   openings: number;

@@ -351,4 +351,26 @@ describe('everyone gets an answer', () => {
     expect(await left.person.all(api.listNotifications)).toMatchObject([{ detail: 'lapsed', count: 1 }]);
     expect((await tell(poster, left, 'hired')).lapsedAt).toBeNull();
   });
+
+  test.each(['reopenJob', 'editJob'] as const)(
+    'a job that %s opens after its lapse reminds, and lapses again',
+    async (way) => {
+      const today = () => ({ deadline: server.clock.now().toISOString().slice(0, 10), timeZone: 'UTC' });
+      const { poster, params, sent } = await hiring(1, today());
+      const unread = async (reader: Client) =>
+        (await reader.all(api.listNotifications, { query: { show: 'unread' } })).map(
+          ({ type, detail }) => `${type} ${detail}`,
+        );
+      server.clock.advance(31 * DAY);
+      await server.runTask('announce-lapses');
+
+      await poster.call(api[way], { params, body: today() });
+      for (const reader of [poster, sent[0].person]) await reader.call(api.readAllNotifications);
+      await server.runTask('remind-posters');
+      expect(await unread(poster)).toEqual(['applicants_waiting 1']);
+      server.clock.advance(31 * DAY);
+      await server.runTask('announce-lapses');
+      expect(await unread(sent[0].person)).toEqual(['application_status lapsed']);
+    },
+  );
 });

@@ -4,11 +4,11 @@ import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { fieldRefusal } from '../../errors.ts';
 import { invalidInput } from '../../http/validation.ts';
-import { countHires } from '../applications/job.ts';
+import { countHires, forgetLapse } from '../applications/job.ts';
 import { notifySelected } from '../notifications/notify.ts';
 import { getJob } from './detail.ts';
-import { posterOf, type Poster } from './poster.ts';
-import { columnsOf, inputOf, lockOwnJob, refusePassedDeadline, setReferences, type JobRow } from './store.ts';
+import { lockOwn, posterOf, type Poster } from './poster.ts';
+import { columnsOf, inputOf, refusePassedDeadline, setReferences, type JobRow } from './store.ts';
 
 /** What applicants are told has changed: "pay", "dates", "pay and dates", or '' for nothing. */
 function newsOf(before: JobInput, after: JobInput): string {
@@ -63,8 +63,10 @@ export async function applyEdit(tx: Context, poster: Poster, job: JobRow, edit: 
 }
 
 export async function editJob(ctx: Context, actor: Actor, id: string, edit: JobEdit): Promise<Job> {
-  await inTransaction(ctx, async (tx) =>
-    applyEdit(tx, await posterOf(tx, actor), await lockOwnJob(tx, actor, id), edit),
-  );
+  await inTransaction(ctx, async (tx) => {
+    await applyEdit(tx, await posterOf(tx, actor), await lockOwn(tx, actor, 'jobs', id), edit);
+    // A later deadline reopens a job that had only run out.
+    await forgetLapse(tx, id);
+  });
   return getJob(ctx, actor, id);
 }

@@ -11,16 +11,15 @@ import {
   type ProjectInput,
 } from '@creative-network/contract';
 import type { Selectable } from 'kysely';
-import { canSeeProject } from '../../access/jobs.ts';
 import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
-import { found, Refusal } from '../../errors.ts';
+import { Refusal } from '../../errors.ts';
 import { invalidInput } from '../../http/validation.ts';
 import { setAttachments } from '../media/attachments.ts';
 import { getJob } from './detail.ts';
 import { applyEdit } from './editing.ts';
-import { posterOf } from './poster.ts';
+import { lockOwn, posterOf } from './poster.ts';
 import { getProject } from './project-views.ts';
 import { alertSavedSearches } from './saved-searches.ts';
 import { insertJob } from './store.ts';
@@ -73,18 +72,6 @@ async function setCover(
   });
 }
 
-async function lockOwnProject(tx: Context, actor: Actor, id: string): Promise<ProjectRow> {
-  const visible = tx.db.selectFrom('projects').where('id', '=', id).where(canSeeProject(actor, 'projects'));
-  const own = await visible
-    .selectAll()
-    .where('poster_id', '=', actor.profileId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (own) return own;
-  found(await visible.select('id').executeTakeFirst(), 'project');
-  throw new Refusal('forbidden', 'Only the profile that posted this project can change it');
-}
-
 export async function createProject(ctx: Context, actor: Actor, input: NewProject): Promise<Project> {
   const projectId = await createOnce(ctx, { by: actor, route: 'projects', input }, async (tx, id) => {
     const poster = await posterOf(tx, actor);
@@ -114,7 +101,7 @@ export async function createProject(ctx: Context, actor: Actor, input: NewProjec
 export async function addRole(ctx: Context, actor: Actor, projectId: string, input: NewRole): Promise<Job> {
   const route = `projects/${projectId}/roles`;
   const roleId = await createOnce(ctx, { by: actor, route, input }, async (tx, id) => {
-    const project = await lockOwnProject(tx, actor, projectId);
+    const project = await lockOwn(tx, actor, 'projects', projectId);
     const roles = await tx.db
       .selectFrom('jobs')
       .select(['position', 'status'])
@@ -139,7 +126,7 @@ export async function editProject(
   edit: ProjectEdit,
 ): Promise<Project> {
   await inTransaction(ctx, async (tx) => {
-    const before = await lockOwnProject(tx, actor, id);
+    const before = await lockOwn(tx, actor, 'projects', id);
     const merged = projectInput.safeParse({
       title: before.title,
       brief: before.brief,

@@ -4,11 +4,12 @@ import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { Refusal } from '../../errors.ts';
+import { forgetLapse } from '../applications/job.ts';
 import { getJob } from './detail.ts';
 import { applyEdit } from './editing.ts';
-import { posterOf } from './poster.ts';
+import { lockOwn, posterOf } from './poster.ts';
 import { alertSavedSearches } from './saved-searches.ts';
-import { insertJob, lockOwnJob, refusePassedDeadline, type JobRow } from './store.ts';
+import { insertJob, refusePassedDeadline, type JobRow } from './store.ts';
 
 export async function createJob(ctx: Context, actor: Actor, input: NewJob): Promise<Job> {
   const jobId = await createOnce(ctx, { by: actor, route: 'jobs', input }, async (tx, id) => {
@@ -21,7 +22,7 @@ export async function createJob(ctx: Context, actor: Actor, input: NewJob): Prom
 /** Publishes a draft. A project's roles go out together, or not at all. */
 export async function publishJob(ctx: Context, actor: Actor, id: string): Promise<Job> {
   await inTransaction(ctx, async (tx) => {
-    const job = await lockOwnJob(tx, actor, id);
+    const job = await lockOwn(tx, actor, 'jobs', id);
     const published = await tx.db
       .updateTable('jobs')
       .set({ status: 'open', created_at: tx.clock.now() })
@@ -40,7 +41,7 @@ export async function publishJob(ctx: Context, actor: Actor, id: string): Promis
 
 export function deleteDraftJob(ctx: Context, actor: Actor, id: string): Promise<void> {
   return inTransaction(ctx, async (tx) => {
-    const job = await lockOwnJob(tx, actor, id);
+    const job = await lockOwn(tx, actor, 'jobs', id);
     if (job.status !== 'draft')
       throw new Refusal('conflict', 'A published job cannot be deleted. Close it instead');
     await tx.db.deleteFrom('jobs').where('id', '=', id).execute();
@@ -50,7 +51,7 @@ export function deleteDraftJob(ctx: Context, actor: Actor, id: string): Promise<
 }
 
 async function lockPublishedJob(tx: Context, actor: Actor, id: string): Promise<JobRow> {
-  const job = await lockOwnJob(tx, actor, id);
+  const job = await lockOwn(tx, actor, 'jobs', id);
   if (job.status === 'draft') throw new Refusal('conflict', 'This job is still a draft. Publish it first');
   return job;
 }
@@ -84,6 +85,7 @@ export function reopenJob(
       .returning('closes_at')
       .executeTakeFirstOrThrow();
     refusePassedDeadline(tx, closes_at);
+    await forgetLapse(tx, id);
     return getJob(tx, actor, id);
   });
 }

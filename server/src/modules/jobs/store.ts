@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { JobInput, JobQuestion, QuestionInput } from '@creative-network/contract';
 import type { Insertable, Selectable } from 'kysely';
-import { canSeeJob } from '../../access/jobs.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
-import { fieldRefusal, found, Refusal } from '../../errors.ts';
+import { fieldRefusal } from '../../errors.ts';
 import { searchVector } from '../../platform/text-search.ts';
 import { setAttachments } from '../media/attachments.ts';
 import { endOfDay } from './deadline.ts';
@@ -14,19 +13,6 @@ import type { JobTables } from './tables.ts';
 
 export type JobRow = Selectable<JobTables['jobs']>;
 type JobColumns = Omit<Insertable<JobTables['jobs']>, 'id' | 'poster_id' | 'status' | 'created_at'>;
-
-/** Locks a job for a change, which only its posting profile may make. */
-export async function lockOwnJob(tx: Context, actor: Actor, id: string): Promise<JobRow> {
-  const visible = tx.db.selectFrom('jobs').where('id', '=', id).where(canSeeJob(actor, 'jobs'));
-  const own = await visible
-    .selectAll()
-    .where('poster_id', '=', actor.profileId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (own) return own;
-  found(await visible.select('id').executeTakeFirst(), 'job');
-  throw new Refusal('forbidden', 'Only the profile that posted this job can change it');
-}
 
 /** A reworded question is a new question, so that earlier answers stay with the wording that they answered. */
 function withIds(asked: QuestionInput[], earlier: JobQuestion[]): JobQuestion[] {

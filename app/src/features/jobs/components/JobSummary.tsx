@@ -1,4 +1,5 @@
 import {
+  APPLICATION_STATUS_LABELS,
   ART_TYPE_LABELS,
   formatPay,
   JOB_TYPE_LABELS,
@@ -15,12 +16,20 @@ import { describeClosing, describePlace } from '../services/wording';
 
 const PAY_COLORS: Record<PayKind, ColorName> = { paid: 'brand', unpaid: 'warning', not_stated: 'secondary' };
 
+const APPLIED_MARKS = {
+  submitted: { tone: 'success', icon: 'checkmark', label: 'Applied' },
+  shortlisted: { tone: 'brand', icon: 'star', label: APPLICATION_STATUS_LABELS.shortlisted },
+  hired: { tone: 'success', icon: 'checkmark', label: APPLICATION_STATUS_LABELS.hired },
+  rejected: { label: APPLICATION_STATUS_LABELS.rejected },
+  withdrawn: null,
+} as const;
+
 export function StateMarks({ job, note }: { job: JobCard; note?: string | false }): ReactElement {
   const closing = job.status === 'open' && job.closesAt ? describeClosing(job.closesAt) : null;
-  const hasApplied = job.myApplication !== null && job.myApplication.status !== 'withdrawn';
+  const applied = job.myApplication && APPLIED_MARKS[job.myApplication.status];
   return (
     <View style={styles.marks}>
-      {hasApplied && <StatusPill tone="success" icon="checkmark" label="Applied" />}
+      {applied && <StatusPill {...applied} />}
       {job.status === 'closed' && <StatusPill icon="lock-closed-outline" label="Closed" />}
       {job.status === 'draft' && <StatusPill tone="warning" icon="create-outline" label="Draft" />}
       {closing?.isSoon && <StatusPill tone="warning" icon="time-outline" label={closing.label} />}

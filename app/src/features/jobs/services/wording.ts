@@ -35,8 +35,8 @@ export const PERIOD_CHOICES = choicesOf(PERIOD_NAMES);
 /** Where and when the work happens. */
 export type Setting = Pick<ProjectInput, 'location' | 'remote' | 'startsOn' | 'endsOn'>;
 
-export function describePlace({ location = null, remote }: Setting): string | null {
-  if (!remote) return location;
+export function describePlace({ location, remote }: Setting): string | null {
+  if (!remote) return location || null;
   return location ? `${location} or remote` : 'Remote';
 }
 

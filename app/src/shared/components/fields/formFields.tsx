@@ -6,11 +6,12 @@ import {
   type FieldPath,
   type FieldValues,
 } from 'react-hook-form';
-import { ChipsField, TagsField, type ChipsFieldProps, type TagsFieldProps } from './ChipsField';
+import { ChipsField, type ChipsFieldProps } from './ChipsField';
 import { DateField } from './DateField';
 import type { DateFieldProps } from './DateField.types';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { SwitchField, type SwitchFieldProps } from './SwitchField';
+import { TagsField, type TagsFieldProps } from './TagsField';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface Binding<Values extends FieldValues, Output> {

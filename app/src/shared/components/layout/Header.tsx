@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
-import { size, space } from '@/styles';
+import { size, space, typography, type TextVariant } from '@/styles';
 import { goBack } from '../../routes';
 import { IconButton } from '../basics/IconButton';
 import { Text } from '../basics/Text';
 
-/** Longer titles, such as people's names, are set smaller. */
-const LARGE_TITLE_LENGTH = 16;
-const TITLE_ROOM = 180;
+const LARGEST_SCALE = 1.3;
+/** The width of an average bold letter, in ems. */
+const LETTER = 0.58;
 
 export interface HeaderProps {
   title: string;
@@ -25,8 +25,17 @@ export function Header({ title, center, back = true, left, actions }: HeaderProp
     const { width } = event.nativeEvent.layout;
     setWidths((known) => ({ ...known, [side]: width }));
   };
+  const { width, fontScale } = useWindowDimensions();
+  const room = Math.min(width, size.column) - 2 * space.xs;
+  const widthAs = (variant: TextVariant): number =>
+    title.length * LETTER * typography[variant].fontSize * Math.min(fontScale, LARGEST_SCALE) + 2 * space.xs;
+  // A title that would crowd the buttons, such as a person's name, is set smaller.
+  const variant =
+    widthAs('title') <= room - Math.max(size.target, widths.left) - Math.max(size.target, widths.right)
+      ? 'title'
+      : 'heading';
   // Equal sides keep the title in the middle of the screen, as far as that leaves it room.
-  const widestSide = (useWindowDimensions().width - TITLE_ROOM) / 2;
+  const widestSide = Math.max(0, (room - widthAs(variant)) / 2);
   const minWidth = center ? 0 : Math.min(widestSide, Math.max(size.target, widths.left, widths.right));
 
   return (
@@ -41,12 +50,13 @@ export function Header({ title, center, back = true, left, actions }: HeaderProp
         {center ?? (
           <Text
             role={title ? 'heading' : undefined}
-            variant={title.length > LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={variant}
             color="brand"
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+            maxFontSizeMultiplier={LARGEST_SCALE}
           >
             {title}
           </Text>
@@ -66,4 +76,5 @@ const styles = StyleSheet.create({
   side: { flexDirection: 'row', alignItems: 'center' },
   end: { justifyContent: 'flex-end' },
   middle: { flex: 1 },
+  title: { paddingHorizontal: space.xs },
 });

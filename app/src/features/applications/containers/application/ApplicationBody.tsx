@@ -1,22 +1,25 @@
 import type { Application } from '@creative-network/contract';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ActionBar, Avatar, Row, ScrollBody, Tabs, Text } from '@/shared/components';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionBar, Avatar, Button, Row, Tabs, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { isolate, joinFacts } from '@/shared/services';
 import { space } from '@/styles';
 import { ApplicationContents } from '../../components/ApplicationContents';
 import { JobBriefCard } from '../../components/JobBriefCard';
 import { StandingMarks } from '../../components/StandingMarks';
-import { useIsKeyboardOpen } from '../../components/useIsKeyboardOpen';
 import { PrivateNote } from './PrivateNote';
 import { TimelineComposer } from './TimelineComposer';
 import { TimelineTab } from './TimelineTab';
+
+const TABS_INDEX = [1];
 
 interface ApplicationBodyProps {
   application: Application;
   /** The bar under the application itself. Under the timeline, the message box takes its place. */
   actions: ReactNode;
+  onWithdraw: () => void;
 }
 
 function OtherParty({ application }: { application: Application }): ReactElement {
@@ -30,25 +33,27 @@ function OtherParty({ application }: { application: Application }): ReactElement
     );
   }
   return (
-    <Row
-      chevron
-      title={applicant.displayName}
-      subtitle={joinFacts(applicant.headline ?? `@${applicant.handle}`, applicant.location)}
-      leading={<Avatar profile={applicant} />}
-      onPress={() => openScreen('Profile', { profileId: applicant.id })}
-    >
+    <View style={styles.applicant}>
+      <Row
+        chevron
+        title={applicant.displayName}
+        subtitle={joinFacts(applicant.headline ?? `@${applicant.handle}`, applicant.location)}
+        leading={<Avatar profile={applicant} />}
+        onPress={() => openScreen('Profile', { profileId: applicant.id })}
+      />
       <View style={styles.marks}>
         {marks}
-        <Text variant="detail" color="secondary" numberOfLines={1}>
+        <Text variant="detail" color="secondary" numberOfLines={2} style={styles.shrink}>
           {job && `for ${isolate(job.title)}`}
         </Text>
       </View>
-    </Row>
+    </View>
   );
 }
 
-export function ApplicationBody({ application, actions }: ApplicationBodyProps): ReactElement {
-  const { id, side, hasNewMessage, canMessage } = application;
+/** Who it is from scrolls away with the rest, which leaves room for large text and for the keyboard. */
+export function ApplicationBody({ application, actions, onWithdraw }: ApplicationBodyProps): ReactElement {
+  const { id, side, status, hasNewMessage, canMessage } = application;
   const [tab, setTab] = useState<'contents' | 'timeline'>(
     side === 'applicant' || hasNewMessage ? 'timeline' : 'contents',
   );
@@ -56,34 +61,54 @@ export function ApplicationBody({ application, actions }: ApplicationBodyProps):
   const [hasMissedMessage, setHasMissedMessage] = useState(false);
   const isMissed = tab === 'contents' && (hasNewMessage || hasMissedMessage);
   if (isMissed !== hasMissedMessage) setHasMissedMessage(isMissed);
-  const isKeyboardOpen = useIsKeyboardOpen();
+  const scroller = useRef<ScrollView>(null);
+  const { bottom } = useSafeAreaInsets();
   const footer = tab === 'timeline' && canMessage ? <TimelineComposer applicationId={id} /> : actions;
+  const canWithdraw = side === 'applicant' && status !== 'withdrawn' && status !== 'rejected';
+
+  function showTab(next: typeof tab): void {
+    setTab(next);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <>
-      {!isKeyboardOpen && (
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        stickyHeaderIndices={TABS_INDEX}
+        keyboardShouldPersistTaps="handled"
+      >
         <View style={styles.party}>
           <OtherParty application={application} />
         </View>
-      )}
-      <Tabs
-        value={tab}
-        onChange={setTab}
-        tabs={[
-          { value: 'contents', label: side === 'poster' ? 'Application' : 'What you sent' },
-          { value: 'timeline', label: 'Timeline', badge: isMissed ? 1 : 0 },
-        ]}
-      />
-      <View style={styles.fill}>
-        {tab === 'timeline' ? (
-          <TimelineTab application={application} />
-        ) : (
-          <ScrollBody>
-            <ApplicationContents application={application} />
-            {side === 'poster' && <PrivateNote application={application} />}
-          </ScrollBody>
-        )}
-      </View>
+        <View>
+          <Tabs
+            value={tab}
+            onChange={showTab}
+            tabs={[
+              { value: 'contents', label: side === 'poster' ? 'Application' : 'What you sent' },
+              { value: 'timeline', label: 'Timeline', badge: isMissed ? 1 : 0 },
+            ]}
+          />
+        </View>
+        <View style={[styles.content, !footer && { paddingBottom: space.lg + bottom }]}>
+          {tab === 'timeline' ? (
+            <TimelineTab
+              application={application}
+              onMessage={() => scroller.current?.scrollToEnd({ animated: false })}
+            />
+          ) : (
+            <>
+              <ApplicationContents application={application} />
+              {side === 'poster' && <PrivateNote application={application} />}
+            </>
+          )}
+          {canWithdraw && (
+            <Button small variant="outline" label="Withdraw" onPress={onWithdraw} style={styles.withdraw} />
+          )}
+        </View>
+      </ScrollView>
       {footer ? <ActionBar>{footer}</ActionBar> : null}
     </>
   );
@@ -91,12 +116,15 @@ export function ApplicationBody({ application, actions }: ApplicationBodyProps):
 
 const styles = StyleSheet.create({
   party: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  applicant: { gap: space.sm },
   marks: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.xs,
-    paddingTop: space.xs,
+    paddingHorizontal: space.sm,
   },
-  fill: { flex: 1, paddingTop: space.xs },
+  shrink: { flexShrink: 1 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.md },
+  withdraw: { alignSelf: 'flex-start' },
 });

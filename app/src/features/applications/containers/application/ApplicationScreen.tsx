@@ -1,6 +1,6 @@
 import { api, DECISIONS, type Application } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { Button, EmptyState, IconButton, QueryView, Screen, showMenu } from '@/shared/components';
+import { EmptyState, IconButton, QueryView, Screen, showMenu } from '@/shared/components';
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { useApiQuery } from '@/shared/services';
 import { DecisionButtons } from '../../components/DecisionButtons';
@@ -58,34 +58,29 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
   }
 
   const isStepping = queue !== null && queue.length > 1;
-  const { side, status } = query.data ?? {};
-  const canWithdraw = side === 'applicant' && status !== 'withdrawn' && status !== 'rejected';
 
   return (
     <Screen
       title={isStepping ? `${queue.position} of ${queue.length}` : 'Application'}
       actions={
-        <>
-          {isStepping && (
-            <>
-              <IconButton
-                icon="md:chevron-left"
-                size={30}
-                label="Previous applicant"
-                disabled={!queue.previousId}
-                onPress={() => show(queue.previousId)}
-              />
-              <IconButton
-                icon="md:chevron-right"
-                size={30}
-                label="Next applicant"
-                disabled={!queue.nextId}
-                onPress={() => show(queue.nextId)}
-              />
-            </>
-          )}
-          {canWithdraw && <Button small variant="text" label="Withdraw" onPress={withdraw} />}
-        </>
+        isStepping && (
+          <>
+            <IconButton
+              icon="md:chevron-left"
+              size={30}
+              label="Previous applicant"
+              disabled={!queue.previousId}
+              onPress={() => show(queue.previousId)}
+            />
+            <IconButton
+              icon="md:chevron-right"
+              size={30}
+              label="Next applicant"
+              disabled={!queue.nextId}
+              onPress={() => show(queue.nextId)}
+            />
+          </>
+        )
       }
     >
       <QueryView
@@ -100,7 +95,12 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
         }
       >
         {(application) => (
-          <ApplicationBody key={application.id} application={application} actions={actionsFor(application)} />
+          <ApplicationBody
+            key={application.id}
+            application={application}
+            actions={actionsFor(application)}
+            onWithdraw={withdraw}
+          />
         )}
       </QueryView>
       <DecisionSheet decisions={decisions} />

@@ -1,7 +1,6 @@
 import { api, isUndecided, type Application } from '@creative-network/contract';
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
-import { Button, ErrorState, OfflineState, ScrollBody, Skeleton, Text } from '@/shared/components';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Button, ErrorState, OfflineState, Skeleton, Text } from '@/shared/components';
 import { usePagedQuery } from '@/shared/services';
 import { Timeline } from '../../components/Timeline';
 
@@ -13,12 +12,18 @@ function outlook({ side, status, job, lapsedAt, canMessage }: Application): stri
   return `You will be notified of each step.${canMessage ? '' : ' If the poster writes to you, you can reply here.'}`;
 }
 
-export function TimelineTab({ application }: { application: Application }): ReactElement {
+interface TimelineTabProps {
+  application: Application;
+  /** Called when a timeline with messages has a new end, to bring it into view. */
+  onMessage: () => void;
+}
+
+export function TimelineTab({ application, onMessage }: TimelineTabProps): ReactElement {
   const events = usePagedQuery(api.listTimeline, { params: { id: application.id } });
-  const body = useRef<ScrollView>(null);
   const newestId = events.items[0]?.id;
+  const showEnd = useEffectEvent(() => events.items.some(({ kind }) => kind === 'message') && onMessage());
   useEffect(() => {
-    const frame = requestAnimationFrame(() => body.current?.scrollToEnd({ animated: false }));
+    const frame = requestAnimationFrame(() => showEnd());
     return () => cancelAnimationFrame(frame);
   }, [newestId]);
 
@@ -27,7 +32,7 @@ export function TimelineTab({ application }: { application: Application }): Reac
   const note = outlook(application);
 
   return (
-    <ScrollBody ref={body}>
+    <>
       {events.hasMore && (
         <Button
           variant="text"
@@ -42,6 +47,6 @@ export function TimelineTab({ application }: { application: Application }): Reac
           {note}
         </Text>
       )}
-    </ScrollBody>
+    </>
   );
 }

@@ -1,28 +1,46 @@
 import type { Job } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { Button } from '@/shared/components';
+import { Button, Row } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { isolate, showToast, switchProfile, useActiveProfile, useProfiles } from '@/shared/services';
 import { openApplySheet } from './ApplyHost';
 
-function AppliedButton({
-  application: { id, applicantId },
-}: {
+interface SentProps {
   application: NonNullable<Job['myApplication']>;
-}): ReactElement {
+}
+
+function openAsSender({ id, applicantId }: SentProps['application']): void {
+  switchProfile(applicantId);
+  openScreen('Application', { applicationId: id });
+}
+
+/** " as Kiln Works", if another of the account's profiles sent it. */
+function useAsSender({ applicantId }: SentProps['application']): string {
   const active = useActiveProfile();
   const sender = useProfiles().find((profile) => profile.id === applicantId);
+  return sender && sender.id !== active.id ? ` as ${isolate(sender.displayName)}` : '';
+}
 
-  function open(): void {
-    switchProfile(applicantId);
-    openScreen('Application', { applicationId: id });
-  }
+/** Leads from a job to the application that the account sent for it. */
+export function SentApplicationRow({ application }: SentProps): ReactElement {
+  return (
+    <Row
+      chevron
+      icon="paper-plane-outline"
+      title={`Your application${useAsSender(application)}`}
+      subtitle="See where it stands"
+      onPress={() => openAsSender(application)}
+    />
+  );
+}
 
-  function explain(): void {
-    const who = sender && sender.id !== active.id ? ` as ${isolate(sender.displayName)}` : '';
-    showToast(`You have already applied${who}`, { label: 'View', onPress: open });
-  }
-
+function AppliedButton({ application }: SentProps): ReactElement {
+  const asSender = useAsSender(application);
+  const explain = (): void =>
+    showToast(`You have already applied${asSender}`, {
+      label: 'View',
+      onPress: () => openAsSender(application),
+    });
   return <Button grow variant="outline" icon="checkmark" label="Applied" onPress={explain} />;
 }
 

@@ -6,6 +6,7 @@ import {
   refreshTopics,
   showError,
   showToast,
+  updateCached,
   useActiveProfile,
   useApiMutation,
   useApiQuery,
@@ -63,9 +64,11 @@ export function useApply(job: Job, onDone: () => void): Applying {
   const application = useApiMutation(api.applyToJob, {
     form,
     refresh: ['jobs'],
-    onSuccess: async () => {
+    onSuccess: ({ id, jobId, status, applicantId }) => {
       // The button behind the sheet must read "Applied" by the time that it shows.
-      await refreshTopics('jobs');
+      updateCached(api.getJob, (known) =>
+        known.id === jobId ? { ...known, myApplication: { id, status, applicantId } } : known,
+      );
       draft.clear();
       showToast('Application sent');
       onDone();

@@ -1,7 +1,7 @@
 import { api, type Job } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ApplyAction } from '@/features/applications';
+import { ApplyAction, SentApplicationRow } from '@/features/applications';
 import { useSafety } from '@/features/safety';
 import {
   Button,
@@ -26,10 +26,11 @@ import { SaveJobButton } from '../card/SaveJobButton';
 import { usePosterActions } from './usePosterActions';
 
 function Byline({ job }: { job: Job }): ReactElement {
-  const { project } = job;
+  const { project, myApplication } = job;
   return (
     <View style={styles.byline}>
       <StateMarks job={job} />
+      {myApplication && <SentApplicationRow application={myApplication} />}
       <PersonRow profile={job.poster} chevron />
       {project && (
         <Row

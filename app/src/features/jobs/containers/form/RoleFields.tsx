@@ -11,7 +11,7 @@ import { PayFields } from '../../components/PayFields';
 import { ART_TYPE_CHOICES, JOB_TYPE_CHOICES, TEST_TERM_LABELS } from '../../services/wording';
 import type { PostingValues } from './postingValues';
 import { QuestionFields } from './QuestionFields';
-import { PlaceFields, WorkDatesFold } from './SettingFields';
+import { PlaceFields, RoleSettingFold, WorkDatesFold } from './SettingFields';
 
 const TEST_CHOICES = [{ value: '', label: 'Not stated' }, ...choicesOf(TEST_TERM_LABELS)];
 const TERMS = [
@@ -95,7 +95,7 @@ function Extras({ index, uploads, uploadsError }: ExtrasProps): ReactElement {
 
 interface RoleFieldsProps {
   index: number;
-  /** A single job has its own place and dates. A project's roles share the project's. */
+  /** A single job has its own place and dates. A project's roles start with the project's. */
   standalone?: boolean;
   /** Draws nothing, while its files go on uploading. */
   folded?: boolean;
@@ -163,7 +163,7 @@ export function RoleFields({
         />
       </Section>
       <View>
-        {standalone && <WorkDatesFold />}
+        {standalone ? <WorkDatesFold /> : <RoleSettingFold index={index} />}
         <Extras index={index} uploads={uploads} uploadsError={fieldState.error?.message} />
       </View>
     </>

@@ -1,24 +1,60 @@
 import { LIMITS } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { FormDate, FormSwitch, FormText, Section } from '@/shared/components';
+import { FormDate, FormSwitch, FormText, Section, SwitchField } from '@/shared/components';
+import { joinFacts } from '@/shared/services';
 import { Fold } from '../../components/Fold';
-import { describeWorkDates } from '../../services/wording';
-import type { PostingValues } from './postingValues';
+import { describePlace, describeWorkDates } from '../../services/wording';
+import { settingOf, type PostingValues } from './postingValues';
 
-export function PlaceFields(): ReactElement {
+/** Goes before each field's name: nothing for the job or project itself. */
+interface Prefixed {
+  prefix?: '' | `roles.${number}.ownSetting.`;
+}
+
+function PlaceInputs({ prefix = '' }: Prefixed): ReactElement {
   const { control } = useFormContext<PostingValues>();
   return (
-    <Section title="Place">
+    <>
       <FormText
         control={control}
-        name="location"
-        label="Location"
+        name={`${prefix}location`}
+        label={prefix ? 'Role location' : 'Location'}
         optional
         placeholder="City and country"
         max={LIMITS.location}
       />
-      <FormSwitch control={control} name="remote" label="Remote" hint="The work can be done from anywhere" />
+      <FormSwitch
+        control={control}
+        name={`${prefix}remote`}
+        label="Remote"
+        hint="The work can be done from anywhere"
+      />
+    </>
+  );
+}
+
+function DateInputs({ prefix = '' }: Prefixed): ReactElement {
+  const { control } = useFormContext<PostingValues>();
+  const startsOn = useWatch({ control, name: `${prefix}startsOn` });
+  return (
+    <>
+      <FormDate control={control} name={`${prefix}startsOn`} label="First day" optional />
+      <FormDate
+        control={control}
+        name={`${prefix}endsOn`}
+        label="Last day"
+        optional
+        min={startsOn ?? undefined}
+      />
+    </>
+  );
+}
+
+export function PlaceFields(): ReactElement {
+  return (
+    <Section title="Place">
+      <PlaceInputs />
     </Section>
   );
 }
@@ -33,8 +69,41 @@ export function WorkDatesFold(): ReactElement {
       summary={describeWorkDates({ startsOn, endsOn }) ?? 'When the work happens'}
       fields={['startsOn', 'endsOn']}
     >
-      <FormDate control={control} name="startsOn" label="First day" optional />
-      <FormDate control={control} name="endsOn" label="Last day" optional min={startsOn ?? undefined} />
+      <DateInputs />
+    </Fold>
+  );
+}
+
+/** Lets one role differ from its project, such as an editor who works remotely after the shoot. */
+export function RoleSettingFold({ index }: { index: number }): ReactElement {
+  const { control, getValues, setValue, clearErrors } = useFormContext<PostingValues>();
+  const name = `roles.${index}.ownSetting` as const;
+  const [hasOwn, own] = useWatch({ control, name: [`roles.${index}.hasOwnSetting`, name] });
+
+  function choose(wantsOwn: boolean): void {
+    if (!own) setValue(name, settingOf(getValues()));
+    setValue(`roles.${index}.hasOwnSetting`, wantsOwn);
+    clearErrors(name);
+  }
+
+  return (
+    <Fold
+      icon="location-outline"
+      title="Place and dates"
+      summary={
+        hasOwn && own
+          ? joinFacts(describePlace(own), describeWorkDates(own)) || 'Not stated'
+          : 'Same as the project'
+      }
+      fields={[name]}
+    >
+      <SwitchField label="Differs from the project" value={Boolean(hasOwn)} onChange={choose} />
+      {hasOwn && (
+        <>
+          <PlaceInputs prefix={`${name}.`} />
+          <DateInputs prefix={`${name}.`} />
+        </>
+      )}
     </Fold>
   );
 }

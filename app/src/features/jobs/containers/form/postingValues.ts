@@ -2,6 +2,14 @@ import type { Job, Project, QuestionInput, TestTerms } from '@creative-network/c
 import { savedUploads, type SavedUpload } from '@/features/media';
 import { toDay } from '@/shared/services';
 import { blankPay, toTypedPay, type TypedPay } from '../../services/typedPay';
+import type { Setting } from '../../services/wording';
+
+export interface SettingValues {
+  location: string;
+  remote: boolean;
+  startsOn: string | null;
+  endsOn: string | null;
+}
 
 export interface RoleValues extends TypedPay {
   title: string;
@@ -17,18 +25,17 @@ export interface RoleValues extends TypedPay {
   usageRights: string;
   credit: string;
   testTerms: TestTerms | '';
+  hasOwnSetting?: boolean;
+  /** Kept while the role follows its project again, so that switching back loses nothing. */
+  ownSetting?: SettingValues;
 }
 
 /** A single job is the first role. Both kinds share one shape, so changing kind loses nothing. */
-export interface PostingValues {
+export interface PostingValues extends SettingValues {
   kind: 'job' | 'project';
   title: string;
   brief: string;
   coverMediaId: string | null;
-  location: string;
-  remote: boolean;
-  startsOn: string | null;
-  endsOn: string | null;
   roles: RoleValues[];
 }
 
@@ -53,16 +60,22 @@ export function blankRole(like?: RoleValues): RoleValues {
   };
 }
 
+export function settingOf({ location, remote, startsOn, endsOn }: Setting = {}): SettingValues {
+  return {
+    location: location ?? '',
+    remote: remote ?? false,
+    startsOn: startsOn ?? null,
+    endsOn: endsOn ?? null,
+  };
+}
+
 export function blankPosting(setting?: Job | Project): PostingValues {
   return {
     kind: 'job',
     title: '',
     brief: '',
     coverMediaId: null,
-    location: setting?.location ?? '',
-    remote: setting?.remote ?? false,
-    startsOn: setting?.startsOn ?? null,
-    endsOn: setting?.endsOn ?? null,
+    ...settingOf(setting),
     roles: [blankRole()],
   };
 }

@@ -17,11 +17,11 @@ export function usePostingValues(defaultValues: PostingValues): PostingFormState
 }
 
 /** The form's name for a field that the server refused. */
-function fieldOf(serverField: string, isProject: boolean): string {
+function fieldOf(serverField: string, values: PostingValues): string {
   const path = serverField.split('.');
-  if (!isProject) return rolePath(0, path).join('.');
+  if (values.kind === 'job') return rolePath(values, 0, path).join('.');
   return path[0] === 'roles' && path.length > 2
-    ? rolePath(Number(path[1]), path.slice(2)).join('.')
+    ? rolePath(values, Number(path[1]), path.slice(2)).join('.')
     : serverField;
 }
 
@@ -80,11 +80,11 @@ export function usePostingActions(
       else if (project) replaceScreen('Project', { projectId: id });
       else replaceScreen('JobDetail', { jobId: id });
     },
-    onError: (error, { posting, status }) => {
+    onError: (error, { status }) => {
       const refused = Object.entries(error instanceof ApiError ? error.fields : {});
       if (refused.length === 0) return showError(error, () => save(status));
       for (const [serverField, message] of refused) {
-        const field = fieldOf(serverField, posting.project !== null);
+        const field = fieldOf(serverField, form.getValues());
         form.setError(field as Path<PostingValues>, { message });
         if (field.startsWith('roles.')) setOpenRole(Number(field.split('.')[1]));
       }
