@@ -7,17 +7,14 @@ export interface FileFault {
 export class UnusableFile extends Error {
   readonly fault: FileFault;
 
-  constructor(fault: FileFault, cause?: unknown) {
-    super(fault.message, { cause });
+  constructor(fault: FileFault) {
+    super(fault.message);
     this.fault = fault;
   }
 }
 
-export function damaged(noun: string, cause?: unknown): UnusableFile {
-  return new UnusableFile(
-    { kind: 'unreadable', message: `This ${noun} is damaged and cannot be opened` },
-    cause,
-  );
+export function damaged(noun: string): UnusableFile {
+  return new UnusableFile({ kind: 'unreadable', message: `This ${noun} is damaged and cannot be opened` });
 }
 
 export function checkLimit(brokenLimit: string | null): void {

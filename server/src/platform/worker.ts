@@ -1,14 +1,21 @@
+import { fork, type ChildProcess, type ForkOptions } from 'node:child_process';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
 
-/**
- * Starts a thread from `new URL('./name.worker.ts', import.meta.url)`.
- * The build puts each `*.worker.ts` beside the bundle as JavaScript; from source, tsx compiles it.
- */
+// The build puts each `*.worker.ts` beside the bundle as JavaScript; from source, tsx compiles it.
+const isBuilt = import.meta.url.endsWith('.js');
+const built = (source: URL): URL => new URL(source.href.replace(/\.ts$/, '.js'));
+
+/** Starts a thread from `new URL('./name.worker.ts', import.meta.url)`. */
 export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
-  if (import.meta.url.endsWith('.js'))
-    return new Worker(new URL(source.href.replace(/\.ts$/, '.js')), options);
+  if (isBuilt) return new Worker(built(source), options);
   const loader = `import('tsx/esm/api').then((tsx) => (tsx.register(), import(${JSON.stringify(source.href)})))`;
   return new Worker(loader, { ...options, eval: true, execArgv: [] });
+}
+
+/** The same, as a process. */
+export function forkWorker(source: URL, options: ForkOptions): ChildProcess {
+  const execArgv = isBuilt ? [] : ['--import', 'tsx'];
+  return fork(isBuilt ? built(source) : source, { ...options, execArgv, serialization: 'advanced' });
 }
 
 /** Runs a thread for its one message. Ending it gives back all the memory that the work took. */
