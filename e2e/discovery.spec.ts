@@ -269,6 +269,8 @@ test('search finds work and people, narrows them, and follows a tag', async ({ s
   await button(page, 'Show results').click();
   await expect(button(page, /Cyanotype/)).toHaveText([/Ben Oslo/]);
   await page.getByRole('checkbox', { name: 'Available for work' }).click();
+  await expect(page).toHaveURL(/available=true/);
+  await page.reload();
   await expect(shown(page, 'No people found for “CYANO”')).toBeVisible();
   await button(page, 'Clear filters').click();
 

@@ -50,6 +50,7 @@ test('files that cannot be taken say why, and the others stay', async ({ person 
   await expect(shown(page, 'This picture is damaged')).toBeVisible();
   await expect(shown(page, /^Uploaded/)).toHaveCount(1);
   await expect(button(page, 'Publish')).toBeDisabled();
+  await expect(shown(page, 'Fix or remove the file marked in red.')).toBeVisible();
   for (const name of ['181-seconds.mp4', 'book.pdf', 'cut-short.jpg'])
     await button(page, `Remove ${name}`).click();
   await expect(button(page, 'Publish')).toBeEnabled();

@@ -19,6 +19,7 @@ export * from './fields/FormRate';
 export * from './fields/SearchPill';
 export * from './fields/SelectField';
 export * from './fields/SendField';
+export * from './fields/SubmitButton';
 export * from './fields/SwitchField';
 export * from './fields/TagsField';
 export * from './fields/TextField';

@@ -24,7 +24,8 @@ export type StackParams = {
   Saved: undefined;
   Liked: undefined;
 
-  Search: { q?: string; tab?: string } | undefined;
+  Search:
+    { q?: string; tab?: string; discipline?: string; location?: string; available?: string } | undefined;
 
   Profile: { profileId: string; tab?: string };
   /** `item` is the id of one of that section's items, or `new`. */

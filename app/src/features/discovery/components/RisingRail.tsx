@@ -5,6 +5,8 @@ import { Avatar, Bone, Section, Skeleton, Tappable, Text } from '@/shared/compon
 import { avatarSize, radius, space } from '@/styles';
 
 const BONES = 6;
+/** Any larger, and a name under its avatar is cut to a few letters. */
+const NAME_SCALE = 1.3;
 
 interface RisingRailProps {
   creators: ProfileCard[];
@@ -20,7 +22,9 @@ function RailSkeleton(): ReactElement {
           <View key={index} style={styles.creator}>
             <Bone width={avatarSize.rail} height={avatarSize.rail} borderRadius={radius.pill} />
             {/* An empty name keeps the rail at its final height, at any text size. */}
-            <Text variant="tiny">{'\u00a0'}</Text>
+            <Text variant="tiny" maxFontSizeMultiplier={NAME_SCALE}>
+              {'\u00a0'}
+            </Text>
           </View>
         ))}
       </View>
@@ -45,7 +49,13 @@ export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): Re
               style={styles.creator}
             >
               <Avatar profile={creator} size="rail" ring />
-              <Text variant="tiny" color="brand" numberOfLines={1} style={styles.name}>
+              <Text
+                variant="tiny"
+                color="brand"
+                numberOfLines={1}
+                maxFontSizeMultiplier={NAME_SCALE}
+                style={styles.name}
+              >
                 {creator.displayName}
               </Text>
             </Tappable>

@@ -36,6 +36,8 @@ export interface Uploads extends Omit<UploadQueue, 'store' | 'run' | 'add'> {
   busy: boolean;
   /** Every file is uploaded. */
   ready: boolean;
+  /** Why they are not ready, in words for the person. */
+  obstacle: string | undefined;
   /** `inPlaceOf` is the key of an item to replace. */
   pick(source: PickSource, inPlaceOf?: string): Promise<void>;
 }
@@ -64,6 +66,9 @@ export function useUploads({ max, kinds = MEDIA_KINDS, initial = [], onChange }:
   }
 
   const media = items.flatMap((item) => shownMedia(item) ?? []);
+  const busy = items.some(({ status }) => status === 'uploading');
+  const ready = items.every(({ status }) => status === 'done');
+  const holdUp = busy ? 'Uploading…' : 'Fix or remove the file marked in red.';
   return {
     ...actions,
     max,
@@ -73,8 +78,9 @@ export function useUploads({ max, kinds = MEDIA_KINDS, initial = [], onChange }:
     mediaIds: media.map(({ id }) => id),
     alts: Object.fromEntries(media.flatMap(({ id, alt }) => (alt ? [[id, alt]] : []))),
     saved: items.map(toSaved),
-    busy: items.some(({ status }) => status === 'uploading'),
-    ready: items.every(({ status }) => status === 'done'),
+    busy,
+    ready,
+    obstacle: ready ? undefined : holdUp,
     pick,
   };
 }

@@ -36,6 +36,7 @@ export function OrderedRows({
   ...around
 }: OrderedRowsProps): ReactElement {
   const styles = useStyles();
+  const hasPictures = rows.some((row) => row.picture);
   const hasSubtitles = rows.some((row) => row.subtitle);
 
   function move(from: number, to: number): void {
@@ -66,13 +67,15 @@ export function OrderedRows({
       renderRow={(row, index, handle) => (
         <View style={styles.row}>
           <Tappable label={`Edit ${row.title}`} onPress={() => onOpen(row)} style={styles.main}>
-            <View style={styles.picture}>
-              {row.picture ? (
-                <MediaThumbnail media={row.picture} width={PICTURE} height={PICTURE} />
-              ) : (
-                <Icon name={icon} size={20} color="brand" />
-              )}
-            </View>
+            {hasPictures && (
+              <View style={styles.picture}>
+                {row.picture ? (
+                  <MediaThumbnail media={row.picture} width={PICTURE} height={PICTURE} />
+                ) : (
+                  <Icon name={icon} size={20} color="brand" />
+                )}
+              </View>
+            )}
             <View style={styles.words}>
               <Text weight="semibold" numberOfLines={1}>
                 {row.title}
@@ -109,7 +112,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.xs,
     minHeight: size.target,
     padding: space.sm,
     paddingRight: 0,
@@ -123,5 +126,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.small,
     backgroundColor: colors.page,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingLeft: space.xs },
 }));

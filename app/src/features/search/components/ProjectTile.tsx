@@ -9,6 +9,7 @@ import { space } from '@/styles';
 
 export function ProjectTile({ project, width }: { project: PortfolioPage; width: number }): ReactElement {
   const { id, title, description, year, media, profile } = project;
+  const isTitleOnFace = media.length === 0 && !description;
   return (
     <TileFrame
       creator={profile}
@@ -17,9 +18,11 @@ export function ProjectTile({ project, width }: { project: PortfolioPage; width:
     >
       <TileFace media={media} text={description ?? title} width={width} />
       <View style={styles.caption}>
-        <Text variant="small" weight="semibold" numberOfLines={2}>
-          {title}
-        </Text>
+        {!isTitleOnFace && (
+          <Text variant="small" weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
         <Text variant="detail" color="secondary" numberOfLines={1}>
           {joinFacts('Portfolio', year?.toString())}
         </Text>

@@ -90,7 +90,7 @@ export function UploadRow({ item, uploads, describeWith }: UploadRowProps): Reac
               onPress={() => setIsDescribing(true)}
               style={styles.alt}
             >
-              <Text variant="tiny" color="brand" style={styles.altMark}>
+              <Text variant="tiny" color="brand" maxFontSizeMultiplier={1.4} style={styles.altMark}>
                 ALT
               </Text>
             </Tappable>
@@ -137,7 +137,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   preview: {
     width: SIDE,
     height: SIDE,
@@ -148,7 +148,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.brandSoft,
   },
   stored: { position: 'absolute' },
-  words: { flex: 1, gap: 3, marginLeft: space.sm },
+  // On a narrow screen the buttons take a line of their own, and leave the name its room.
+  words: { flexGrow: 1, flexBasis: 110, gap: 3, marginLeft: space.sm },
   actions: { flexDirection: 'row', alignItems: 'center' },
   alt: { minWidth: 44, minHeight: 44, alignItems: 'center', justifyContent: 'center' },
   altMark: {

@@ -1,17 +1,15 @@
 import { ART_TYPES, disciplineLabel, LIMITS, type Post } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { AttachmentsField } from '@/features/media';
 import { ActingAsRow } from '@/features/switcher';
 import {
-  Button,
   DraftNotice,
   FormScreen,
   FormSelect,
   FormText,
   QueryView,
   Screen,
-  Text,
+  SubmitButton,
   useColumnWidth,
   type Choice,
 } from '@/shared/components';
@@ -54,28 +52,21 @@ function disciplineChoices(editing: Post | undefined): Choice[] {
 function ComposerForm({ onDone, ...task }: FormProps): ReactElement {
   const { editing, sharing } = task;
   const composer = useComposer(task, onDone);
-  const { control, obstacle } = composer;
+  const { control, obstacle, isShare } = composer;
   const width = useColumnWidth(space.lg);
   const words = editing ? WORDS.edit : sharing ? WORDS.share : WORDS.new;
-  const isShare = Boolean(sharing ?? editing?.sharedPostId);
 
   return (
     <FormScreen
       title={words.title}
       footer={
-        <View style={styles.footer}>
-          {obstacle && (
-            <Text aria-live="polite" variant="detail" color="secondary" align="center">
-              {obstacle}
-            </Text>
-          )}
-          <Button
-            label={composer.hasFailed ? words.retry : words.send}
-            disabled={!composer.canSend}
-            loading={composer.isSending}
-            onPress={composer.send}
-          />
-        </View>
+        <SubmitButton
+          obstacle={obstacle}
+          label={composer.hasFailed ? words.retry : words.send}
+          disabled={!composer.canSend}
+          loading={composer.isSending}
+          onPress={composer.send}
+        />
       }
     >
       {!editing && <ActingAsRow label={sharing ? 'Sharing as' : 'Posting as'} />}
@@ -137,7 +128,3 @@ export function ComposerScreen({ route, navigation }: ScreenProps<'Composer'>): 
   if (sharePostId) return <ComposerFor mode="share" postId={sharePostId} onDone={onDone} />;
   return <ComposerForm groupId={groupId} onDone={onDone} />;
 }
-
-const styles = StyleSheet.create({
-  footer: { flex: 1, gap: space.xs },
-});

@@ -38,7 +38,9 @@ interface Composer {
   uploads: Uploads;
   /** Why it cannot be sent yet, where that is not plain to see. */
   obstacle: string | undefined;
+  /** There is something to send, within the limits. */
   canSend: boolean;
+  isShare: boolean;
   isSending: boolean;
   /** The last try failed, and the draft is still here. */
   hasFailed: boolean;
@@ -49,12 +51,6 @@ interface Composer {
 function draftNameOf({ editing, sharing, groupId }: ComposerTask): string {
   if (editing) return `post/edit/${editing.id}`;
   return sharing ? `post/share/${sharing.id}` : `post/new/${groupId ?? 'feed'}`;
-}
-
-function obstacleOf(isOnline: boolean, uploads: Uploads): string | undefined {
-  if (!isOnline) return "You're offline. Your draft is kept.";
-  if (uploads.busy) return 'Uploading…';
-  return uploads.ready ? undefined : 'Retry or remove the file that failed.';
 }
 
 export function useComposer(task: ComposerTask, onDone: () => void): Composer {
@@ -124,7 +120,7 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
 
   function send(): void {
     // The toast's Retry gets here even while the button is disabled.
-    if (!uploads.ready) return showError('Every file has to be uploaded first');
+    if (!uploads.ready) return showError('Wait until every file is uploaded');
     form.clearErrors();
     if (editing)
       return update.mutate({
@@ -148,13 +144,14 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
 
   const isShare = Boolean(sharing ?? editing?.sharedPostId);
   const hasContent = isShare || text.trim() !== '' || uploads.items.length > 0;
-  const obstacle = obstacleOf(useIsOnline(), uploads);
+  const obstacle = useIsOnline() ? uploads.obstacle : "You're offline. Your draft is kept.";
   return {
     control,
     uploads,
     obstacle,
     hasFailed,
-    canSend: hasContent && postText.safeParse(text).success && !obstacle,
+    canSend: hasContent && postText.safeParse(text).success,
+    isShare,
     isSending: create.isPending || update.isPending,
     draft,
     send,

@@ -1,4 +1,4 @@
-import type { FoundPerson, FoundWork } from '@creative-network/contract';
+import { ART_TYPES, type FoundPerson, type FoundWork } from '@creative-network/contract';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { isolate } from '@/shared/services';
 import { space } from '@/styles';
 import { PersonResult } from '../../components/PersonResult';
 import { ProjectTile } from '../../components/ProjectTile';
-import { SearchFilters } from '../../components/SearchFilters';
+import { SearchFilters, type Filters } from '../../components/SearchFilters';
 import { useSearch, type SearchTab } from './useSearch';
 
 const TABS = choicesOf<SearchTab>({ work: 'Work', people: 'People' });
@@ -20,9 +20,18 @@ const LOOKS_IN: Record<SearchTab, string> = {
 };
 
 export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): ReactElement {
-  const typed = route.params?.q ?? '';
-  const tab = route.params?.tab === 'people' ? 'people' : 'work';
-  const { filters, setFilters, work, people } = useSearch(typed, tab);
+  const { params = {} } = route;
+  const typed = params.q ?? '';
+  const tab = params.tab === 'people' ? 'people' : 'work';
+  // The filters are part of the address, so that a reload or a shared link keeps them.
+  const filters: Filters = {
+    discipline: ART_TYPES.find((artType) => artType === params.discipline),
+    location: params.location || undefined,
+    available: params.available === 'true' || undefined,
+  };
+  const setFilters = ({ discipline, location, available }: Filters): void =>
+    navigation.setParams({ discipline, location, available: available && 'true' });
+  const { work, people } = useSearch(typed, tab, filters);
   const showTab = (next: SearchTab): void => navigation.setParams({ tab: next });
 
   const workList = useRef<FlashListRef<FoundWork>>(null);

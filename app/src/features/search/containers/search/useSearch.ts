@@ -6,8 +6,6 @@ import type { Filters } from '../../components/SearchFilters';
 export type SearchTab = 'work' | 'people';
 
 interface Search {
-  filters: Filters;
-  setFilters: (filters: Filters) => void;
   work: PagedQuery<FoundWork>;
   people: PagedQuery<FoundPerson>;
 }
@@ -17,15 +15,12 @@ function isOneTag(text: string): boolean {
   return parts.length === 1 && parts.every((part) => part.isTag);
 }
 
-export function useSearch(typed: string, tab: SearchTab): Search {
-  const [filters, setFilters] = useState<Filters>({});
+export function useSearch(typed: string, tab: SearchTab, filters: Filters): Search {
   // A tag that was tapped means exactly that tag. One that is being typed may be half finished.
   const [openedWith] = useState(typed);
   const workWords = typed === openedWith && isOneTag(typed) ? { tag: typed } : { q: typed };
 
   return {
-    filters,
-    setFilters,
     work: usePagedQuery(
       api.searchWork,
       { query: { ...workWords, ...filters } },

@@ -2,7 +2,7 @@ import { api, SECTION_LIMITS, type GalleryItem, type Media } from '@creative-net
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AttachmentsField, useFormUploads, type SavedUpload } from '@/features/media';
-import { Button, DraftNotice, FormScreen } from '@/shared/components';
+import { DraftNotice, FormScreen, SubmitButton } from '@/shared/components';
 import { ApiError, call, refreshTopics, showError } from '@/shared/services';
 import { showSaved } from '../../../services/sectionEdits';
 import { useKeptForm } from './useKeptForm';
@@ -45,10 +45,10 @@ export function GalleryUploadForm({ present }: { present: number }): ReactElemen
     <FormScreen
       title="Add to gallery"
       footer={
-        <Button
-          grow
+        <SubmitButton
           label="Save"
-          disabled={!uploads.ready || uploads.mediaIds.length === 0}
+          obstacle={uploads.obstacle}
+          disabled={uploads.items.length === 0}
           loading={isSaving}
           onPress={save}
         />

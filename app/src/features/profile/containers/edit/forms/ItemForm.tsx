@@ -1,7 +1,7 @@
 import type { BodyInput, ProfileSection } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { Button, DraftNotice, FormScreen } from '@/shared/components';
+import { DraftNotice, FormScreen, SubmitButton } from '@/shared/components';
 import { useApiMutation } from '@/shared/services';
 import { SECTION_ENDPOINTS, showSaved } from '../../../services/sectionEdits';
 import { SECTIONS } from '../../../services/wording';
@@ -15,7 +15,7 @@ interface ItemFormProps<Values extends FieldValues, Body> {
   id: string | undefined;
   form: UseFormReturn<Values, unknown, Body>;
   /** The item's uploads, and the fields that they add to what is saved. */
-  files?: { isReady: boolean; fields: Partial<Body> };
+  files?: { obstacle: string | undefined; fields: Partial<Body> };
   children: ReactNode;
 }
 
@@ -46,10 +46,9 @@ export function ItemForm<Values extends FieldValues, Body extends ItemBody>(
     <FormScreen
       title={`${id ? 'Edit' : 'Add'} ${SECTIONS[section].noun}`}
       footer={
-        <Button
-          grow
+        <SubmitButton
           label="Save"
-          disabled={files?.isReady === false}
+          obstacle={files?.obstacle}
           loading={add.isPending || edit.isPending}
           onPress={save}
         />

@@ -32,15 +32,10 @@ export function ProjectForm({ item }: { item: PortfolioProject | undefined }): R
   });
   const uploads = useFormUploads(form, 'files', { max: PORTFOLIO_MEDIA_LIMIT });
   const { control } = form;
-  const { mediaIds, alts, ready } = uploads;
+  const { mediaIds, alts, obstacle } = uploads;
 
   return (
-    <ItemForm
-      section="portfolio"
-      id={item?.id}
-      form={form}
-      files={{ isReady: ready, fields: { mediaIds, alts } }}
-    >
+    <ItemForm section="portfolio" id={item?.id} form={form} files={{ obstacle, fields: { mediaIds, alts } }}>
       <FormText control={control} name="title" label="Title" max={LIMITS.title} />
       <AttachmentsField
         uploads={uploads}
