@@ -1,6 +1,7 @@
 import { api } from '@creative-network/contract';
-import type { Locator } from '@playwright/test';
-import { expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+
+import { button, expect, expectAccessible, inputPath, shown, test } from './support/fixtures.ts';
+import { field } from './support/screen.ts';
 import { onboard, register, signIn } from './support/sign-in.ts';
 
 const EMPTY_FEED = 'Connect with creatives to fill your feed';
@@ -104,31 +105,32 @@ test('the switcher creates business profiles up to five, and remembers the choic
   expect((await owner.call(api.getMe)).profiles).toHaveLength(6);
 });
 
-test('onboarding and the switcher work by keyboard alone', async ({ server, open }) => {
-  const page = await open(await server.signIn());
-  async function tabTo(control: Locator) {
-    await expect(control).toBeVisible();
-    await expect(async () => {
-      await page.keyboard.press('Tab');
-      expect(await control.evaluate((element) => element === document.activeElement)).toBe(true);
-    }).toPass({ intervals: [0], timeout: 30_000 });
-  }
+test('a session that ends keeps its drafts for the same account, whose device and day are known', async ({
+  server,
+  open,
+}) => {
+  const page = await open(null, '/new-group', { timezoneId: 'Asia/Tokyo' });
+  await register(page, 'lapsed@example.test');
+  await onboard(page, 'Lap Sed', 'lap_sed');
+  await field(page, 'Name').fill('Night Printers');
+  const { db } = server.ctx;
+  const device = db
+    .selectFrom('accounts')
+    .innerJoin('device_tokens', 'account_id', 'accounts.id')
+    .select(['session_id', 'platform', 'time_zone'])
+    .where('email', '=', 'lapsed@example.test');
+  await expect.poll(() => device.execute()).toMatchObject([{ platform: 'web', time_zone: 'Asia/Tokyo' }]);
 
-  await tabTo(page.getByLabel('Name', { exact: true }));
-  await page.keyboard.type('Kay Board');
-  await tabTo(page.getByRole('checkbox', { name: 'Music' }));
-  await page.keyboard.press('Space');
-  await expect(page.getByRole('checkbox', { name: 'Music' })).toBeChecked();
-  const switcher = page.getByRole('button', { name: 'Switch profile' });
-  for (const control of [
-    page.getByRole('button', { name: 'Create profile' }),
-    page.getByRole('tab', { name: 'Menu' }),
-    switcher,
-  ]) {
-    await tabTo(control);
-    await page.keyboard.press('Enter');
-  }
-  await expect(page.getByRole('dialog', { name: 'Switch profile' })).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(switcher).toBeFocused();
+  await page.route(
+    '/groups',
+    (route) => route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+    { times: 1 },
+  );
+  await button(page, 'Create group').click();
+  await expect(shown(page, /^Your session has ended/)).toHaveCount(1);
+  await expect(button(page, 'Retry')).toBeHidden();
+  await signIn(page, 'lapsed@example.test');
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await page.goto('/app/new-group');
+  await expect(field(page, 'Name')).toHaveValue('Night Printers');
 });

@@ -58,7 +58,10 @@ test('blocking ends the connection and hides both sides, until Unblock', async (
   await expect(button(theirs, /^Connect with/)).toBeVisible();
 });
 
-test('reporting a profile hides it, and keeps the report for the operator', async ({ server, open }) => {
+test('reporting a profile hides it and tells the operator, until the report is withdrawn', async ({
+  server,
+  open,
+}) => {
   const [me, fake] = [await server.person(), await server.person({ displayName: 'Fay Fake' })];
   await fake.call(api.recordProfileView, { params: { id: me.id } });
   const page = await open(me, '/viewers');
@@ -76,6 +79,14 @@ test('reporting a profile hides it, and keeps the report for the operator', asyn
     .select(['reason', 'note'])
     .where('target_id', '=', fake.id);
   expect(await reports.execute()).toEqual([{ reason: 'stolen_work', note: 'These are my paintings' }]);
+
+  await page.goto('/app/settings');
+  await button(page, 'Reported').click();
+  await button(page, 'Withdraw and show again: The profile of Fay Fake').click();
+  await expect(shown(page, 'Nothing is reported')).toBeVisible();
+  expect(await reports.execute()).toEqual([]);
+  await page.goto('/app/viewers');
+  await expect(shown(page, 'Fay Fake')).toBeVisible();
 });
 
 test('"Not interested" takes a post out of its list, and Undo puts it back in its place', async ({

@@ -1,7 +1,9 @@
 import { api } from '@creative-network/contract';
-import { request } from '../server/test/network.ts';
+import { makeGroup } from '../server/test/groups.ts';
+import { connect, request } from '../server/test/network.ts';
 import { commentOn, like, publish } from '../server/test/posts.ts';
-import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { openSocket } from '../server/test/socket.ts';
+import { button, expect, expectAccessible, shown, test } from './support/fixtures.ts';
 
 test('notifications arrive live, are grouped, and open their subject', async ({ server, person }) => {
   const mira = await person({}, '/notifications');
@@ -21,6 +23,38 @@ test('notifications arrive live, are grouped, and open their subject', async ({ 
   await expect(page.getByRole('tab', { name: 'Notifications', exact: true })).toBeVisible();
 });
 
+test('an acceptance, a comment and each kind of message open their subject, and are then read', async ({
+  server,
+  open,
+}) => {
+  const [mira, jun] = [await server.person(), await server.person({ displayName: 'Jun' })];
+  await connect(mira, jun);
+  const post = await publish(mira);
+  await commentOn(jun, post, 'Lovely light');
+  const group = await makeGroup(mira, { name: 'Gaffers' }, [jun]);
+  const direct = await jun.call(api.openConversation, { body: { profileId: mira.id } });
+  const { say, socket } = await openSocket(jun);
+  await say(direct.id, 'Just for you');
+  await say(group.conversationId, 'For everyone');
+  socket.close();
+
+  const page = await open(mira, '/menu');
+  await expect(button(page, 'Inbox, 2 unread')).toBeVisible();
+  await page.getByRole('tab', { name: 'Notifications, 4 unread' }).click();
+  for (const [sentence, path, content] of [
+    ['accepted your connection request', `profiles/${jun.id}`, /^Message$/],
+    ['commented on your post', `posts/${post.id}`, 'Lovely light'],
+    ['sent you a message', `inbox/${direct.id}`, 'Just for you'],
+    ['wrote in Gaffers', `inbox/${group.conversationId}`, 'For everyone'],
+  ] as const) {
+    await button(page, new RegExp(`^Unread. Jun ${sentence}`)).click();
+    await expect(page).toHaveURL(`/app/${path}`);
+    await expect(shown(page, content)).toBeVisible();
+    await page.goBack();
+  }
+  await expect(page.getByRole('tab', { name: 'Notifications', exact: true })).toBeVisible();
+});
+
 test("an alert for another of the account's profiles opens as that profile", async ({ server, open }) => {
   const owner = await server.person();
   const studio = await owner.studio({ displayName: 'Kiln Works' });
@@ -32,7 +66,9 @@ test("an alert for another of the account's profiles opens as that profile", asy
   });
 
   await request(await server.person({ displayName: 'Omar Haddad' }), studio);
-  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await expect(shown(page, 'For Kiln Works: Omar Haddad wants to connect')).toBeVisible();
+  await button(page, 'View').click();
+  await expect(shown(page, 'Switched to Kiln Works')).toBeVisible();
   await expect(page).toHaveURL('/app/network?tab=requests');
   await expect(page.getByRole('button', { name: /Accept/ })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { endpoints } from './endpoint.ts';
 import { profileCard } from './profile-card.ts';
+import { profile } from './profiles.ts';
 import { timeZone } from './rules/time-zone.ts';
 
 /** The phone app's URL scheme. Sign-in returns to `<scheme>://sign-in` there, and to `/app/sign-in` on the web. */
@@ -26,7 +27,9 @@ export const session = z.object({
 export type Session = z.infer<typeof session>;
 
 /** The personal profile comes first. */
-export const me = z.object({ profiles: z.array(profileCard) });
+export const me = z.object({
+  profiles: z.array(profile.omit({ links: true, rate: true, relationship: true, counts: true })),
+});
 export type Me = z.infer<typeof me>;
 
 export const accountEndpoints = endpoints('account', {

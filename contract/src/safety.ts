@@ -30,6 +30,10 @@ export const report = z.object({
 });
 export type Report = z.infer<typeof report>;
 
+/** `owner` is the profile that was reported, or that posted the thing. */
+export const listedReport = report.extend({ owner: profileCard });
+export type ListedReport = z.infer<typeof listedReport>;
+
 export const block = z.object({ profile: profileCard, createdAt: timestamp });
 export type Block = z.infer<typeof block>;
 
@@ -54,6 +58,18 @@ export const safetyEndpoints = endpoints('safety', {
     creates: true,
     body: newReport,
     reply: report,
+  },
+  listReports: {
+    method: 'GET',
+    path: '/reports',
+    summary: 'The reports of all your profiles, newest first',
+    query: pageQuery,
+    reply: page(listedReport),
+  },
+  withdrawReport: {
+    method: 'DELETE',
+    path: '/reports/:id',
+    summary: 'Take back a report, which shows the thing again',
   },
   hidePost: { method: 'PUT', path: '/hidden-posts/:id', summary: 'Mark a post "Not interested"' },
   unhidePost: { method: 'DELETE', path: '/hidden-posts/:id', summary: 'Undo "Not interested"' },

@@ -17,6 +17,7 @@ import { switcherFeature } from '@/features/switcher';
 import type { Feature, ScreenName } from '@/shared/routes';
 import type { ComponentType } from 'react';
 import { LiveConnection } from './LiveConnection';
+import { ScreenChanges } from './ScreenChanges';
 
 const features: Feature[] = [
   applicationsFeature,
@@ -42,6 +43,7 @@ const screens = new Map(features.flatMap((feature) => Object.entries(feature.scr
 export const backgrounds: ComponentType[] = [
   ...features.flatMap((feature) => feature.Background ?? []),
   LiveConnection,
+  ScreenChanges,
 ];
 
 export function screensNamed<Name extends ScreenName>(

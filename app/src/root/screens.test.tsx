@@ -71,6 +71,7 @@ const VISITS: Record<Exclude<ScreenName, 'Welcome' | 'Onboarding'>, Visit> = {
   Viewers: () => ['Tomas Reyes'],
   Network: () => ['Tomas Reyes'],
   Blocked: () => [/blocked/],
+  Reported: () => ['Nothing is reported'],
   JobForm: () => ['Posting as'],
   JobDetail: ({ jobId }) => ['Light the deck.', { jobId }],
   Project: ({ projectId }) => ['A short.', { projectId }],

@@ -48,6 +48,7 @@ const PATHS: [name: keyof typeof api, args: () => object, word: string, finders?
   ['listConnections', plain, 'zzprofile', ['connection']],
   ['listSuggestions', asking({ limit: 50 }), 'zzprofile', without('owner', 'sibling', 'connection')],
   ['listBlocks', plain, 'Blocked', ['owner']],
+  ['listReports', plain, 'Employer', ['owner', 'sibling']],
 
   ['getPost', of('post'), 'zzpost'],
   ['getPost', of('privatePost'), 'zzprivate'],

@@ -33,7 +33,7 @@ export * from './layout/Row';
 export * from './layout/Screen';
 export * from './layout/Section';
 export * from './layout/useColumnWidth';
-export { confirm, showMenu, type MenuAction } from './overlays/dialogs';
+export { confirm, dismissDialog, showMenu, type MenuAction } from './overlays/dialogs';
 export * from './overlays/Overlays';
 export * from './overlays/Sheet';
 export * from './overlays/useDiscardGuard';

@@ -3,3 +3,4 @@ export { serverUrl } from './serverUrl';
 export { useReducedMotion } from './useReducedMotion';
 export { sendOnEnter } from './enterKey';
 export { deviceKey } from './deviceKey';
+export { rememberFocus, restoreFocus } from './focusMemory';

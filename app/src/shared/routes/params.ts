@@ -34,6 +34,7 @@ export type StackParams = {
   Viewers: undefined;
   Network: { tab?: 'connections' | 'requests' | 'suggestions' } | undefined;
   Blocked: undefined;
+  Reported: undefined;
 
   /** `jobId` edits that job; `projectId` adds a role to that project; `draftId` tells new postings apart. */
   JobForm:

@@ -31,6 +31,7 @@ export const STACK_PATHS: Record<keyof StackParams, string> = {
   Viewers: 'viewers',
   Network: 'network',
   Blocked: 'blocked',
+  Reported: 'reported',
 
   JobForm: 'post-job',
   JobDetail: 'jobs/:jobId',

@@ -24,7 +24,7 @@ export {
 } from './sessionState';
 export * from './share';
 export { keepSocketOpen, onFrame, sendFrame } from './socket';
-export { hideToast, offerToast, showError, showToast, withRetry } from './toast';
+export { hideToast, hideToastWithAction, offerToast, showError, showToast, withRetry } from './toast';
 export * from './useApiMutation';
 export * from './useApiQuery';
 export * from './useUnread';

@@ -34,6 +34,11 @@ export function hideToast(): void {
   useToast.setState({ current: null });
 }
 
+/** A Retry, Undo or View means nothing once its session has ended. */
+export function hideToastWithAction(): void {
+  if (useToast.getState().current?.action) hideToast();
+}
+
 /** For a write that outlives the card that started it, and so cannot be that component's mutation. */
 export function withRetry(work: () => Promise<void>): void {
   work().catch((error: unknown) => showError(error, () => withRetry(work)));

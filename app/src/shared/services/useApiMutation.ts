@@ -55,6 +55,8 @@ export function useApiMutation<E extends Endpoint, Values extends FieldValues = 
   const refreshAll = (): void => void refreshTopics(endpoint.topic, ...refresh);
 
   function isExplained(error: ApiError, args: Args<E>): boolean {
+    // The app is back at Welcome, which says why.
+    if (error.status === 401) return true;
     if (error.existingId && error.code === 'already_created' && onAlreadyCreated) {
       refreshAll();
       onAlreadyCreated(error.existingId, args);

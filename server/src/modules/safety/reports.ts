@@ -1,4 +1,11 @@
-import type { NewReport, Report, ReportTarget } from '@creative-network/contract';
+import type {
+  ListedReport,
+  NewReport,
+  Page,
+  PageQuery,
+  Report,
+  ReportTarget,
+} from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { canSeeJob } from '../../access/jobs.ts';
 import { canSeePost } from '../../access/posts.ts';
@@ -7,11 +14,20 @@ import type { Actor } from '../../actor.ts';
 import { inTransaction, type Context } from '../../context.ts';
 import { createOnce } from '../../create-once.ts';
 import { found, Refusal } from '../../errors.ts';
+import { pageOfCards } from '../profiles/card-page.ts';
 
 interface Target {
   owner_id: string;
   excerpt: string;
 }
+
+const REPORT_COLUMNS = [
+  'id',
+  'target_kind as targetKind',
+  'target_id as targetId',
+  'reason',
+  'note',
+] as const;
 
 const TARGETS: Record<ReportTarget, (actor: Actor, id: string) => RawBuilder<Target>> = {
   post: (actor, id) => sql`select author_id as owner_id, text as excerpt from posts
@@ -65,11 +81,40 @@ export async function createReport(ctx: Context, actor: Actor, input: NewReport)
 
   const stored = await ctx.db
     .selectFrom('reports')
-    .select(['id', 'target_kind as targetKind', 'target_id as targetId', 'reason', 'note', 'created_at'])
+    .select([...REPORT_COLUMNS, 'created_at'])
     .where('id', '=', reportId)
     .executeTakeFirst();
   const { created_at: createdAt, ...report } = found(stored, 'report');
   return { ...report, createdAt: createdAt.toISOString() };
+}
+
+export function listReports(ctx: Context, actor: Actor, query: PageQuery): Promise<Page<ListedReport>> {
+  const reports = ctx.db
+    .selectFrom('reports')
+    .select([...REPORT_COLUMNS, 'owner_id as profile_id', 'created_at as time', 'id as key'])
+    .where('reporter_id', 'in', ownProfileIds(actor))
+    .where(canNameProfile(actor, 'reports.owner_id'));
+  return pageOfCards(ctx, query, reports, (owner, { id, targetKind, targetId, reason, note, time }) => ({
+    id,
+    targetKind,
+    targetId,
+    reason,
+    note,
+    owner,
+    createdAt: time.toISOString(),
+  }));
+}
+
+/** A thing is hidden from the whole account, so every report of it by the account's profiles goes. */
+export async function withdrawReport(ctx: Context, actor: Actor, id: string): Promise<void> {
+  await sql`with withdrawn as (
+      delete from reports where reporter_id in ${ownProfileIds(actor)}
+        and target_id = (select target_id from reports where id = ${id} and reporter_id in ${ownProfileIds(actor)})
+      returning target_id)
+    delete from hidden_items where account_id = ${actor.accountId} and target_id in (select target_id from withdrawn)`.execute(
+    ctx.db,
+  );
+  ctx.emit({ type: 'changed', profileId: actor.profileId, topics: ['safety', 'notifications', 'chat'] });
 }
 
 export function hidePost(ctx: Context, actor: Actor, postId: string): Promise<void> {
@@ -83,7 +128,7 @@ export function hidePost(ctx: Context, actor: Actor, postId: string): Promise<vo
   });
 }
 
-/** What was reported stays hidden. */
+/** What was reported stays hidden until the report is withdrawn. */
 export async function unhidePost(ctx: Context, actor: Actor, postId: string): Promise<void> {
   await sql`delete from hidden_items where account_id = ${actor.accountId} and target_id = ${postId}
     and not exists (select from reports where reporter_id in ${ownProfileIds(actor)} and target_id = ${postId})`.execute(

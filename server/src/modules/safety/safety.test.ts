@@ -111,6 +111,25 @@ describe('reports and "Not interested"', () => {
     expect(await sees(me, author)).toBe(true);
   });
 
+  it('shows a thing again once its own reporter withdraws, and can take a new report of it', async () => {
+    const [me, author] = await two();
+    const post = await publish(author);
+    const other = await server.person();
+    await report(other, 'post', post.id);
+    const params = { id: (await report(me, 'post', post.id)).id };
+    await other.call(api.withdrawReport, { params });
+    const studio = await me.studio();
+    expect(await studio.all(api.listReports)).toMatchObject([{ ...params, owner: { id: author.id } }]);
+
+    await studio.call(api.withdrawReport, { params });
+    await studio.call(api.withdrawReport, { params });
+    expect(await me.all(api.listReports)).toEqual([]);
+    expect([await sees(me, post, api.getPost), await sees(other, post, api.getPost)]).toEqual([true, false]);
+    expect(await other.all(api.listReports)).toHaveLength(1);
+    await report(me, 'post', post.id);
+    expect(await sees(me, post, api.getPost)).toBe(false);
+  });
+
   it('hides a post that is not of interest until that is undone', async () => {
     const [me, author] = await two();
     const post = await publish(author);

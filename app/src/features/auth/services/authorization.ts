@@ -2,6 +2,7 @@ import {
   AuthRequest,
   exchangeCodeAsync,
   fetchDiscoveryAsync,
+  Prompt,
   type AuthSessionResult,
   type DiscoveryDocument,
 } from 'expo-auth-session';
@@ -38,6 +39,8 @@ export async function prepareAuthorization(
     clientId,
     redirectUri,
     scopes: ['openid', 'email'],
+    // Otherwise the provider remembers the last person, and signing out would not let another one in.
+    prompt: Prompt.Login,
     extraParams: { nonce },
   });
   const url = await request.makeAuthUrlAsync(discovery);

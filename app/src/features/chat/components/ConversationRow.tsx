@@ -43,18 +43,22 @@ export function ConversationRow({ conversation, readerId, onPress }: Conversatio
         >
           {preview}
         </Text>
-        {lastMessageAt && (
-          <Text variant="detail" color="secondary">
-            {formatAgo(lastMessageAt)}
-          </Text>
-        )}
-        <Badge count={unreadCount} />
+        <View style={styles.facts}>
+          {lastMessageAt && (
+            <Text variant="detail" color="secondary">
+              {formatAgo(lastMessageAt)}
+            </Text>
+          )}
+          <Badge count={unreadCount} />
+        </View>
       </View>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flex: 1 },
+  // With large text the time drops to a line of its own.
+  preview: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  words: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
-import { Icon, Tappable, Text, type IconName } from '@/shared/components';
+import { Badge, Icon, Tappable, Text, type IconName } from '@/shared/components';
 import { makeStyles, radius, space } from '@/styles';
 
 interface MenuTileProps {
   label: string;
   icon: IconName;
+  unread: number;
   onPress: () => void;
 }
 
-export function MenuTile({ label, icon, onPress }: MenuTileProps): ReactElement {
+export function MenuTile({ label, icon, unread, onPress }: MenuTileProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable label={label} onPress={onPress} style={styles.tile}>
+    <Tappable label={unread > 0 ? `${label}, ${unread} unread` : label} onPress={onPress} style={styles.tile}>
       <Icon name={icon} size={26} color="brand" />
       <Text weight="semibold">{label}</Text>
+      <Badge count={unread} style={styles.badge} />
     </Tappable>
   );
 }
@@ -27,4 +29,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
+  badge: { position: 'absolute', top: space.md, right: space.md },
 }));

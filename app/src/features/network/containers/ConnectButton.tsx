@@ -2,7 +2,7 @@ import { api, type ProfileCard, type Relationship } from '@creative-network/cont
 import type { ReactElement } from 'react';
 import { Button, showMenu, type ButtonProps } from '@/shared/components';
 import { newClientId } from '@/shared/services';
-import { STRANGERS, useChat, useConnectionChange } from '../services/connections';
+import { STRANGERS, useOpenChat, useConnectionChange } from '../services/connections';
 
 interface ActionProps extends Pick<ButtonProps, 'small' | 'grow'> {
   profile: ProfileCard;
@@ -72,7 +72,7 @@ function Answer({ profile, id, ...look }: RequestProps): ReactElement {
 }
 
 function Message({ profile, ...look }: ActionProps): ReactElement {
-  const chat = useChat();
+  const chat = useOpenChat();
   return (
     <Button
       {...look}

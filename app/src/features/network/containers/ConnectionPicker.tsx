@@ -31,7 +31,7 @@ export function ConnectionPicker({
   }
 
   return (
-    <Sheet fill title={title} visible={visible} onClose={onClose}>
+    <Sheet fill title={title} visible={visible} onClose={onClose} onClosed={() => setQ('')}>
       <SearchPill label="Search connections" value={q} onSearch={setQ} style={styles.search} />
       <PagedList
         query={connections}

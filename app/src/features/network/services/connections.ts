@@ -79,9 +79,12 @@ export function useRemoveConnection(): (connectionId: string, profile: ProfileCa
   };
 }
 
-export function useChat(): ApiMutation<typeof api.openConversation> {
+export function useOpenChat(onOpened?: () => void): ApiMutation<typeof api.openConversation> {
   return useApiMutation(api.openConversation, {
-    onSuccess: ({ id }) => openScreen('Chat', { conversationId: id }),
+    onSuccess: ({ id }) => {
+      onOpened?.();
+      openScreen('Chat', { conversationId: id });
+    },
   });
 }
 

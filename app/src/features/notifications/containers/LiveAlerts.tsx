@@ -1,7 +1,7 @@
-import type { Notification } from '@creative-network/contract';
+import type { Notification, ProfileCard } from '@creative-network/contract';
 import { useEffect } from 'react';
 import { navigationRef } from '@/shared/routes';
-import { activeProfileId, offerToast, useIsOnline } from '@/shared/services';
+import { activeProfileId, isolate, offerToast, showToast, useIsOnline, useProfiles } from '@/shared/services';
 import { openNotification } from '../services/openNotification';
 import { pushService } from '../services/pushService';
 import { sentenceOf } from '../services/wording';
@@ -13,14 +13,23 @@ function isAlreadyInView({ recipientId, targetId, type }: Notification): boolean
   return isListed || Object.values(route.params ?? {}).includes(targetId);
 }
 
-function alertOf(notification: Notification): void {
+function alertOf(notification: Notification, profiles: ProfileCard[]): void {
   if (isAlreadyInView(notification)) return;
-  offerToast(sentenceOf(notification), { label: 'View', onPress: () => openNotification(notification) });
+  const other = profiles.find(({ id }) => id === notification.recipientId && id !== activeProfileId());
+  const name = other && isolate(other.displayName);
+  offerToast(`${name ? `For ${name}: ` : ''}${sentenceOf(notification)}`, {
+    label: 'View',
+    onPress: () => {
+      openNotification(notification);
+      if (name) showToast(`Switched to ${name}`);
+    },
+  });
 }
 
 export function LiveAlerts(): null {
   const isOnline = useIsOnline();
-  useEffect(() => pushService.onReceive(alertOf), []);
+  const profiles = useProfiles();
+  useEffect(() => pushService.onReceive((notification) => alertOf(notification, profiles)), [profiles]);
   useEffect(() => {
     // Nobody asked for this call, so a failure is not shown. It is made again at the next start or reconnection.
     if (isOnline) pushService.register().catch(() => undefined);

@@ -1,4 +1,4 @@
-import { api, LIMITS, newReport, type ReportReason } from '@creative-network/contract';
+import { api, LIMITS, newReport } from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -7,15 +7,9 @@ import { showToast, useApiMutation } from '@/shared/services';
 import { ReasonList } from '../components/ReasonList';
 import { dropFromLists } from '../services/cachedLists';
 import { blockAfterAsking, SHOWN_IN, type SafetyTarget } from '../services/hiding';
+import { REASON_LABELS } from '../services/reasons';
 
-const REASONS = choicesOf<ReportReason>({
-  spam: 'Spam',
-  scam: 'Scam or impersonation',
-  stolen_work: "Someone else's work",
-  harassment: 'Harassment or hate',
-  explicit: 'Sexual or violent content',
-  other: 'Something else',
-});
+const REASONS = choicesOf(REASON_LABELS);
 
 interface ReportSheetProps {
   target: SafetyTarget;
@@ -37,7 +31,7 @@ export function ReportSheet({ target, onClose, onHidden }: ReportSheetProps): Re
       onClose();
       dropFromLists(target.id);
       onHidden?.();
-      showToast(`Reported. You won't see this ${target.kind} again.`, {
+      showToast('Reported and hidden. You can undo this in Settings.', {
         label: 'Block',
         onPress: () => void blockAfterAsking(target.owner),
       });
@@ -64,7 +58,7 @@ export function ReportSheet({ target, onClose, onHidden }: ReportSheetProps): Re
       }
     >
       <Text variant="small" color="secondary">
-        The people who run this network get your report. {target.owner.displayName} is not told.
+        {`The people who run this network get your report, and the ${target.kind} is hidden from you. Its owner is not told.`}
       </Text>
       <ReasonList label="Reason" choices={REASONS} value={reason.value} onChange={reason.onChange} />
       <FormText control={form.control} name="note" label="Details" optional lines={2} max={LIMITS.comment} />

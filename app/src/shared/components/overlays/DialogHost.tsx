@@ -4,12 +4,8 @@ import { space } from '@/styles';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Row } from '../layout/Row';
-import { useDialog } from './dialogs';
+import { closeThen, dismissDialog, useDialog } from './dialogs';
 import { SheetFrame } from './SheetFrame';
-
-function closeThen(outcome: () => unknown): void {
-  useDialog.setState({ outcome });
-}
 
 function finish(): void {
   const { outcome } = useDialog.getState();
@@ -20,10 +16,16 @@ function finish(): void {
 export function DialogHost(): ReactElement | null {
   const { dialog, outcome } = useDialog();
   if (!dialog) return null;
-  const dismiss = (): void => closeThen(() => dialog.kind === 'question' && dialog.answer(false));
 
+  // The key gives a question that follows a menu a modal of its own, which takes the keyboard afresh.
   return (
-    <SheetFrame visible={!outcome} title={dialog.title} onClose={dismiss} onClosed={finish}>
+    <SheetFrame
+      key={`${dialog.kind}/${dialog.title}`}
+      visible={!outcome}
+      title={dialog.title}
+      onClose={dismissDialog}
+      onClosed={finish}
+    >
       {dialog.kind === 'menu' ? (
         <View style={styles.choices}>
           {dialog.actions.map(({ label, icon, destructive, onPress }) => (
@@ -45,7 +47,7 @@ export function DialogHost(): ReactElement | null {
               variant={dialog.destructive ? 'danger' : 'filled'}
               onPress={() => closeThen(() => dialog.answer(true))}
             />
-            <Button label={dialog.cancelLabel ?? 'Cancel'} variant="text" onPress={dismiss} />
+            <Button label={dialog.cancelLabel ?? 'Cancel'} variant="text" onPress={dismissDialog} />
           </View>
         </>
       )}

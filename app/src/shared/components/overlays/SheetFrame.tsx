@@ -79,7 +79,7 @@ export function SheetFrame(props: SheetProps & { above?: ReactNode }): ReactElem
             ]}
           >
             <View style={styles.head}>
-              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.filled}>
+              <Text role="heading" aria-level={2} variant="heading" numberOfLines={2} style={styles.title}>
                 {title}
               </Text>
               <IconButton icon="md:close" label="Close" color="secondary" onPress={onClose} />
@@ -118,6 +118,8 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
   },
   widePanel: { maxWidth: 520, borderRadius: radius.tile },
   filled: { flex: 1 },
+  // Without a least width, a browser lets one long word push Close off the screen.
+  title: { flex: 1, minWidth: 0 },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -40,3 +40,13 @@ export function confirm(question: Question): Promise<boolean> {
     useDialog.setState({ dialog: { kind: 'question', answer, ...question }, outcome: null });
   });
 }
+
+export function closeThen(outcome: () => unknown): void {
+  useDialog.setState({ outcome });
+}
+
+/** Closes the open menu or question, if any. A question's answer is then no. */
+export function dismissDialog(): void {
+  const { dialog, outcome } = useDialog.getState();
+  if (dialog && !outcome) closeThen(() => dialog.kind === 'question' && dialog.answer(false));
+}

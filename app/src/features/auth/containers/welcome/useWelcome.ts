@@ -1,11 +1,13 @@
 import { api, type SignInOptions } from '@creative-network/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { call, showError, showToast, signIn, useApiQuery } from '@/shared/services';
+import { call, showError, showToast, signIn, useApiQuery, useProfiles } from '@/shared/services';
 import { returnFromProvider, visitProvider } from '../../services/provider';
 
 interface Welcome {
   sampleAccounts: SignInOptions['sampleAccounts'];
+  /** The session ended without a sign-out, so the device still holds the account's drafts. */
+  hasLapsed: boolean;
   isBusy: boolean;
   signInWithProvider: () => void;
   signInWithSample: (idToken: string) => void;
@@ -24,6 +26,7 @@ async function signInFrom(source: TokenSource): Promise<void> {
 
 export function useWelcome(): Welcome {
   const options = useApiQuery(api.getSignInOptions);
+  const knownProfiles = useProfiles();
   const { mutateAsync, isPending } = useMutation({ mutationFn: signInFrom });
 
   function start(source: TokenSource): void {
@@ -36,6 +39,7 @@ export function useWelcome(): Welcome {
 
   return {
     sampleAccounts: options.data?.sampleAccounts ?? [],
+    hasLapsed: knownProfiles.length > 0 && !isPending,
     isBusy: isPending,
     signInWithProvider: () => start(askProvider),
     signInWithSample: (idToken) => start(() => Promise.resolve(idToken)),

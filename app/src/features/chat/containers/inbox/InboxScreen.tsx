@@ -1,21 +1,16 @@
 import { api } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
-import { ConnectionPicker } from '@/features/network';
+import { ConnectionPicker, useOpenChat } from '@/features/network';
 import { EmptyState, IconButton, PagedList, PersonRow, Screen } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
-import { useActiveProfile, useApiMutation, usePagedQuery } from '@/shared/services';
+import { useActiveProfile, usePagedQuery } from '@/shared/services';
 import { ConversationRow } from '../../components/ConversationRow';
 
 export function InboxScreen(): ReactElement {
   const readerId = useActiveProfile().id;
   const inbox = usePagedQuery(api.listConversations, {}, { offline: true });
   const [isChoosing, setIsChoosing] = useState(false);
-  const start = useApiMutation(api.openConversation, {
-    onSuccess: ({ id }) => {
-      setIsChoosing(false);
-      openScreen('Chat', { conversationId: id });
-    },
-  });
+  const start = useOpenChat(() => setIsChoosing(false));
   const choose = (): void => setIsChoosing(true);
 
   return (

@@ -10,10 +10,8 @@ import { showToast, useApiMutation, useFormDraft } from '@/shared/services';
 
 const groupForm = newGroup.extend({ coverUrl: z.string().nullable() });
 const DISCIPLINES = choicesOf(ART_TYPE_LABELS);
-const PRIVACIES = choicesOf({
-  public: 'Public: anyone can read and join',
-  private: 'Private: by invitation only',
-});
+const PRIVACIES = choicesOf({ public: 'Public', private: 'Private' });
+const PRIVACY_HINTS = { public: 'Anyone can read and join.', private: 'Only invited members can read.' };
 
 export function CreateGroupScreen(): ReactElement {
   const form = useForm({
@@ -29,7 +27,7 @@ export function CreateGroupScreen(): ReactElement {
   });
   const { control } = form;
   const draft = useFormDraft('group', form);
-  const coverUrl = useWatch({ control, name: 'coverUrl' });
+  const [coverUrl, privacy = 'public'] = useWatch({ control, name: ['coverUrl', 'privacy'] });
   const [isUploading, setIsUploading] = useState(false);
 
   const create = useApiMutation(api.createGroup, {
@@ -78,11 +76,12 @@ export function CreateGroupScreen(): ReactElement {
         control={control}
         name="privacy"
         label="Privacy"
-        hint="This cannot be changed later."
+        hint={`${PRIVACY_HINTS[privacy]} This cannot be changed later.`}
         choices={PRIVACIES}
       />
       <PictureField
         label="Cover"
+        optional
         shape="cover"
         url={coverUrl}
         error={form.formState.errors.coverMediaId?.message}

@@ -1,32 +1,22 @@
 import { api, type Group } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, confirm, IconButton, showMenu, Text } from '@/shared/components';
+import { Button, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
-import { useApiMutation } from '@/shared/services';
+import { updateCached, useActiveProfile, useApiMutation } from '@/shared/services';
 import { space } from '@/styles';
 
 /** What the reader can do about the group, by their standing in it. */
 export function GroupActions({ group, onInvite }: { group: Group; onInvite: () => void }): ReactNode {
   const params = { id: group.id };
-  const join = useApiMutation(api.joinGroup, { refresh: ['posts', 'chat'] });
-  const leave = useApiMutation(api.leaveGroup, { refresh: ['posts', 'chat'] });
+  const actingId = useActiveProfile().id;
+  const join = useApiMutation(api.joinGroup, {
+    refresh: ['posts', 'chat'],
+    onSuccess: (joined) =>
+      updateCached(api.getGroup, (seen) => (seen.id === joined.id ? joined : seen), actingId),
+  });
+  const decline = useApiMutation(api.leaveGroup);
   const { membership, conversationId } = group;
-
-  async function askToLeave(): Promise<void> {
-    const consequences = [
-      group.privacy === 'private'
-        ? 'You will need a new invitation to come back.'
-        : 'You can join again at any time.',
-      membership?.role === 'admin' && 'The longest-standing member will take over as admin.',
-    ];
-    const question = {
-      title: 'Leave this group?',
-      message: consequences.filter(Boolean).join(' '),
-      confirmLabel: 'Leave',
-    };
-    if (await confirm({ ...question, destructive: true })) leave.mutate({ params });
-  }
 
   const joinButton = (label: string): ReactElement => (
     <Button small grow label={label} loading={join.isPending} onPress={() => join.mutate({ params })} />
@@ -50,15 +40,6 @@ export function GroupActions({ group, onInvite }: { group: Group; onInvite: () =
           onPress={() => openScreen('Chat', { conversationId })}
         />
         <Button small grow variant="outline" label="Invite" onPress={onInvite} />
-        <IconButton
-          icon="md:more-vert"
-          label="Group options"
-          onPress={() =>
-            showMenu(group.name, [
-              { label: 'Leave group', icon: 'exit-outline', destructive: true, onPress: askToLeave },
-            ])
-          }
-        />
       </View>
     );
   }
@@ -68,10 +49,11 @@ export function GroupActions({ group, onInvite }: { group: Group; onInvite: () =
         {joinButton('Accept invitation')}
         <Button
           small
+          grow
           variant="outline"
           label="Decline"
-          loading={leave.isPending}
-          onPress={() => leave.mutate({ params })}
+          loading={decline.isPending}
+          onPress={() => decline.mutate({ params })}
         />
       </View>
     );

@@ -3,10 +3,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { PostList } from '@/features/posts';
 import { EmptyState, IconTabs, QueryView, Screen } from '@/shared/components';
-import { openScreen, type ScreenProps } from '@/shared/routes';
+import { openScreen, replaceScreen, type ScreenProps } from '@/shared/routes';
 import { useApiQuery, usePagedQuery } from '@/shared/services';
 import { GroupHeader } from '../../components/GroupHeader';
 import { GroupActions } from './GroupActions';
+import { GroupOptions } from './GroupOptions';
 import { InviteSheet } from './InviteSheet';
 import { MemberList } from './MemberList';
 
@@ -85,8 +86,22 @@ function GroupPage({ group }: { group: Group }): ReactElement {
 export function GroupDetailScreen({ route }: ScreenProps<'GroupDetail'>): ReactElement {
   const query = useApiQuery(api.getGroup, { params: { id: route.params.groupId } });
   return (
-    <Screen title="Group">
-      <QueryView query={query}>{(group) => <GroupPage group={group} />}</QueryView>
+    <Screen
+      title="Group"
+      actions={query.data?.membership?.status === 'active' && <GroupOptions group={query.data} />}
+    >
+      <QueryView
+        query={query}
+        missing={
+          <EmptyState
+            icon="people-outline"
+            title="This group is not available"
+            action={{ label: 'Open Groups', onPress: () => replaceScreen('Groups') }}
+          />
+        }
+      >
+        {(group) => <GroupPage group={group} />}
+      </QueryView>
     </Screen>
   );
 }

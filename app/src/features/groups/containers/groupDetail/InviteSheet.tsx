@@ -52,6 +52,7 @@ export function InviteSheet({ groupId, visible, onClose }: InviteSheetProps): Re
         return (
           <PersonRow
             profile={profile}
+            subtitle={`@${profile.handle}`}
             onPress={null}
             trailing={standing ? <StatusPill label={standing} /> : button}
           />

@@ -58,7 +58,13 @@ export function MemberList({ group: { id, membership }, status, header }: Member
       query={members}
       header={header}
       keyOf={(member) => member.profileId}
-      renderItem={(member) => <PersonRow profile={member.profile} trailing={control(member)} />}
+      renderItem={(member) => (
+        <PersonRow
+          profile={member.profile}
+          subtitle={`@${member.profile.handle}`}
+          trailing={control(member)}
+        />
+      )}
       empty={<EmptyState icon="people-outline" title={EMPTY_TITLES[status]} />}
     />
   );

@@ -1,15 +1,7 @@
 import { api, type GroupQuery } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  EmptyState,
-  IconButton,
-  IconTabs,
-  PagedList,
-  Screen,
-  SearchPill,
-  StatusPill,
-} from '@/shared/components';
+import { EmptyState, IconButton, IconTabs, PagedList, Screen, SearchPill } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
@@ -60,13 +52,7 @@ export function GroupsScreen(): ReactElement {
       <PagedList
         query={groups}
         renderItem={(group) => (
-          <GroupRow
-            group={group}
-            onPress={() => openScreen('GroupDetail', { groupId: group.id })}
-            trailing={
-              show === 'all' && group.membership?.status === 'active' && <StatusPill label="Joined" />
-            }
-          />
+          <GroupRow group={group} onPress={() => openScreen('GroupDetail', { groupId: group.id })} />
         )}
         empty={<EmptyState icon="people-outline" {...empty} />}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProfileSwitcherSheet } from '@/features/switcher';
 import { Button, PersonCard, Screen, ScrollBody, type IconName } from '@/shared/components';
 import { openScreen, type ScreenName } from '@/shared/routes';
-import { useActiveProfile, useUnreadElsewhere } from '@/shared/services';
+import { useActiveProfile, useUnread, useUnreadElsewhere } from '@/shared/services';
 import { space } from '@/styles';
 import { MenuTile } from '../../components/MenuTile';
 
@@ -20,6 +20,7 @@ const TILES = [
 
 export function MenuScreen(): ReactElement {
   const profile = useActiveProfile();
+  const unreadFor = useUnread();
   const unreadElsewhere = useUnreadElsewhere();
   const [isSwitching, setIsSwitching] = useState(false);
 
@@ -50,7 +51,12 @@ export function MenuScreen(): ReactElement {
         />
         <View style={styles.tiles}>
           {TILES.map(({ screen, ...tile }) => (
-            <MenuTile key={screen} {...tile} onPress={() => openScreen(screen)} />
+            <MenuTile
+              key={screen}
+              {...tile}
+              unread={screen === 'Inbox' ? unreadFor(profile.id).messages : 0}
+              onPress={() => openScreen(screen)}
+            />
           ))}
         </View>
       </ScrollBody>

@@ -12,12 +12,12 @@ import {
 } from '@/shared/components';
 import { usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
-import { useChat, useRemoveConnection } from '../../services/connections';
+import { useOpenChat, useRemoveConnection } from '../../services/connections';
 
 export function ConnectionsTab({ discover }: { discover: ButtonProps }): ReactElement {
   const [q, setQ] = useState('');
   const connections = usePagedQuery(api.listConnections, { query: { q } }, { keepPrevious: true });
-  const chat = useChat();
+  const chat = useOpenChat();
   const remove = useRemoveConnection();
 
   function openMenu({ id, profile }: Connection): void {

@@ -1,13 +1,13 @@
 import { api } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { Button, EmptyState, PagedList, PersonRow, Screen } from '@/shared/components';
-import { formatDate, joinFacts, useApiMutation, usePagedQuery } from '@/shared/services';
+import { useApiMutation, usePagedQuery } from '@/shared/services';
 import { SHOWN_IN } from '../../services/hiding';
 
 export function BlockedScreen(): ReactElement {
   const blocks = usePagedQuery(api.listBlocks);
   const unblock = useApiMutation(api.unblockProfile, {
-    refresh: SHOWN_IN.profile,
+    refresh: [...SHOWN_IN.profile, 'search'],
     successMessage: 'Unblocked',
   });
 
@@ -16,10 +16,10 @@ export function BlockedScreen(): ReactElement {
       <PagedList
         query={blocks}
         keyOf={({ profile }) => profile.id}
-        renderItem={({ profile, createdAt }) => (
+        renderItem={({ profile }) => (
           <PersonRow
             profile={profile}
-            subtitle={joinFacts(`@${profile.handle}`, formatDate(createdAt))}
+            subtitle={`@${profile.handle}`}
             onPress={null}
             trailing={
               <Button

@@ -33,8 +33,11 @@ export function SettingsScreen(): ReactElement {
           )}
         </QueryView>
       </Section>
-      <Section title="Account">
+      <Section title="Hidden from you">
         <Row icon="ban-outline" title="Blocked profiles" chevron onPress={() => openScreen('Blocked')} />
+        <Row icon="flag-outline" title="Reported" chevron onPress={() => openScreen('Reported')} />
+      </Section>
+      <Section title="Account">
         <Row icon="log-out-outline" title="Sign out" onPress={askToSignOut} />
         <Row icon="trash-outline" title="Delete account" color="error" onPress={askToDelete} />
       </Section>
