@@ -4,7 +4,7 @@ import { publish } from '../server/test/posts.ts';
 import { openSocket } from '../server/test/socket.ts';
 import { expect, shown, test } from './support/fixtures.ts';
 
-test('after a cold start with no server, the last feed, profile and conversations still show', async ({
+test('after a cold start with no network, the last feed, profile and conversations still show', async ({
   server,
   open,
 }) => {
@@ -21,7 +21,7 @@ test('after a cold start with no server, the last feed, profile and conversation
     [`/app/inbox/${chat.id}`, 'See you at six', api.listMessages],
   ] as const;
 
-  const page = await open(mira);
+  const page = await open(mira, '/', { serviceWorkers: 'allow' });
   for (const [address, text, endpoint] of visits) {
     await page.goto(address);
     await expect(shown(page, text).first()).toBeVisible();
@@ -30,17 +30,15 @@ test('after a cold start with no server, the last feed, profile and conversation
       .toContain(`"${endpoint.path}"`);
   }
 
-  // A phone has the app installed, so only the app's own files still load.
-  const isApi = (url: URL) => !url.pathname.startsWith('/app');
-  await page.route(isApi, (route) => route.abort('internetdisconnected'));
-  await page.routeWebSocket('**/ws', (socket) => socket.close());
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await page.context().setOffline(true);
   for (const [address, text] of visits) {
     await page.goto(address);
     await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
     await expect(shown(page, text).first()).toBeVisible();
   }
 
-  await page.unroute(isApi);
+  await page.context().setOffline(false);
   await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeHidden();
 });
 

@@ -23,9 +23,18 @@ const TARGETS = {
   },
   web: {
     notice: 'Building the web app, which takes a minute or two the first time',
-    inputs: ['app/src', 'app/assets', 'app/public', 'app', 'contract/src', 'package-lock.json'],
+    inputs: [
+      'app/src',
+      'app/assets',
+      'app/public',
+      'app/service-worker',
+      'app',
+      'scripts/finish-web.ts',
+      'contract/src',
+      'package-lock.json',
+    ],
     output: 'app/dist/index.html.br',
-    commands: ['npm run --workspace app export:web', 'node --import tsx scripts/compress-web.ts'],
+    commands: ['npm run --workspace app export:web', 'node --import tsx scripts/finish-web.ts'],
   },
 };
 

@@ -46,7 +46,12 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     const faults: string[] = [];
     await provide(async (client, appPath = '/', options = {}) => {
       const storageState = client ? await signedInState(client) : undefined;
-      const context = await browser.newContext({ baseURL: server.url, storageState, ...options });
+      const context = await browser.newContext({
+        baseURL: server.url,
+        storageState,
+        serviceWorkers: 'block',
+        ...options,
+      });
       contexts.push(context);
       watchForFaults(context, origins, faults);
       const page = await context.newPage();

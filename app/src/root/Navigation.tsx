@@ -6,14 +6,13 @@ import { Linking, Platform } from 'react-native';
 import { useReducedMotion } from '@/shared/device';
 import {
   navigationRef,
-  preloadScreens,
   STACK_PATHS,
   TAB_PATHS,
   type RootParams,
   type StackParams,
   type TabParams,
 } from '@/shared/routes';
-import { useIsOnline, type SessionStage } from '@/shared/services';
+import type { SessionStage } from '@/shared/services';
 import { useTheme } from '@/styles';
 import { backgrounds, screensNamed } from './features';
 import { holdLink, linkingFor, takeHeldLink } from './links';
@@ -69,10 +68,6 @@ export function Navigation({ stage }: { stage: SessionStage }): ReactElement | n
   const { dark, colors } = useTheme();
   const isStill = useReducedMotion() || Platform.OS === 'web';
   const opening = useOpening(stage);
-  const isOnline = useIsOnline();
-  useEffect(() => {
-    if (opening && isOnline && stage !== 'signedOut') void preloadScreens();
-  }, [opening, isOnline, stage]);
   if (!opening) return null;
 
   return (

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge, Icon, Tappable, Text, useTabBarOffset, type IconName } from '@/shared/components';
+import { Avatar, Badge, Icon, Tappable, Text, useTabBarOffset, type IconName } from '@/shared/components';
 import type { TabParams } from '@/shared/routes';
 import { useActiveProfile, useUnread, useUnreadElsewhere } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
@@ -17,16 +17,16 @@ const ICONS: Record<TabName, IconName> = {
 };
 
 /** Menu leads to the switcher, so it counts what waits for the account's other profiles. */
-function useTabBadges(): Partial<Record<TabName, number>> {
+function useTabBadges(profileId: string): Partial<Record<TabName, number>> {
   const unreadFor = useUnread();
-  const active = useActiveProfile();
-  return { Notifications: unreadFor(active.id).notifications, Menu: useUnreadElsewhere() };
+  return { Notifications: unreadFor(profileId).notifications, Menu: useUnreadElsewhere() };
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const bottom = useTabBarOffset();
-  const badges = useTabBadges();
+  const active = useActiveProfile();
+  const badges = useTabBadges(active.id);
 
   return (
     <View style={[styles.dock, { bottom }]}>
@@ -49,7 +49,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               }}
             >
               <View style={[styles.disc, isActive && styles.activeDisc]}>
-                <Icon name={ICONS[name]} size={26} color={color} />
+                {name === 'Menu' && active.kind === 'business' ? (
+                  // An owner always sees which business they act as.
+                  <Avatar profile={active} size="chat" />
+                ) : (
+                  <Icon name={ICONS[name]} size={26} color={color} />
+                )}
                 <Badge count={unread} style={styles.badge} />
               </View>
               <Text variant="tiny" color={color} maxFontSizeMultiplier={1} style={styles.label}>

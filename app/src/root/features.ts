@@ -46,6 +46,10 @@ export const backgrounds: ComponentType[] = [
   ScreenChanges,
 ];
 
+export function prefetchFor(name: ScreenName): void {
+  for (const feature of features) feature.prefetch?.[name]?.();
+}
+
 export function screensNamed<Name extends ScreenName>(
   names: Name[],
 ): { name: Name; component: ComponentType }[] {

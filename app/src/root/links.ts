@@ -1,9 +1,14 @@
 import { APP_SCHEME } from '@creative-network/contract';
-import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import {
+  findFocusedRoute,
+  getStateFromPath,
+  type InitialState,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 import { deviceKey } from '@/shared/device';
-import { STACK_PATHS, TAB_PATHS, WEB_ROOT, type RootParams } from '@/shared/routes';
+import { STACK_PATHS, TAB_PATHS, WEB_ROOT, type RootParams, type ScreenName } from '@/shared/routes';
 import type { SessionStage } from '@/shared/services';
 
 const WAITING_LINK_KEY = deviceKey('waiting-link');
@@ -36,6 +41,12 @@ export async function holdLink(url: string | null): Promise<void> {
 
 export async function holdOpeningLink(): Promise<void> {
   await holdLink(await Linking.getInitialURL());
+}
+
+/** The screen that the app was started for. */
+export async function openingScreen(): Promise<ScreenName> {
+  const state = stateOf((await Linking.getInitialURL()) ?? '');
+  return (state && (findFocusedRoute(state)?.name as ScreenName | undefined)) ?? 'Home';
 }
 
 export async function takeHeldLink(): Promise<InitialState | undefined> {

@@ -1,3 +1,5 @@
 export type { ColorName, Theme } from './themes';
 export * from './tokens';
 export * from './useTheme';
+export { loadFonts } from './fontLoader';
+export { glyphOf, type IconName } from './icons';

@@ -32,10 +32,10 @@ export function text(label: string, max: number): z.ZodString {
     })
     .trim()
     .refine(isStorable, `${label} contains a character that cannot be saved`)
-    .refine(
-      (value) => fitsLength(value, max),
-      `${label} can be at most ${max.toLocaleString('en-US')} characters`,
-    );
+    .refine((value) => fitsLength(value, max), {
+      // Worded only when needed, because loading the number formats would slow the app's start.
+      error: () => `${label} can be at most ${max.toLocaleString('en-US')} characters`,
+    });
 }
 
 export function requiredText(label: string, max: number): z.ZodString {

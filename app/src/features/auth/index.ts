@@ -1,9 +1,7 @@
-import type { Feature } from '@/shared/routes';
+import { lazyScreens, type Feature } from '@/shared/routes';
 import { AccountSync } from './containers/AccountSync';
-import { OnboardingScreen } from './containers/onboarding/OnboardingScreen';
-import { WelcomeScreen } from './containers/welcome/WelcomeScreen';
 
 export const authFeature: Feature = {
-  screens: { Welcome: WelcomeScreen, Onboarding: OnboardingScreen },
+  screens: lazyScreens(() => import('./screens'), ['Welcome', 'Onboarding']),
   Background: AccountSync,
 };

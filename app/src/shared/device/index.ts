@@ -4,3 +4,4 @@ export { useReducedMotion } from './useReducedMotion';
 export { sendOnEnter } from './enterKey';
 export { deviceKey } from './deviceKey';
 export { rememberFocus, restoreFocus } from './focusMemory';
+export { keepAppOnDevice } from './appFiles';

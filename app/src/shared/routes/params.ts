@@ -70,6 +70,8 @@ export interface ScreenProps<Name extends ScreenName> {
 /** What a feature adds to the app. */
 export interface Feature {
   screens: { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+  /** Sends a screen's first requests while the app is still starting, if it was started for that screen. */
+  prefetch?: { [Name in ScreenName]?: () => void };
   /** Mounted for as long as someone is signed in, whichever screen shows. */
   Background?: ComponentType;
 }

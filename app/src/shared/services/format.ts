@@ -4,11 +4,17 @@ const DAY = 24 * HOUR;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u200F\u202B\u202E\u2067]/;
 const CALENDAR_DAY = /^\d{4}-\d\d-\d\d$/;
 
-// The app speaks English, so its dates do too. Making a formatter is slow on Hermes.
-const dayAndMonth = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' });
-const fullDate = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
-const monthAndYear = new Intl.DateTimeFormat('en-GB', { month: 'short', year: 'numeric' });
-const clockTime = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+/** Making a formatter is slow, so each is made once, and not while the app starts. */
+function formatter(locale: string | undefined, options: Intl.DateTimeFormatOptions): (date: Date) => string {
+  let made: Intl.DateTimeFormat | undefined;
+  return (date) => (made ??= new Intl.DateTimeFormat(locale, options)).format(date);
+}
+
+// The app speaks English, so its dates do too.
+const dayAndMonth = formatter('en-GB', { day: 'numeric', month: 'short' });
+const fullDate = formatter('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+const monthAndYear = formatter('en-GB', { month: 'short', year: 'numeric' });
+const clockTime = formatter(undefined, { hour: 'numeric', minute: '2-digit' });
 
 /** A timestamp, or a `YYYY-MM-DD` day, which stays that day in every time zone. */
 export function toDate(value: string): Date {
@@ -27,17 +33,17 @@ export function deviceTimeZone(): string {
 
 /** "14 Mar 2027" */
 export function formatDate(value: string): string {
-  return fullDate.format(toDate(value));
+  return fullDate(toDate(value));
 }
 
 /** "Mar 2027" */
 export function formatMonth(value: string): string {
-  return monthAndYear.format(toDate(value));
+  return monthAndYear(toDate(value));
 }
 
 /** "14:05" or "2:05 PM", as the device prefers. */
 export function formatTime(value: string): string {
-  return clockTime.format(toDate(value));
+  return clockTime(toDate(value));
 }
 
 /** "Just now", "5m ago", "3h ago", "2d ago", and after a week the date. */
@@ -48,7 +54,7 @@ export function formatAgo(value: string, now: Date = new Date()): string {
   if (elapsed < HOUR) return `${Math.floor(elapsed / MINUTE)}m ago`;
   if (elapsed < DAY) return `${Math.floor(elapsed / HOUR)}h ago`;
   if (elapsed < 7 * DAY) return `${Math.floor(elapsed / DAY)}d ago`;
-  return (date.getFullYear() === now.getFullYear() ? dayAndMonth : fullDate).format(date);
+  return (date.getFullYear() === now.getFullYear() ? dayAndMonth : fullDate)(date);
 }
 
 /** "999", "1.2K", "34K", "1.5M". It never rounds up. */

@@ -63,8 +63,10 @@ export async function restoreOfflineCache(): Promise<void> {
 
 /** Saves the replies that were asked for with `offline: true`. Returns the function that stops it. */
 export function keepOfflineCache(): () => void {
-  return queryClient.getQueryCache().subscribe(({ type }) => {
-    if (type !== 'updated' && type !== 'removed') return;
+  return queryClient.getQueryCache().subscribe((event) => {
+    const hasChanged =
+      event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
+    if (!hasChanged || !event.query.meta?.offline) return;
     const clientState = dehydrate(queryClient, {
       shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined,
     });

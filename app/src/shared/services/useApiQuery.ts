@@ -1,10 +1,16 @@
 import type { Endpoint, Page, Reply } from '@creative-network/contract';
-import { useInfiniteQuery, useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryFunctionContext,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { send, type AnyArgs, type Args, type ArgsAnd } from './apiClient';
 import type { ApiError } from './apiError';
 import { keyOf, queryClient, type ApiKey } from './queryCache';
-import { useIdentity } from './sessionState';
+import { activeProfileId, useIdentity } from './sessionState';
 
 export interface QueryOptions {
   enabled?: boolean;
@@ -83,6 +89,23 @@ function startOver(queryKey: ApiKey): Promise<void> {
   return queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
+function pagingOf(endpoint: Endpoint, args: AnyArgs, profileId: string | null) {
+  return {
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page: Page<unknown>) => page.nextCursor,
+    queryFn: ({ pageParam: cursor, signal }: QueryFunctionContext<ApiKey, string | undefined>) =>
+      send(endpoint, { ...args, query: { ...args.query, cursor } }, { profileId, signal }) as Promise<
+        Page<unknown>
+      >,
+  };
+}
+
+/** Asks for the first page of a list that `usePagedQuery` is about to read with the same arguments. */
+export function prefetchList<E extends Endpoint>(endpoint: E, args: Args<E>): void {
+  const queryKey = keyOf(endpoint, activeProfileId(), args as AnyArgs, true);
+  void queryClient.prefetchInfiniteQuery({ queryKey, ...pagingOf(endpoint, args as AnyArgs, queryKey[2]) });
+}
+
 /** Reads a list page by page, as the active profile. With `null` for its arguments, it waits. */
 export function usePagedQuery<E extends Endpoint>(
   endpoint: E,
@@ -95,12 +118,7 @@ export function usePagedQuery<E extends Endpoint>(
     ...(args === null && { enabled: false }),
     // A list must not move under someone who only glanced at another app.
     refetchOnWindowFocus: false,
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      send(endpoint, { ...given, query: { ...given.query, cursor } }, { profileId, signal }) as Promise<
-        Page<unknown>
-      >,
+    ...pagingOf(endpoint, given, profileId),
   });
 
   const { queryKey } = basics;

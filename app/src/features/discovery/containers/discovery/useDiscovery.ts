@@ -7,7 +7,7 @@ import {
 } from '@creative-network/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { usePagedQuery, type PagedQuery } from '@/shared/services';
+import { prefetchList, usePagedQuery, type PagedQuery } from '@/shared/services';
 
 /** Only a refresh may change the order, so that going back finds every tile where it was. */
 const HOLD_STILL = { staleTime: Infinity };
@@ -24,8 +24,15 @@ interface Discovery {
   creators: PagedQuery<ProfileCard>;
 }
 
+const FIRST_VIEW: DiscoveryView = { lane: 'trending' };
+
+export function prefetchDiscovery(): void {
+  prefetchList(api.getDiscovery, { query: FIRST_VIEW });
+  prefetchList(api.listRisingCreators, {});
+}
+
 export function useDiscovery(): Discovery {
-  const [view, setView] = useState<DiscoveryView>({ lane: 'trending' });
+  const [view, setView] = useState<DiscoveryView>(FIRST_VIEW);
   const posts = usePagedQuery(api.getDiscovery, { query: view }, HOLD_STILL);
   // The rail ignores the chips below it, which would otherwise move when it emptied.
   const creators = usePagedQuery(api.listRisingCreators, {}, HOLD_STILL);

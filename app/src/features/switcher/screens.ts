@@ -1,0 +1,1 @@
+export { CreateBusinessProfileScreen as CreateBusinessProfile } from './containers/create-business-profile/CreateBusinessProfileScreen';
