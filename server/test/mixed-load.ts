@@ -1,5 +1,4 @@
 // Prints the server's memory during five minutes of mixed use: `npm run bench:memory`, or `-- 60` for 60 seconds.
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,6 +9,7 @@ import { postJob } from './jobs.ts';
 import { commentOn, like, publish } from './posts.ts';
 import { buildSampleNetwork, type SampleNetwork } from './sample-network.ts';
 import { registerPerson } from './people.ts';
+import { memoryOf } from './processes.ts';
 import { openSocket } from './socket.ts';
 
 const SECONDS = Number(process.argv[2] ?? 300);
@@ -26,9 +26,14 @@ const UPLOADS = ['sideways-with-gps.jpg', 'panorama.jpg', 'phone.heic', 'clip-wi
 
 const dataDir = mkdtempSync(path.join(tmpdir(), 'creative-network-'));
 const server = await startServerProcess({ DATA_DIR: dataDir });
-const megabytes = () =>
-  Math.round(Number(execFileSync('ps', ['-o', 'rss=', '-p', String(server.pid())])) / 1024);
 let actions = 0;
+
+async function report(moment: string) {
+  const { own, children } = await memoryOf(server.pid());
+  console.log(
+    `${moment}: ${Math.round(own)} MB, ${Math.round(children)} MB in picture processes, ${actions} actions`,
+  );
+}
 
 async function counted<Result>(action: Promise<Result>) {
   actions += 1;
@@ -52,13 +57,11 @@ async function keepUsing({ owner, friend, things }: SampleNetwork, until: number
 }
 
 try {
-  console.log(`Started: ${megabytes()} MB resident`);
+  await report('Started');
   const networks = [];
   while (networks.length < CLIENTS) networks.push(await buildSampleNetwork(() => registerPerson(server.url)));
   const start = Date.now();
-  const report = () =>
-    console.log(`${Math.round((Date.now() - start) / 1000)} s: ${megabytes()} MB, ${actions} actions`);
-  setInterval(report, SECONDS * 100).unref();
+  setInterval(() => report(`${Math.round((Date.now() - start) / 1000)} s`), SECONDS * 100).unref();
   await Promise.all(networks.map((network) => keepUsing(network, start + SECONDS * 1000)));
 } finally {
   await server.stop();

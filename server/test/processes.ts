@@ -1,7 +1,8 @@
-import type { ChildProcess } from 'node:child_process';
+import { type ChildProcess, execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 
 export async function freePorts(count: number) {
   const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
@@ -38,4 +39,22 @@ export async function whenReady(child: ChildProcess, probe: () => Promise<unknow
     await sleep(50);
   }
   return () => output;
+}
+
+/** Resident memory, in MB. */
+export interface Memory {
+  own: number;
+  /** Of the processes that it started, together. */
+  children: number;
+}
+
+export async function memoryOf(pid: number): Promise<Memory> {
+  const { stdout } = await promisify(execFile)('ps', ['-A', '-o', 'pid=,ppid=,rss=']);
+  const memory = { own: 0, children: 0 };
+  for (const line of stdout.trim().split('\n')) {
+    const [id, parent, kilobytes = 0] = line.trim().split(/\s+/).map(Number);
+    if (id === pid) memory.own += kilobytes / 1024;
+    if (parent === pid) memory.children += kilobytes / 1024;
+  }
+  return memory;
 }
