@@ -11,6 +11,7 @@ import chat from './0009-chat.ts';
 import notifications from './0010-notifications.ts';
 import discovery from './0011-discovery.ts';
 import identity from './0012-identity.ts';
+import readIndexes from './0013-read-indexes.ts';
 
 /** Runs a script as one statement, which every driver can send. */
 function script(statements: string): Migration {
@@ -35,4 +36,5 @@ export const migrations: Record<string, Migration> = {
   '0010-notifications': script(notifications),
   '0011-discovery': script(discovery),
   '0012-identity': script(identity),
+  '0013-read-indexes': script(readIndexes),
 };

@@ -6,8 +6,7 @@ export interface EventBus<Event> {
   /** Listeners in this process get the event before this returns. Call it after the commit, with ids only. */
   publish(event: Event): void;
   subscribe(listener: (event: Event) => void): () => void;
-  /** Waits until everything published so far has been sent to the other servers, or could not be. */
-  flush(): Promise<void>;
+  /** Sends the other servers what is still waiting, first. */
   close(): Promise<void>;
 }
 
@@ -49,7 +48,6 @@ export async function openEventBus<Event extends { type: string }>(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    flush: async () => otherServers?.flush(),
     close: async () => otherServers?.close(),
   };
 }

@@ -52,16 +52,20 @@ export function searchVector(...texts: (string | null | undefined)[]): string {
   return [...new Set(terms)].map((each) => `'${each}'`).join(' ');
 }
 
-/** A `tsquery` that wants every typed word as a prefix, or null if only punctuation was typed. */
-export function searchTerms(typed: string): string | null {
+/** A `tsquery` for each typed word, which wants it as a prefix. */
+export function termsOfEachWord(typed: string): string[] {
   const prefix = (word: string): string => `'${term(word)}':*`;
-  const wanted = chunksOf(typed)
+  return chunksOf(typed)
     .slice(0, MAX_QUERY_CHUNKS)
     .map((words) => {
       const joined = prefix(words.join(''));
       return words.length === 1 ? joined : `(${words.map(prefix).join(' & ')} | ${joined})`;
     });
-  return wanted.length > 0 ? wanted.join(' & ') : null;
+}
+
+/** A `tsquery` that wants every typed word, or null if only punctuation was typed. */
+export function searchTerms(typed: string): string | null {
+  return termsOfEachWord(typed).join(' & ') || null;
 }
 
 /** A `tsvector` of typed words that every match has as a prefix, or null if none is certain. */

@@ -37,11 +37,11 @@ export function rankedPager<Row, Item>(view: RankedView<Row, Item>): RankedPager
     const position = decodeCursor(cursor, rankingAndPlace);
     const ranking = await (position ? ranker.held(position[0]) : ranker.current(list));
     // `offset 0` keeps this a look-up for each id in turn, which stops once the page is full.
-    const read = (slice: Slice): Promise<Placed<Row>[]> =>
+    const read = ({ rankingId, start, count }: Slice): Promise<Placed<Row>[]> =>
       runCompiledOnce(
         ctx.db,
         `${view.name} ${limit}`,
-        { ...reader, ...slice },
+        { rankingId, start, count, ...reader },
         (values) => sql<Placed<Row>>`select shown.row, ranked.place
         from ${rankingSlice(values)}, lateral (${view.select(values)} offset 0) shown
         order by ranked.place limit ${sql.lit(limit + 1)}`,

@@ -7,9 +7,9 @@ import { rankedCreators, rankedPosts } from './service.ts';
 export function discoveryRoutes(route: Route, ctx: Context): void {
   const ranker = new Ranker(ctx);
   route(api.getDiscovery, ({ actor, query }) =>
-    rankedPosts(ctx, ranker, actor, { ...query, kind: query.lane }),
+    rankedPosts(ctx, ranker, actor, { kind: query.lane, ...query }),
   );
   route(api.listRisingCreators, ({ actor, query }) =>
-    rankedCreators(ctx, ranker, actor, { ...query, kind: 'creators' }),
+    rankedCreators(ctx, ranker, actor, { kind: 'creators', ...query }),
   );
 }

@@ -1,6 +1,7 @@
 import { tidyFilter, type JobFilter } from '@creative-network/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Predicate } from '../../access/profiles.ts';
+import { opaque } from '../../platform/database/opaque.ts';
 import { searchTerms } from '../../platform/text-search.ts';
 
 /** A filter in the form that the database tests, and that `saved_searches` stores. Null narrows nothing. */
@@ -40,25 +41,14 @@ export function criteriaOf(given: JobFilter): Criteria {
 
 type Value = RawBuilder<unknown>;
 
-/** Hides a value from the planner, which then keeps one plan. Planning each search anew costs more than running it. */
-export function opaque(value: unknown, type: string): Value {
-  return sql`(select ${value}::${sql.raw(type)})`;
-}
-
-const HAS_BUDGET = sql`coalesce(job.budget_min, job.budget_max) is not null`;
+// Null for a job with no budget. Written as the text index has them.
+const PAYS_UP_TO = sql`coalesce(job.budget_max, case when job.budget_min is not null then 'Infinity'::numeric end)`;
+const PAYS_FROM = sql`coalesce(job.budget_min, case when job.budget_max is not null then 0::numeric end)`;
 
 /** What each criterion asks of the `jobs` row named `job`. Place and remote go together, so they are tested apart. */
 const TESTS = [
-  {
-    name: 'budget_min',
-    type: 'numeric',
-    test: (least: Value) => sql`${HAS_BUDGET} and (job.budget_max is null or job.budget_max >= ${least})`,
-  },
-  {
-    name: 'budget_max',
-    type: 'numeric',
-    test: (most: Value) => sql`${HAS_BUDGET} and coalesce(job.budget_min, 0) <= ${most}`,
-  },
+  { name: 'budget_min', type: 'numeric', test: (least: Value) => sql`${PAYS_UP_TO} >= ${least}` },
+  { name: 'budget_max', type: 'numeric', test: (most: Value) => sql`${PAYS_FROM} <= ${most}` },
   { name: 'terms', type: 'tsquery', test: (terms: Value) => sql`job.search @@ ${terms}` },
   { name: 'facet_terms', type: 'tsquery', test: (terms: Value) => sql`job.facets @@ ${terms}` },
 ] as const;

@@ -22,16 +22,20 @@ import {
   type TimeOrder,
 } from '../../paging.ts';
 import { runCompiledOnce } from '../../platform/database/compile-once.ts';
+import { opaque } from '../../platform/database/opaque.ts';
 import { certainPrefixes } from '../../platform/text-search.ts';
 import { jobCardRow, toJobCard, type JobCardRow } from './card.ts';
-import { criteriaOf, meetsCriteria, opaque, type Criteria } from './filter.ts';
+import { criteriaOf, meetsCriteria, type Criteria } from './filter.ts';
 
 /**
  * How far a search goes in the list's order before it turns to the text index: in entries of the list's index, which
  * tell which jobs may have the words, and in jobs read. As subqueries, so that the planner does not sort them all instead.
  */
-const SKIMMED = sql`(select 8000)`;
-const READ = sql`(select 1500)`;
+const SKIMMED = sql`(select 3000)`;
+const READ = sql`(select 600)`;
+
+/** A budget is rare if so few of so many of the newest jobs meet it. */
+const RARE_BUDGET = { jobs: sql.lit(3), among: sql.lit(100) };
 
 const ORDERS = {
   newest: ['job.created_at', 'job.id', 'desc'],
@@ -44,12 +48,31 @@ interface Search extends Actor, Criteria {
 }
 
 function searchOf(ctx: Context, actor: Actor, filter: JobFilter): Search {
-  return { ...actor, ...criteriaOf(filter), now: ctx.clock.now(), prefixes: certainPrefixes(filter.q ?? '') };
+  return { now: ctx.clock.now(), prefixes: certainPrefixes(filter.q ?? ''), ...actor, ...criteriaOf(filter) };
 }
 
 /** Each art type has an index of its own by date. */
 function shelfOf({ artType }: JobFilter): ArtType | undefined {
   return artType?.length === 1 ? artType[0] : undefined;
+}
+
+/**
+ * The ways to put a search to the text index, of which exactly one holds. The index is slow to gather every job in a
+ * wide budget, so it tests only a rare one; `is true` hides any other from it.
+ */
+function indexedTests(search: Search): { when: Predicate; test: Predicate }[] {
+  const { budget_min, budget_max } = search;
+  if (budget_min === null && budget_max === null) return [{ when: sql`true`, test: meetsCriteria(search) }];
+  const inBudget = meetsCriteria({ ...criteriaOf({}), budget_min, budget_max });
+  const inTheRest = meetsCriteria({ ...search, budget_min: null, budget_max: null });
+  const isRare = sql<boolean>`(select count(*) <= ${RARE_BUDGET.jobs} from (
+    select * from jobs where status = 'open' order by created_at desc limit ${RARE_BUDGET.among}) job where ${inBudget})`;
+  // True of every job. Given a budget alone, the planner would sooner read the whole table.
+  const hasFacets = sql`job.facets @@ (select 'paid | not_paid'::tsquery)`;
+  return [
+    { when: isRare, test: sql`${meetsCriteria(search)} and ${hasFacets}` },
+    { when: sql`not ${isRare}`, test: sql`${inTheRest} and ${inBudget} is true` },
+  ];
 }
 
 /**
@@ -64,7 +87,8 @@ function firstMatches(
   also: Predicate = sql`true`,
 ): RawBuilder<unknown> {
   const listed = sql`job.status = 'open' and job.open_until > ${opaque(search.now, 'timestamptz')} and ${keyset.after}`;
-  const wanted = sql`${meetsCriteria(search)} and ${also} and ${canSeeJob(search, 'job')}`;
+  const allowed = sql`${also} and ${canSeeJob(search, 'job')}`;
+  const wanted = sql`${meetsCriteria(search)} and ${allowed}`;
   const inOrder = sql`from jobs job where ${listed} and ${shelf ? sql`job.art_type = ${sql.lit(shelf)}` : sql`true`} order by ${keyset.order}`;
 
   const bits = sql`(select word_bits(${search.prefixes}::tsvector))`;
@@ -75,10 +99,15 @@ function firstMatches(
           where (word_bits | ${bits}) = word_bits order by ${keyset.order} limit ${READ}) job,
         lateral (select job.id as candidate) entry, lateral (select from jobs job where job.id = candidate and ${wanted} offset 0) matching`;
 
+  const indexed = indexedTests(search).map(
+    ({ when, test }) => sql`(select id, created_at, open_until from jobs job
+      where ${when} and ${listed} and ${test} and ${allowed} offset 0)`,
+  );
+
   return sql`with walked as (select job.id from ${walk} order by ${keyset.order} limit ${keyset.limit})
     select id from walked where (select count(*) from walked) = ${keyset.limit}
     union all
-    (select job.id from (select id, created_at, open_until from jobs job where ${listed} and ${wanted} offset 0) job
+    (select job.id from (${sql.join(indexed, sql` union all `)}) job
       where (select count(*) from walked) < ${keyset.limit} order by ${keyset.order} limit ${keyset.limit})`;
 }
 
@@ -86,7 +115,7 @@ export async function searchJobs(ctx: Context, actor: Actor, query: JobSearchQue
   const { sort, limit } = query;
   const shelf = sort === 'newest' ? shelfOf(query) : undefined;
   const [afterTime = null, afterId = null] = decodeCursor(query.cursor, timeAndId) ?? [];
-  const values = { ...searchOf(ctx, actor, query), afterTime, afterId };
+  const values = { afterTime, afterId, ...searchOf(ctx, actor, query) };
 
   const rows = await runCompiledOnce(ctx.db, `jobs ${sort} ${shelf} ${limit}`, values, (search) => {
     const position =

@@ -13,8 +13,8 @@ import { groupAccess } from './service.ts';
 import { postOf, postRow, toPost, type PostRow } from './view.ts';
 
 /** How many of everyone's posts can be skimmed for the price of looking one author up. */
-const SKIMMED_PER_AUTHOR = 20;
-const MAX_SKIMMED = 6_000;
+const SKIMMED_PER_AUTHOR = 10;
+const MAX_SKIMMED = 3_000;
 
 interface Row {
   post: PostRow;
@@ -35,7 +35,7 @@ function toPostPage(ctx: Context, reader: Actor, rows: Row[], limit: number): Pa
 /**
  * With many connections a page is found soonest by skimming everyone's newest posts, and with few by asking each
  * author and group for theirs. The statement skims for as long as asking would take, and asks only if that fell short.
- * A page has no more authors than posts, so only those who posted last are asked for more than one.
+ * Asking reads little: one post each from the authors who posted last would fill a page, so nothing older is wanted.
  */
 function feedStatement({ beforeTime, beforeId, ...actor }: FeedValues, size: number): RawBuilder<Row> {
   const { order, limit } = byTime({ limit: size }, 'p.created_at', 'p.id');
@@ -55,13 +55,20 @@ function feedStatement({ beforeTime, beforeId, ...actor }: FeedValues, size: num
       where (p.author_id in (select id from authors) or p.group_id in (select group_id from joined)) and ${canSeePost(actor, 'p')}
       order by ${order} limit ${limit}
     ),
-    latest_authors as (
-      select authors.id from authors, lateral (${newest(sql`p.author_id = authors.id`, sql.lit(1))}) p
-      order by ${order} limit ${limit}
+    posters as materialized (
+      select authors.id, p.created_at as last_at from authors,
+        lateral (select p.created_at from posts p where p.author_id = authors.id and ${after} order by ${order} limit 1) p
+      order by last_at desc
+    ),
+    horizon as materialized (
+      select case count(*) when ${limit} then min(created_at) else '-infinity' end as since from (
+        select p.created_at from posters, lateral (${newest(sql`p.author_id = posters.id`, sql.lit(1))}) p limit ${limit}
+      ) one_each
     ),
     asked as (
-      select p.* from latest_authors, lateral (${newest(sql`p.author_id = latest_authors.id`)}) p
-      union select p.* from joined, lateral (${newest(sql`p.group_id = joined.group_id`)}) p
+      select p.* from horizon, posters, lateral (${newest(sql`p.author_id = posters.id and p.created_at >= since`)}) p
+      where last_at >= since
+      union select p.* from horizon, joined, lateral (${newest(sql`p.group_id = joined.group_id and p.created_at >= since`)}) p
     )
     select ${postOf(actor, 'p.id')} as post from (
       select * from skimmed where (select count(*) from skimmed) = ${limit}

@@ -41,7 +41,7 @@ export async function likePost(ctx: Context, actor: Actor, postId: string): Prom
   const rows = await runCompiledOnce(
     ctx.db,
     'like',
-    { ...actor, postId, now: ctx.clock.now() },
+    { postId, now: ctx.clock.now(), ...actor },
     likeStatement,
   );
   const { like_count: likeCount, written } = found(rows[0], 'post');

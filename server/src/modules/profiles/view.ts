@@ -65,13 +65,12 @@ export async function getProfile(ctx: Context, actor: Actor, shownId: string): P
   const rows = await runCompiledOnce(
     ctx.db,
     'profile',
-    { ...actor, shownId, now: ctx.clock.now() },
+    { shownId, now: ctx.clock.now(), ...actor },
     profileStatement,
   );
   const row = found(rows[0], 'profile');
   const { works, likes, connections, posts, open_jobs: openJobs } = row;
   return {
-    ...toCard(ctx, row.card),
     bio: row.bio,
     disciplines: row.disciplines,
     links: row.links,
@@ -80,5 +79,6 @@ export async function getProfile(ctx: Context, actor: Actor, shownId: string): P
     createdAt: row.created_at.toISOString(),
     relationship: relationshipOf(actor, row),
     counts: { works, likes, connections, posts, openJobs },
+    ...toCard(ctx, row.card),
   };
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Predicate } from '../../access/profiles.ts';
 import { matchesSearch } from '../../platform/text-search.ts';
 
-export type CreatorFilter = Pick<PeopleQuery, 'discipline' | 'location' | 'available'>;
+type CreatorFilter = Pick<PeopleQuery, 'discipline' | 'location' | 'available'>;
 
 /** The `profiles` row named `alias` passes the filters. */
 export function creatorMatches({ discipline, location, available }: CreatorFilter, alias: string): Predicate {

@@ -1,4 +1,5 @@
 import { api } from '@creative-network/contract';
+import fc from 'fast-check';
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { ids, insertPosts } from '../../../test/discovery.ts';
@@ -7,7 +8,7 @@ import { useServer } from '../../../test/harness.ts';
 import { block, connect } from '../../../test/network.ts';
 import { publish } from '../../../test/posts.ts';
 import { DAY } from '../../platform/clock.ts';
-import { RECENT_ROWS } from './newest-matches.ts';
+import { SAMPLED_ROWS } from './newest-matches.ts';
 
 const server = useServer();
 let reader, painter, director;
@@ -98,14 +99,37 @@ describe('work', () => {
     expect(await kyoto()).toEqual(withFew);
   });
 
-  test('pages through matches that lie far apart', async () => {
-    const isMatch = (n) => n < 4 || n % (RECENT_ROWS + 1) === 0 || n > RECENT_ROWS + 5;
-    const drafts = Array.from({ length: RECENT_ROWS + 10 }, (_, n) => ({
-      age: DAY + n,
-      text: isMatch(n) ? 'Zither' : 'Sketch',
-    }));
-    const posts = await insertPosts(server, painter, drafts);
-    expect(await work({ q: 'zither' })).toEqual(posts.filter((_, n) => isMatch(n)));
+  test('pages through exactly the matches, however common each word is', async () => {
+    const works = Array.from({ length: SAMPLED_ROWS * 3 }, (_, n) => {
+      const has = { oboe: n % 5 > 0, harp: n % 11 === 0, zither: n < 4 || n % (SAMPLED_ROWS + 1) < 2 };
+      const words = Object.keys(has).filter((word) => has[word]);
+      const discipline = n % 3 ? 'film' : 'music';
+      return { words, discipline, age: DAY + n, text: `Sketch ${words.join(' ')}`, id: '' };
+    });
+    // Every seventh becomes a project, which counts as film like its creator.
+    const posted = await insertPosts(server, director, works);
+    works.forEach((each, n) => Object.assign(each, { id: posted[n] }, n % 7 === 0 && { discipline: 'film' }));
+    const projects = posted.filter((_, n) => n % 7 === 0);
+    await sql`with moved as (delete from posts where id = any(${projects}) returning *)
+      insert into portfolio_projects (id, profile_id, title, position, created_at, search)
+      select id, author_id, text, 0, created_at, search from moved`.execute(server.ctx.db);
+
+    const search = fc.record({
+      words: fc.subarray(['oboe', 'harp', 'zither'], { minLength: 1 }),
+      discipline: fc.constantFrom(undefined, 'film', 'music'),
+    });
+    await fc.assert(
+      fc.asyncProperty(search, async ({ words, discipline }) => {
+        const expected = works.filter(
+          (each) =>
+            words.every((word) => each.words.includes(word)) &&
+            (discipline ?? each.discipline) === each.discipline,
+        );
+        const limit = Math.min(50, Math.ceil(expected.length / 4) || 1);
+        expect(await work({ q: words.join(' '), discipline, limit })).toEqual(ids(expected));
+      }),
+      { seed: 7, numRuns: 20 },
+    );
   });
 });
 

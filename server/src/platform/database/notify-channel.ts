@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { connectionSettings } from './postgres.ts';
@@ -8,6 +8,8 @@ const CHANNEL = 'events';
 const PIECE_LENGTH = 7900;
 const LAST_PIECE = '.';
 const GAP = 'gap';
+/** A busy server sends its messages in batches this far apart, and a quiet one sends each at once. */
+const BATCH_EVERY_MS = 5;
 const RECONNECT_AFTER_MS = 500;
 const HEARTBEAT_EVERY_MS = 10_000;
 
@@ -35,6 +37,7 @@ export class NotifyChannel<Message> {
   #client: pg.Client | undefined;
   #outbox: Message[] = [];
   #sending = Promise.resolve();
+  #sentAt = -Infinity;
   #timer: NodeJS.Timeout | undefined;
   #closed = false;
 
@@ -57,13 +60,10 @@ export class NotifyChannel<Message> {
   send(message: Message): void {
     if (this.#outbox.push(message) > 1) return;
     this.#sending = this.#sending.then(async () => {
-      await nextTurn();
+      await (performance.now() - this.#sentAt < BATCH_EVERY_MS ? sleep(BATCH_EVERY_MS) : nextTurn());
+      this.#sentAt = performance.now();
       await this.#notify(toPieces(this.#outbox.splice(0)));
     });
-  }
-
-  flush(): Promise<void> {
-    return this.#sending;
   }
 
   async close(): Promise<void> {

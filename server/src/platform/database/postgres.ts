@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error.ts';
+import { SESSION_SETTINGS } from './settings.ts';
 import { kyselyClient, PreparedStatements } from './statements.ts';
 import { valueParsers } from './values.ts';
 
@@ -21,8 +22,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
   return {
     connectionString: url,
     application_name: 'creative-network',
-    // Compiling a query costs more than any of ours takes to run.
-    options: '-c jit=off -c timezone=UTC',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
