@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { insertPosts } from '../server/test/discovery.ts';
 import { commentOn, like, publish } from '../server/test/posts.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { enter, tabTo } from './support/keyboard.ts';
 import { onboard, register } from './support/sign-in.ts';
 
 // Discovery shows everyone's posts, including those of earlier journeys.
@@ -94,6 +95,37 @@ test("the art director's story: from Discovery to a hireable stranger in three t
   await expect(shown(page, 'Open to freelance')).toBeVisible();
   await expect(button(page, /^Invite to apply/)).toBeVisible();
   await expect(button(page, /^Connect/).first()).toBeVisible();
+});
+
+test('by keyboard alone: like, save and comment on a tile, study a project, and ask to connect', async ({
+  server,
+  person,
+}) => {
+  const artist = await server.person({ displayName: 'Ines Duarte' });
+  const mediaIds = [(await artist.upload()).id];
+  await artist.call(api.addPortfolioProject, { body: { title: 'Tides', mediaIds } });
+  const post = await publish(artist, { text: 'Study 1.' });
+  const reader = await person({}, '/discovery');
+  const { page } = reader;
+
+  await enter(
+    button(page, 'Like, 0 likes'),
+    study(page, 1),
+    button(page, /^Save$/),
+    button(page, /^Comment/),
+  );
+  await page.keyboard.type('Are you free in May?\n');
+  await expect(page.getByRole('heading', { name: '1 comment' })).toBeVisible();
+  await enter(button(page, /^Ines Duarte/), button(page, 'Tides'), button(page, 'Piece 1 of 1'));
+  await tabTo(button(page, 'Close viewer'));
+  await page.keyboard.press('Escape');
+  await enter(button(page, 'Back'), button(page, /^Connect with/));
+
+  await expect(button(page, 'Pending')).toBeVisible();
+  expect(await reader.call(api.getPost, { params: { id: post.id } })).toMatchObject({
+    liked: true,
+    saved: true,
+  });
 });
 
 test("the newcomer's story: seen and liked on the first day, with no connections", async ({
@@ -279,4 +311,8 @@ test('search finds work and people, narrows them, and follows a tag', async ({ s
   await page.getByRole('link', { name: '#blue', exact: true }).click();
   await expect(page.getByRole('searchbox')).toHaveValue('#blue');
   await expect(tiles(page)).toHaveText([/Cyanotypes in the sun/]);
+
+  await page.getByRole('searchbox').fill('printer');
+  await expect(shown(page, 'No work found for “printer”')).toBeVisible();
+  await expect(button(page, /Ben Oslo.*printer/)).toBeVisible();
 });

@@ -230,16 +230,22 @@ test('a draft survives a restart, waits while offline, and is published once tho
 
   await page.context().setOffline(true);
   await expect(button(page, 'Publish')).toBeDisabled();
+  await attach(page, 'Files', 'resume.pdf');
+  await expect(button(page, 'Retry resume.pdf')).toBeVisible();
   await page.context().setOffline(false);
+  await expect(shown(page, /^Uploaded/)).toHaveCount(2);
   await page.route('**/posts', async (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await button(page, 'Publish').click();
   await expect(page.getByRole('alert')).toContainText("Can't reach the server");
   await text.fill('Contact sheet, second thoughts');
-  await expect(button(page, 'Retry publishing')).toBeEnabled();
-  await button(page, 'Retry').click();
+  // The toast's Retry would send the old words.
+  await expect(button(page, 'Retry')).toBeHidden();
+  await button(page, 'Retry publishing').click();
 
   await expect(page.getByRole('article')).toContainText('second thoughts');
-  expect(await mira.all(api.getFeed)).toMatchObject([{ groupId: group.id, media: [{ kind: 'image' }] }]);
+  expect(await mira.all(api.getFeed)).toMatchObject([
+    { groupId: group.id, media: [{ kind: 'image' }, { kind: 'document' }] },
+  ]);
 });
 
 test('a double tap likes on the card and in the viewer, and a refused like is taken back', async ({

@@ -3,16 +3,17 @@ import { useMutation } from '@tanstack/react-query';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { send, type AnyArgs, type Args } from './apiClient';
 import { ApiError } from './apiError';
+import { showErrorFor } from './formRetry';
 import { refreshTopics } from './queryCache';
 import { activeProfileId } from './sessionState';
 import { showError, showToast } from './toast';
 
-type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
+type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError' | 'subscribe'>;
 
 export interface MutationOptions<E extends Endpoint, Values extends FieldValues> {
   /** Topics to refresh besides the endpoint's own. */
   refresh?: Topic[];
-  /** The server's messages for this form's fields show at those fields. */
+  /** The server's messages for this form's fields show at those fields, and Retry lapses once it is edited. */
   form?: Form<Values>;
   successMessage?: string;
   /** Also runs after a Retry from the toast, so put what follows a save here. */
@@ -76,9 +77,10 @@ export function useApiMutation<E extends Endpoint, Values extends FieldValues = 
   });
 
   function attempt(tried: Attempt<E>): void {
+    const showFailure = form ? showErrorFor(form) : showError;
     mutation.mutateAsync(tried).catch((error: unknown) => {
       if (error instanceof ApiError && isExplained(error, tried.args)) return;
-      showError(error, () => attempt(tried));
+      showFailure(error, () => attempt(tried));
     });
   }
 

@@ -1,6 +1,6 @@
 import { api, type Media, type MediaKind } from '@creative-network/contract';
 import { createStore, type StoreApi } from 'zustand';
-import { ApiError, call, messageOf, newClientId } from '@/shared/services';
+import { ApiError, call, messageOf, newClientId, onOnlineChange } from '@/shared/services';
 import type { LocalFile } from '../device/localFile';
 import { wrongKind, type ChosenFile } from './choose';
 import { FileGone, UnfitFile, uploadFile } from './transfer';
@@ -139,15 +139,18 @@ export function createUploadQueue(kinds: readonly MediaKind[], initial: SavedUpl
           : item,
       ),
     );
+  const retryAll = (): void => retryWhere(() => true);
 
   return {
     store,
     run() {
       const unsubscribe = store.subscribe(reconcile);
+      const stopWatching = onOnlineChange((isOnline) => isOnline && retryAll());
       reconcile();
       refreshAll();
       return () => {
         unsubscribe();
+        stopWatching();
         stopUnless(() => false);
       };
     },
@@ -162,7 +165,7 @@ export function createUploadQueue(kinds: readonly MediaKind[], initial: SavedUpl
       );
     },
     retry: (key) => retryWhere((item) => item.key === key),
-    retryAll: () => retryWhere(() => true),
+    retryAll,
     remove: (key) => change((items) => items.filter((item) => item.key !== key)),
     moveUp: (key) =>
       change((items) => {

@@ -1,14 +1,12 @@
 import { api, LIMITS, postText, type Post } from '@creative-network/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { savedUploads, useFormUploads, type SavedUpload, type Uploads } from '@/features/media';
 import { openScreen } from '@/shared/routes';
 import {
-  type ApiError,
   type FormDraft,
-  showError,
   showToast,
   useActiveProfile,
   useApiMutation,
@@ -70,7 +68,6 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   const draft = useFormDraft(draftNameOf(task), form);
   const uploads = useFormUploads(form, 'files', { max: LIMITS.postAttachments });
 
-  const sendLatest = useRef<() => void>(undefined);
   const [hasFailed, setHasFailed] = useState(false);
   const [text, groupId, discipline] = useWatch({ control, name: ['text', 'groupId', 'discipline'] });
   const content = {
@@ -87,12 +84,9 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   const outcome = {
     form,
     refresh: ['profiles' as const],
-    onError: (error: ApiError) => {
+    onError: () => {
       setHasFailed(true);
-      if (error.fields.text ?? error.fields.groupId) return false;
-      // The toast's own Retry would send the old text, and then clear a draft that has since been edited.
-      showError(error, () => sendLatest.current?.());
-      return true;
+      return false;
     },
   };
   const update = useApiMutation(api.updatePost, {
@@ -119,8 +113,6 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
   });
 
   function send(): void {
-    // The toast's Retry gets here even while the button is disabled.
-    if (!uploads.ready) return showError('Wait until every file is uploaded');
     form.clearErrors();
     if (editing)
       return update.mutate({
@@ -137,10 +129,6 @@ export function useComposer(task: ComposerTask, onDone: () => void): Composer {
       },
     });
   }
-
-  useEffect(() => {
-    sendLatest.current = send;
-  });
 
   const isShare = Boolean(sharing ?? editing?.sharedPostId);
   const hasContent = isShare || text.trim() !== '' || uploads.items.length > 0;

@@ -7,13 +7,13 @@ import { choicesOf, EmptyState, PagedList, Screen, SearchPill, Tabs } from '@/sh
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { isolate } from '@/shared/services';
 import { space } from '@/styles';
+import { PeopleInstead } from '../../components/PeopleInstead';
 import { PersonResult } from '../../components/PersonResult';
 import { ProjectTile } from '../../components/ProjectTile';
 import { SearchFilters, type Filters } from '../../components/SearchFilters';
 import { useSearch, type SearchTab } from './useSearch';
 
 const TABS = choicesOf<SearchTab>({ work: 'Work', people: 'People' });
-const OTHER_TAB = { work: 'people', people: 'work' } as const;
 const LOOKS_IN: Record<SearchTab, string> = {
   work: 'Work is found by its words, #tags and alt text.',
   people: 'People are found by name, handle, headline and skills.',
@@ -45,7 +45,8 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
     if (Object.values(filters).some(Boolean))
       return { label: 'Clear filters', onPress: () => setFilters({}) };
     if (!typed) return { label: 'Post your work', onPress: () => openScreen('Composer') };
-    return { label: `Search ${OTHER_TAB[tab]} instead`, onPress: () => showTab(OTHER_TAB[tab]) };
+    if (tab === 'people') return { label: 'Search work instead', onPress: () => showTab('work') };
+    return { label: 'Open Discovery', onPress: () => openScreen('Discovery') };
   }
 
   const header = (
@@ -78,7 +79,13 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
           ref={workList}
           query={work}
           header={header}
-          empty={empty}
+          empty={
+            typed && people.items.length > 0 ? (
+              <PeopleInstead notice={`${title}.`} people={people.items} onSeeAll={() => showTab('people')} />
+            ) : (
+              empty
+            )
+          }
           renderTile={(found, width) =>
             found.type === 'post' ? (
               <PostTile post={found} width={width} />

@@ -20,16 +20,16 @@ export function useSearch(typed: string, tab: SearchTab, filters: Filters): Sear
   const [openedWith] = useState(typed);
   const workWords = typed === openedWith && isOneTag(typed) ? { tag: typed } : { q: typed };
 
-  return {
-    work: usePagedQuery(
-      api.searchWork,
-      { query: { ...workWords, ...filters } },
-      { enabled: tab === 'work', keepPrevious: true },
-    ),
-    people: usePagedQuery(
-      api.searchPeople,
-      { query: { q: typed, ...filters } },
-      { enabled: tab === 'people', keepPrevious: true },
-    ),
-  };
+  const work = usePagedQuery(
+    api.searchWork,
+    { query: { ...workWords, ...filters } },
+    { enabled: tab === 'work', keepPrevious: true },
+  );
+  const foundNoWork = typed !== '' && !work.isPending && work.items.length === 0;
+  const people = usePagedQuery(
+    api.searchPeople,
+    { query: { q: typed, ...filters } },
+    { enabled: tab === 'people' || foundNoWork, keepPrevious: true },
+  );
+  return { work, people };
 }

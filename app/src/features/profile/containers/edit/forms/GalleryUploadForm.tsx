@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AttachmentsField, useFormUploads, type SavedUpload } from '@/features/media';
 import { DraftNotice, FormScreen, SubmitButton } from '@/shared/components';
-import { ApiError, call, refreshTopics, showError } from '@/shared/services';
+import { ApiError, call, refreshTopics, showErrorFor } from '@/shared/services';
 import { showSaved } from '../../../services/sectionEdits';
 import { useKeptForm } from './useKeptForm';
 
@@ -35,9 +35,10 @@ export function GalleryUploadForm({ present }: { present: number }): ReactElemen
   }
 
   function save(): void {
+    const showFailure = showErrorFor(form);
     setIsSaving(true);
     addAll()
-      .catch((error: unknown) => showError(error, save))
+      .catch((error: unknown) => showFailure(error, save))
       .finally(() => setIsSaving(false));
   }
 
