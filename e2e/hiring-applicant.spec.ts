@@ -1,8 +1,9 @@
 import { api } from '@creative-network/contract';
 import type { Page } from '@playwright/test';
-import { letUndoTimePass } from '../server/test/applications.ts';
+import { apply, letUndoTimePass, tell, withdraw } from '../server/test/applications.ts';
 import { postJob } from '../server/test/jobs.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { loseNextReply } from './support/lost-reply.ts';
 import { attach, button } from './support/screen.ts';
 
 async function attachResume(page: Page) {
@@ -18,15 +19,7 @@ test('acceptance check 10: the button reads "Applied", and no second application
   const job = await postJob(poster);
   const { page } = await person({}, `/jobs/${job.id}`);
 
-  // The server saves the first try, but its reply is lost.
-  await page.route(
-    '**/jobs/*/applications',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await loseNextReply(page, `/jobs/${job.id}/applications`);
   await button(page, 'Apply').click();
   await button(page, 'Submit application').click();
   await button(page, 'Retry').click();
@@ -78,8 +71,7 @@ test('a solo musician hires a cover artist by invitation', async ({ server, pers
     await expectAccessible(page);
     await page.getByRole('checkbox', { name: 'Yes' }).click();
     await button(page, 'Submit application').click();
-    await button(page, 'Applied').click();
-    await button(page, 'View').click();
+    await button(page, /^Your application/).click();
     await expect(shown(page, /If the poster writes to you/)).toBeVisible();
   });
 
@@ -177,4 +169,36 @@ test('someone withdraws and starts to apply again, but the job closes meanwhile'
   await expect(page.getByRole('alert')).toContainText('This job is closed');
   await page.goto(`/app/jobs/${job.id}`);
   await expect(button(page, 'This job is closed')).toBeDisabled();
+});
+
+test('each hiring notification opens its subject', async ({ server, open }) => {
+  const studio = await (await server.person()).studio({ displayName: 'Kiln Works' });
+  const job = await postJob(studio, { title: 'Glazer' });
+  const params = { id: job.id };
+  const mira = await server.person({ displayName: 'Mira Okafor' });
+  const [hers, theirs] = [await open(mira, '/notifications'), await open(studio, '/notifications')];
+  async function follow(page: Page, sentence: string, path: string, words: string | RegExp) {
+    await button(page, new RegExp(`${sentence} Glazer`)).click();
+    await expect(page).toHaveURL(`/app${path}`);
+    await expect(shown(page, words).first()).toBeVisible();
+    await button(page, 'Back').click();
+  }
+
+  await studio.call(api.inviteToApply, { params, body: { profileId: mira.id } });
+  await follow(hers, 'Kiln Works invited you to apply for', `/jobs/${job.id}`, 'About the job');
+  const application = await apply(mira, job, { coverNote: 'I fire stoneware.' });
+  const [applicants, itself] = [`/jobs/${job.id}/applicants`, `/applications/${application.id}`];
+  await follow(theirs, 'Mira Okafor applied to', applicants, 'I fire stoneware.');
+
+  await studio.call(api.viewApplication, { params: { id: application.id } });
+  await follow(hers, 'viewed your application for', itself, /^Viewed$/);
+  await studio.call(api.editJob, { params, body: { budgetMin: 700 } });
+  await follow(hers, 'changed the pay of', `/jobs/${job.id}`, 'From USD 700');
+  await tell(studio, application, 'shortlisted', 'Are you free on Friday?');
+  await follow(hers, 'shortlisted you for', itself, 'Are you free on Friday?');
+  await mira.call(api.writeOnTimeline, { params: { id: application.id }, body: { text: 'After two.' } });
+  await follow(theirs, 'sent a message about', itself, 'After two.');
+
+  await withdraw(mira, application);
+  await follow(theirs, 'Mira Okafor withdrew from', applicants, /^Withdrawn$/);
 });

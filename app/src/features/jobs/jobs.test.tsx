@@ -46,13 +46,23 @@ test('a duplicate is refused at its field, corrected, published and closed', asy
   await press('Publish');
   expect(await screen.findAllByText('The maximum cannot be below the minimum')).not.toHaveLength(0);
   fireEvent.changeText(screen.getByLabelText('Maximum'), '40');
+  await press('Skills');
+  fireEvent.changeText(screen.getByLabelText('Skills'), 'Gold leaf,');
+  // On a phone, a tap on Publish does not leave the field.
+  for (const typed of ['gold leaf', 'Letter', 'Lettering '])
+    fireEvent.changeText(screen.getByLabelText('Skills'), typed);
   await press('Publish');
 
   await press('Close');
   await choose('Close job');
   expect(await screen.findByText('Reopen')).toBeOnTheScreen();
-  expect((await poster.call(api.listPostedJobs, { query: { status: 'closed' } })).items).toMatchObject([
-    { title: 'Gilder', budgetMin: 25.5, budgetMax: 40 },
+  const { items } = await poster.call(api.listPostedJobs, { query: { status: 'closed' } });
+  expect(items).toMatchObject([
+    { title: 'Gilder', description: JOB.description, budgetMin: 25.5, budgetMax: 40 },
+  ]);
+  expect((await poster.call(api.getJob, { params: { id: items[0].id } })).skills).toEqual([
+    'Gold leaf',
+    'Lettering',
   ]);
 });
 

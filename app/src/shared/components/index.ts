@@ -14,6 +14,7 @@ export * from './fields/ChipsField';
 export * from './fields/DateField';
 export * from './fields/DraftNotice';
 export * from './fields/Field';
+export * from './fields/FieldPair';
 export * from './fields/formFields';
 export * from './fields/FormRate';
 export * from './fields/SearchPill';

@@ -1,4 +1,11 @@
-import { CURRENCIES, DEFAULT_CURRENCY, isCurrency, type AmountFormat } from '@creative-network/contract';
+import {
+  BUDGET_PERIODS,
+  type BudgetPeriod,
+  CURRENCIES,
+  DEFAULT_CURRENCY,
+  isCurrency,
+  type AmountFormat,
+} from '@creative-network/contract';
 import { getLocales } from 'expo-localization';
 
 /** How this device types amounts, for `parseAmount` and `amountToTyped`. */
@@ -16,3 +23,14 @@ export function deviceCurrency(): string {
   const code = getLocales()[0].currencyCode;
   return code && isCurrency(code) ? code : DEFAULT_CURRENCY;
 }
+
+const PERIOD_NAMES: Record<BudgetPeriod, string> = {
+  fixed: 'Fixed fee',
+  hourly: 'Per hour',
+  daily: 'Per day',
+  weekly: 'Per week',
+  monthly: 'Per month',
+  yearly: 'Per year',
+};
+
+export const PERIOD_CHOICES = BUDGET_PERIODS.map((value) => ({ value, label: PERIOD_NAMES[value] }));

@@ -39,5 +39,5 @@ export function DecisionButtons({ name, status, sending, onDecide }: DecisionBut
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
 });

@@ -63,8 +63,9 @@ export function NextStepCard(props: NextStepCardProps): ReactElement | null {
 const useStyles = makeStyles(({ colors }) => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.sm,
+    columnGap: space.sm,
     marginHorizontal: space.sm,
     marginBottom: space.sm,
     paddingVertical: space.sm,
@@ -72,5 +73,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.brandSoft,
   },
-  words: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexBasis: 120, gap: 2 },
 }));

@@ -27,7 +27,7 @@ export function SelectionBar({
         <Text
           weight="bold"
           aria-live="polite"
-          style={styles.fill}
+          style={styles.count}
         >{`${count.toLocaleString('en-US')} selected`}</Text>
         <Button small variant="text" label={selectAllLabel} loading={isSelectingAll} onPress={onSelectAll} />
         <Button small variant="text" label="Clear" onPress={onClear} />
@@ -37,4 +37,8 @@ export function SelectionBar({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, row: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  count: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+});

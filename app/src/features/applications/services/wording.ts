@@ -63,6 +63,10 @@ export function formatAnswer({ value }: Answer): string {
   return value ? 'Yes' : 'No';
 }
 
+export function applicantCount({ counts }: RoleProgress): number {
+  return Object.values(counts).reduce((sum, count) => sum + count, 0);
+}
+
 export function undecidedCount({ counts }: RoleProgress): number {
   return counts.submitted + counts.shortlisted;
 }

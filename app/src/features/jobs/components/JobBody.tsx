@@ -13,6 +13,9 @@ import {
   type Setting,
 } from '../services/wording';
 
+/** A longer title is set smaller, so that the pay still shows under it. */
+const LONG_TITLE = 40;
+
 /** What an applicant reads, which a form's preview can supply as well as the server. */
 export type JobContent = Omit<
   Job,
@@ -81,7 +84,12 @@ export function JobBody({ job, byline }: { job: JobContent; byline?: ReactNode }
   return (
     <>
       <View style={styles.title}>
-        <Text role="heading" aria-level={2} variant="title" selectable>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={job.title.length > LONG_TITLE ? 'name' : 'title'}
+          selectable
+        >
           {job.title}
         </Text>
         <Text color="secondary">

@@ -2,12 +2,10 @@ import { formatPay, payKind } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FormSelect, FormText, Text } from '@/shared/components';
-import { CURRENCY_CHOICES } from '@/shared/services';
+import { FieldPair, FormSelect, FormText, Text } from '@/shared/components';
+import { CURRENCY_CHOICES, PERIOD_CHOICES } from '@/shared/services';
 import { space } from '@/styles';
 import { readPay, type TypedPay } from '../services/typedPay';
-import { PERIOD_CHOICES } from '../services/wording';
-import { FieldPair } from './FieldPair';
 
 const ANY = { value: '', label: 'Any' };
 

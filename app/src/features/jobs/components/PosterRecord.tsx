@@ -1,12 +1,15 @@
 import type { PosterRecord as Record } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Section, Text } from '@/shared/components';
 import { formatMonth } from '@/shared/services';
 import { makeStyles, radius, space } from '@/styles';
 
+const NARROWEST_FACT = 70;
+
 export function PosterRecord({ record }: { record: Record }): ReactElement {
   const styles = useStyles();
+  const flexBasis = NARROWEST_FACT * useWindowDimensions().fontScale;
   const { memberSince, hires, answeredShare } = record;
   const facts = [
     ['Member since', formatMonth(memberSince)],
@@ -21,7 +24,7 @@ export function PosterRecord({ record }: { record: Record }): ReactElement {
     <Section title="Hiring record">
       <View style={styles.record}>
         {facts.map(([label, value]) => (
-          <View key={label} accessible style={styles.fact}>
+          <View key={label} accessible style={[styles.fact, { flexBasis }]}>
             <Text weight="bold" color="brand" align="center">
               {value}
             </Text>
@@ -38,9 +41,11 @@ export function PosterRecord({ record }: { record: Record }): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   record: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.sm,
     padding: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.card,
   },
-  fact: { flex: 1, gap: 2 },
+  fact: { flexGrow: 1, gap: 2 },
 }));

@@ -16,7 +16,9 @@ interface ProjectBodyProps {
 export function ProjectBody({ project, coverUrl, subtitle, byline }: ProjectBodyProps): ReactElement {
   return (
     <>
-      <PageCover url={coverUrl} title={project.title} subtitle={subtitle} />
+      <View style={styles.edgeToEdge}>
+        <PageCover url={coverUrl} title={project.title} subtitle={subtitle} />
+      </View>
       <View style={styles.facts}>
         {byline}
         <SettingFacts setting={project} />
@@ -28,4 +30,4 @@ export function ProjectBody({ project, coverUrl, subtitle, byline }: ProjectBody
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: space.sm } });
+const styles = StyleSheet.create({ edgeToEdge: { marginHorizontal: -space.lg }, facts: { gap: space.sm } });

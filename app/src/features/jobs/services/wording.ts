@@ -1,7 +1,6 @@
 import {
   ART_TYPE_LABELS,
   JOB_TYPE_LABELS,
-  type BudgetPeriod,
   type ProjectInput,
   type JobCount,
   type TestTerms,
@@ -13,15 +12,6 @@ const DAY = 86_400_000;
 /** From this many days before the end, a card counts down. */
 const CLOSING_SOON_DAYS = 3;
 
-const PERIOD_NAMES: Record<BudgetPeriod, string> = {
-  fixed: 'Fixed fee',
-  hourly: 'Per hour',
-  daily: 'Per day',
-  weekly: 'Per week',
-  monthly: 'Per month',
-  yearly: 'Per year',
-};
-
 export const TEST_TERM_LABELS: Record<TestTerms, string> = {
   none: 'No test work',
   paid: 'A paid test',
@@ -30,7 +20,6 @@ export const TEST_TERM_LABELS: Record<TestTerms, string> = {
 
 export const ART_TYPE_CHOICES = choicesOf(ART_TYPE_LABELS);
 export const JOB_TYPE_CHOICES = choicesOf(JOB_TYPE_LABELS);
-export const PERIOD_CHOICES = choicesOf(PERIOD_NAMES);
 
 /** Where and when the work happens. */
 export type Setting = Pick<ProjectInput, 'location' | 'remote' | 'startsOn' | 'endsOn'>;

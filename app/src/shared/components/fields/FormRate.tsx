@@ -1,4 +1,4 @@
-import { BUDGET_PERIOD_LABELS, formatRate, parseAmount, type BudgetPeriod } from '@creative-network/contract';
+import { formatRate, parseAmount, type BudgetPeriod } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import {
   useWatch,
@@ -7,10 +7,8 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/styles';
-import { amountFormat, CURRENCY_CHOICES } from '../../services';
-import { choicesOf } from '../basics/choice';
+import { amountFormat, CURRENCY_CHOICES, PERIOD_CHOICES } from '../../services';
+import { FieldPair } from './FieldPair';
 import { FormSelect, FormText } from './formFields';
 
 export interface TypedRate {
@@ -50,18 +48,11 @@ export function FormRate<Values extends FieldValues, Output>({
         hint={asked ? `You ask ${asked}` : hint}
       />
       {typed !== '' && (
-        <View style={styles.row}>
-          <FormSelect {...part('currency')} label="Currency" choices={CURRENCY_CHOICES} style={styles.half} />
-          <FormSelect
-            {...part('period')}
-            label="Period"
-            choices={choicesOf(BUDGET_PERIOD_LABELS)}
-            style={styles.half}
-          />
-        </View>
+        <FieldPair>
+          <FormSelect {...part('currency')} label="Currency" choices={CURRENCY_CHOICES} />
+          <FormSelect {...part('period')} label="Period" choices={PERIOD_CHOICES} />
+        </FieldPair>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.sm }, half: { flex: 1 } });

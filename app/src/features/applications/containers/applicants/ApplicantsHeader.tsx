@@ -11,6 +11,7 @@ import { isolate, joinFacts, plural } from '@/shared/services';
 import { space } from '@/styles';
 import { AnswerFilterSheet } from '../../components/AnswerFilterSheet';
 import { progressOf, RoleRail } from '../../components/RoleRail';
+import { applicantCount } from '../../services/wording';
 import type { ApplicantView } from './useApplicants';
 
 interface ApplicantsHeaderProps {
@@ -21,14 +22,13 @@ interface ApplicantsHeaderProps {
   onChooseRole: (jobId: string) => void;
 }
 
-function statusTabs({ counts }: RoleProgress): Choice<ApplicantView['status']>[] {
+function statusTabs(role: RoleProgress): Choice<ApplicantView['status']>[] {
   const labels = { ...APPLICATION_STATUS_LABELS, submitted: 'To review' };
-  const total = APPLICATION_STATUSES.reduce((sum, status) => sum + counts[status], 0);
   return [
-    { value: 'all', label: `All ${total}` },
+    { value: 'all', label: `All ${applicantCount(role)}` },
     ...APPLICATION_STATUSES.map((status) => ({
       value: status,
-      label: `${labels[status]} ${counts[status]}`,
+      label: `${labels[status]} ${role.counts[status]}`,
     })),
   ];
 }
@@ -43,6 +43,7 @@ export function ApplicantsHeader({
   const [isFiltering, setIsFiltering] = useState(false);
   const { projectTitle, roles, questions } = overview;
   const answered = questions.filter(({ questionId }) => view.answers[questionId] !== undefined);
+  const hasApplicants = applicantCount(role) > 0;
   const filterCount = answered.length + (view.unseen ? 1 : 0);
 
   return (
@@ -64,20 +65,22 @@ export function ApplicantsHeader({
           </Text>
         </View>
       )}
-      <View style={styles.search}>
-        <SearchPill
-          label="Search applicants"
-          value={view.q}
-          onSearch={(q) => onChangeView({ q })}
-          style={styles.fill}
-        />
-        <IconButton
-          icon="options-outline"
-          label="Filter applicants"
-          badge={filterCount}
-          onPress={() => setIsFiltering(true)}
-        />
-      </View>
+      {hasApplicants && (
+        <View style={styles.search}>
+          <SearchPill
+            label="Search applicants"
+            value={view.q}
+            onSearch={(q) => onChangeView({ q })}
+            style={styles.fill}
+          />
+          <IconButton
+            icon="options-outline"
+            label="Filter applicants"
+            badge={filterCount}
+            onPress={() => setIsFiltering(true)}
+          />
+        </View>
+      )}
       {filterCount > 0 && (
         <ChipRow scroll style={styles.chips}>
           {view.unseen && <Chip label="Not yet opened" onRemove={() => onChangeView({ unseen: false })} />}
@@ -90,7 +93,9 @@ export function ApplicantsHeader({
           ))}
         </ChipRow>
       )}
-      <Tabs tabs={statusTabs(role)} value={view.status} onChange={(status) => onChangeView({ status })} />
+      {hasApplicants && (
+        <Tabs tabs={statusTabs(role)} value={view.status} onChange={(status) => onChangeView({ status })} />
+      )}
       <AnswerFilterSheet
         visible={isFiltering}
         questions={questions}

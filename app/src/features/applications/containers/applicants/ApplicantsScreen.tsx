@@ -1,5 +1,6 @@
 import type { Application } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState, IconButton, PagedList, QueryView, Screen, showMenu } from '@/shared/components';
 import { linkTo, openScreen, type ScreenProps } from '@/shared/routes';
 import { shareLink } from '@/shared/services';
@@ -8,11 +9,14 @@ import { NextStepCard } from '../../components/NextStepCard';
 import { SelectionBar } from '../../components/SelectionBar';
 import { openFromList } from '../../services/reviewQueue';
 import { useDecisions } from '../../services/useDecisions';
-import { chooseMany, chooseOne, isFinished } from '../../services/wording';
+import { applicantCount, chooseMany, chooseOne, isFinished } from '../../services/wording';
 import { DecisionSheet } from '../decide/DecisionSheet';
 import { FinishHiringSheet } from '../decide/FinishHiringSheet';
 import { ApplicantsHeader } from './ApplicantsHeader';
 import { EVERYONE, useApplicants } from './useApplicants';
+
+/** From this scale on, the next step scrolls with the list, because it would leave the list no room. */
+const LARGE_TEXT = 1.4;
 
 export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'>): ReactElement {
   const { jobId } = route.params;
@@ -20,6 +24,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
   const { overview, list, view, filter, changeView, selection } = applicants;
   const decisions = useDecisions({ onDecided: applicants.deselect });
   const [isFinishing, setIsFinishing] = useState(false);
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_TEXT;
   const role = overview.data?.roles.find(({ id }) => id === jobId);
 
   function chooseRole(id: string): void {
@@ -66,22 +71,32 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
     );
   }
 
-  const empty = Object.values(role?.counts ?? {}).some((count) => count > 0) ? (
-    <EmptyState
-      icon="funnel-outline"
-      title="Nobody here"
-      message="No applicant matches this status, search or filter."
-      action={{ label: 'Show everyone', onPress: () => changeView(EVERYONE) }}
-    />
-  ) : (
-    <EmptyState
-      icon="people-outline"
-      title="No applicants yet"
-      message="Share the job, or open a creator's profile and invite them to apply."
-      action={{
-        label: 'Share the job',
-        onPress: () => shareLink(linkTo('JobDetail', { jobId }), role?.title ?? ''),
-      }}
+  const empty =
+    role && applicantCount(role) > 0 ? (
+      <EmptyState
+        icon="funnel-outline"
+        title="Nobody here"
+        message="No applicant matches this status, search or filter."
+        action={{ label: 'Show everyone', onPress: () => changeView(EVERYONE) }}
+      />
+    ) : (
+      <EmptyState
+        icon="people-outline"
+        title="No applicants yet"
+        message="Share the job, or open a creator's profile and invite them to apply."
+        action={{
+          label: 'Share the job',
+          onPress: () => shareLink(linkTo('JobDetail', { jobId }), role?.title ?? ''),
+        }}
+      />
+    );
+
+  const nextStep = role && (
+    <NextStepCard
+      role={role}
+      roles={overview.data?.roles ?? []}
+      onFinish={() => setIsFinishing(true)}
+      onChooseRole={chooseRole}
     />
   );
 
@@ -106,22 +121,20 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
         {(loaded) =>
           role && (
             <>
-              <NextStepCard
-                role={role}
-                roles={loaded.roles}
-                onFinish={() => setIsFinishing(true)}
-                onChooseRole={chooseRole}
-              />
+              {!hasLargeText && nextStep}
               <PagedList
                 query={list}
                 header={
-                  <ApplicantsHeader
-                    overview={loaded}
-                    role={role}
-                    view={view}
-                    onChangeView={changeView}
-                    onChooseRole={chooseRole}
-                  />
+                  <>
+                    {hasLargeText && nextStep}
+                    <ApplicantsHeader
+                      overview={loaded}
+                      role={role}
+                      view={view}
+                      onChangeView={changeView}
+                      onChooseRole={chooseRole}
+                    />
+                  </>
                 }
                 renderItem={renderApplicant}
                 empty={empty}

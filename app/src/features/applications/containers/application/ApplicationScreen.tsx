@@ -1,8 +1,10 @@
 import { api, DECISIONS, type Application } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { EmptyState, IconButton, QueryView, Screen, showMenu } from '@/shared/components';
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { useApiQuery } from '@/shared/services';
+import { space } from '@/styles';
 import { DecisionButtons } from '../../components/DecisionButtons';
 import { useReviewQueue } from '../../services/reviewQueue';
 import { useDecisions } from '../../services/useDecisions';
@@ -52,6 +54,7 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
           icon="chatbox-ellipses-outline"
           label="Decide with a message"
           onPress={() => showMenu(applicant.displayName, withMessage)}
+          style={styles.tucked}
         />
       </>
     );
@@ -107,3 +110,6 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
     </Screen>
   );
 }
+
+// The icon's own padding serves as the gap, which lets all three decisions fit a narrow phone.
+const styles = StyleSheet.create({ tucked: { marginHorizontal: -space.sm } });

@@ -1,7 +1,7 @@
 import { api, HIRING_LIMITS, type Job } from '@creative-network/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { useUploads, type Uploads } from '@/features/media';
+import { useFormUploads, type Uploads } from '@/features/media';
 import {
   refreshTopics,
   showError,
@@ -28,24 +28,10 @@ export function useApply(job: Job, onDone: () => void): Applying {
     resolver: (values) => check(job, values),
   });
   const draft = useFormDraft(`apply/${job.id}`, form);
-  const samples = useUploads({
-    max: HIRING_LIMITS.samples,
-    onChange: (saved) => form.setValue('samples', saved),
-  });
-  const document = useUploads({
-    max: 1,
-    kinds: ['document'],
-    onChange: (saved) => form.setValue('document', saved),
-  });
+  const samples = useFormUploads(form, 'samples', { max: HIRING_LIMITS.samples });
+  const document = useFormUploads(form, 'document', { max: 1, kinds: ['document'] });
 
-  const restoreFiles = useEffectEvent(() => {
-    const values = form.getValues();
-    samples.reset(values.samples);
-    document.reset(values.document);
-  });
   const profileId = useActiveProfile().id;
-  useEffect(() => restoreFiles(), [profileId]);
-
   const earlier = job.myApplication?.applicantId === profileId ? job.myApplication : null;
   const withdrawn = useApiQuery(
     api.getApplication,
@@ -53,13 +39,9 @@ export function useApply(job: Job, onDone: () => void): Applying {
   ).data;
   const startFromWithdrawn = useEffectEvent(() => {
     const isUntouched = JSON.stringify(form.getValues()) === JSON.stringify(blankApplication(job));
-    if (!withdrawn || !isUntouched) return false;
-    form.reset(fromWithdrawn(job, withdrawn), { keepDefaultValues: true });
-    return true;
+    if (withdrawn && isUntouched) form.reset(fromWithdrawn(job, withdrawn), { keepDefaultValues: true });
   });
-  useEffect(() => {
-    if (startFromWithdrawn()) restoreFiles();
-  }, [withdrawn?.id]);
+  useEffect(() => startFromWithdrawn(), [withdrawn?.id]);
 
   const application = useApiMutation(api.applyToJob, {
     form,

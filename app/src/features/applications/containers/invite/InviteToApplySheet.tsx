@@ -53,7 +53,7 @@ export function InviteToApplySheet({ profile, visible, onClose }: InviteToApplyS
     <Sheet
       fill
       visible={visible && isFocused}
-      title={`Invite ${isolate(profile.displayName)} to apply`}
+      title={`Invite to apply: ${isolate(profile.displayName)}`}
       onClose={onClose}
     >
       <PagedList

@@ -2,7 +2,7 @@ import { JOB_LIMITS } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Button, FormSelect, FormSwitch, FormText, IconButton } from '@/shared/components';
+import { Button, FieldPair, FormSelect, FormSwitch, FormText, IconButton } from '@/shared/components';
 import { space } from '@/styles';
 import type { PostingValues } from './postingValues';
 
@@ -23,6 +23,7 @@ export function QuestionFields({ role }: { role: number }): ReactElement {
             control={control}
             name={`${name}.${index}.text`}
             label={`Question ${index + 1}`}
+            multiline
             max={JOB_LIMITS.question}
             trailing={
               <IconButton
@@ -32,22 +33,16 @@ export function QuestionFields({ role }: { role: number }): ReactElement {
               />
             }
           />
-          <View style={styles.options}>
+          <FieldPair>
             <FormSelect
               control={control}
               name={`${name}.${index}.kind`}
               label={`Answer to question ${index + 1}`}
               hideLabel
               choices={KINDS}
-              style={styles.half}
             />
-            <FormSwitch
-              control={control}
-              name={`${name}.${index}.required`}
-              label="Required"
-              style={styles.half}
-            />
-          </View>
+            <FormSwitch control={control} name={`${name}.${index}.required`} label="Required" />
+          </FieldPair>
         </View>
       ))}
       {fields.length < JOB_LIMITS.questions && (
@@ -65,6 +60,4 @@ export function QuestionFields({ role }: { role: number }): ReactElement {
 
 const styles = StyleSheet.create({
   question: { gap: space.sm },
-  options: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  half: { flex: 1 },
 });
