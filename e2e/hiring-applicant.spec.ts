@@ -1,10 +1,11 @@
 import { api } from '@creative-network/contract';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { apply, letUndoTimePass, tell, withdraw } from '../server/test/applications.ts';
 import { postJob } from '../server/test/jobs.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { enter, tabTo } from './support/keyboard.ts';
 import { loseNextReply } from './support/lost-reply.ts';
-import { attach, button } from './support/screen.ts';
+import { attach, button, field } from './support/screen.ts';
 
 async function attachResume(page: Page) {
   await attach(page, 'Attach PDF', 'resume.pdf');
@@ -201,4 +202,30 @@ test('each hiring notification opens its subject', async ({ server, open }) => {
 
   await withdraw(mira, application);
   await follow(theirs, 'Mira Okafor withdrew from', applicants, /^Withdrawn$/);
+});
+
+test('a job is posted, found, applied to and filled by keyboard alone', async ({ person }) => {
+  const { page: poster } = await person({}, '/jobs');
+  const { page: artist } = await person({ displayName: 'Kay Board' }, '/jobs');
+  async function type(control: Locator, text: string) {
+    await tabTo(control);
+    await control.page().keyboard.type(text);
+  }
+
+  await enter(button(poster, 'Post job'));
+  await type(field(poster, 'Title'), 'Harpsichordist');
+  await type(field(poster, 'Description'), 'Two evenings.');
+  await type(field(poster, 'Art type'), 'Mu');
+  await type(field(poster, 'Job type'), 'Fr');
+  await enter(button(poster, 'Publish'), button(poster, 'Applicants (0)'));
+
+  await type(artist.getByRole('searchbox'), 'harpsi');
+  await expect(shown(artist, /^1 job$/)).toBeVisible();
+  await enter(button(artist, /Harpsichordist.*Freelance/), button(artist, 'Apply'));
+  await type(field(artist, 'Cover note'), 'I tune my own.');
+  await enter(button(artist, 'Submit application'));
+  await expect(button(artist, 'Applied')).toBeVisible();
+
+  await enter(button(poster, /I tune my own/), button(poster, 'Hire Kay Board'), button(poster, 'Hire'));
+  await expect(shown(poster, 'Kay Board hired')).toBeVisible();
 });

@@ -73,7 +73,7 @@ test('a five-role project survives a restart for its profile only, and a lost re
   await button(page, /^Salt Road.*4 roles/).click();
   await button(page, 'Add role').click();
   await button(page, 'Publish').click();
-  await expect(shown(page, 'Title is required')).toBeVisible();
+  await expect(shown(page, 'Title is required, and 1 more to fix')).toBeVisible();
   await fillJob(page, 'Stylist', 'Role title');
   await button(page, /^Place and dates/).click();
   await page.getByRole('switch', { name: 'Differs from the project' }).click();

@@ -1,7 +1,8 @@
 import type { Decision } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '@/shared/components';
+import { Button, IconButton, Text } from '@/shared/components';
+import { space } from '@/styles';
 import { DecisionButtons } from './DecisionButtons';
 
 interface SelectionBarProps {
@@ -24,13 +25,13 @@ export function SelectionBar({
   return (
     <View style={styles.fill}>
       <View style={styles.row}>
+        <IconButton icon="md:close" label="Clear the selection" onPress={onClear} style={styles.clear} />
         <Text
           weight="bold"
           aria-live="polite"
           style={styles.count}
         >{`${count.toLocaleString('en-US')} selected`}</Text>
         <Button small variant="text" label={selectAllLabel} loading={isSelectingAll} onPress={onSelectAll} />
-        <Button small variant="text" label="Clear" onPress={onClear} />
       </View>
       <DecisionButtons name="the selection" onDecide={onDecide} />
     </View>
@@ -39,6 +40,7 @@ export function SelectionBar({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  clear: { marginLeft: -space.sm },
   count: { flexGrow: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
 });

@@ -104,8 +104,9 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   line: { flex: 1, width: 2, backgroundColor: colors.field },
-  words: { flex: 1, alignItems: 'flex-start', paddingBottom: space.md },
+  words: { flex: 1, paddingBottom: space.md },
   bubble: {
+    alignSelf: 'flex-start',
     maxWidth: '100%',
     marginTop: space.xs,
     paddingVertical: space.sm,

@@ -152,7 +152,12 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
   },
   stripChosen: { flexShrink: 1, paddingHorizontal: space.sm, backgroundColor: colors.brand },
-  capsule: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: colors.card },
+  capsule: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: size.target / 2,
+    backgroundColor: colors.card,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { makeStyles, space } from '@/styles';
 import { useBottomClearance } from './clearance';
 
-/** A row of controls at the foot of a screen or sheet. Give `grow` to the buttons that should fill it. */
+/** A row of controls at the foot of a screen or sheet, which wraps under large text. Give `grow` to the buttons that should fill it. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomClearance(), space.sm);
@@ -13,6 +13,7 @@ export function ActionBar({ children }: { children: ReactNode }): ReactElement {
 const useStyles = makeStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     paddingTop: space.sm,

@@ -89,11 +89,20 @@ export function FactRow({ icon, label, value }: FactRowProps): ReactElement {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderRadius: radius.field },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    borderRadius: radius.field,
+  },
   card: { backgroundColor: colors.card },
   selected: { backgroundColor: colors.selected },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    // Controls that would leave the words less than this go under them.
+    flexBasis: '45%',
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -52,7 +52,7 @@ export function AppliedList(): ReactElement {
             </>
           }
         >
-          <StatusPill label="You are invited to apply" tone="brand" icon="mail-outline" />
+          <StatusPill label="Invited to apply" tone="brand" icon="mail-outline" />
         </JobBriefCard>
       ))}
       {invitations.hasMore && (

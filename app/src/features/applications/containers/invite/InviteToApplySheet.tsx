@@ -15,7 +15,7 @@ interface InviteToApplySheetProps {
 }
 
 export function InviteToApplySheet({ profile, visible, onClose }: InviteToApplySheetProps): ReactElement {
-  // It steps aside for a screen that it opens, such as the job form, and is back afterwards.
+  // It lists the jobs again on coming back from a screen that it opened, such as the job form.
   const isFocused = useIsFocused();
   const jobs = usePagedQuery(
     api.listInvitableJobs,
@@ -52,7 +52,7 @@ export function InviteToApplySheet({ profile, visible, onClose }: InviteToApplyS
   return (
     <Sheet
       fill
-      visible={visible && isFocused}
+      visible={visible}
       title={`Invite to apply: ${isolate(profile.displayName)}`}
       onClose={onClose}
     >

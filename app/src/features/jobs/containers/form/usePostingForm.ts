@@ -97,8 +97,8 @@ export function usePostingActions(
   function reveal(errors: FieldErrors<PostingValues>): void {
     const faulty = Array.isArray(errors.roles) ? errors.roles.findIndex(Boolean) : -1;
     if (faulty >= 0) setOpenRole(faulty);
-    const messages = messagesIn(errors);
-    showError(messages.length > 1 ? `${messages.length} fields need a look` : messages.join(''));
+    const [first, ...others] = messagesIn(errors);
+    showError(others.length > 0 ? `${first}, and ${others.length} more to fix` : first);
   }
 
   function save(status: Submission['status']): void {

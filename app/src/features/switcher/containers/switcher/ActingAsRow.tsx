@@ -40,7 +40,7 @@ export function ActingAsRow({ label, locked = false }: ActingAsRowProps): ReactE
         style={styles.row}
       >
         {identity}
-        <Text variant="small" weight="semibold" color="brand">
+        <Text variant="small" weight="semibold" color="brand" maxFontSizeMultiplier={1.3}>
           Switch
         </Text>
       </Tappable>
