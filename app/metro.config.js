@@ -13,12 +13,13 @@ config.resolver.resolveRequest = (context, name, platform) =>
 
 config.resolver.assetExts.push('woff2');
 
-// A library's modules run when first used, so starting the app runs only the parts that it needs. Ours run when
-// imported, because a store must have been read from the device before a screen uses it.
-const OUR_FILES = new Proxy({}, { has: (_files, file) => !file.includes('node_modules') });
+// What a library or the kit imports runs when first used, so starting the app runs only the parts that it needs.
+// Other imports run at once, because a store must have been read from the device before a screen uses it.
+const LAZY = /node_modules|shared[\\/]components/;
+const OTHER_FILES = new Proxy({}, { has: (_files, file) => !LAZY.test(file) });
 
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: { blockList: OUR_FILES } },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList: OTHER_FILES } },
 });
 
 module.exports = config;

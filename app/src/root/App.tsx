@@ -6,7 +6,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/shared/components';
 import { queryClient, useSessionStage } from '@/shared/services';
 import { Navigation } from './Navigation';
-import { Preloader } from './Preloader';
 import { useStartup } from './useStartup';
 
 void SplashScreen.preventAutoHideAsync();
@@ -22,7 +21,6 @@ export function App(): ReactElement | null {
         <StatusBar style="auto" />
         <Navigation key={stage} stage={stage} />
         <Overlays />
-        <Preloader />
       </QueryClientProvider>
     </SafeAreaProvider>
   );

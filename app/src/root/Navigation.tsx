@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useReducedMotion } from '@/shared/device';
 import {
@@ -12,10 +12,11 @@ import {
   type StackParams,
   type TabParams,
 } from '@/shared/routes';
-import type { SessionStage } from '@/shared/services';
+import { FirstScreenWatch, type SessionStage } from '@/shared/services';
 import { useTheme } from '@/styles';
 import { backgrounds, screensNamed } from './features';
 import { holdLink, linkingFor, takeHeldLink } from './links';
+import { Preloader } from './Preloader';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 
@@ -54,7 +55,8 @@ function useOpening(stage: SessionStage): { state?: InitialState } | undefined {
   const [opening, setOpening] = useState(stage === 'signedIn' ? undefined : {});
   useEffect(() => {
     if (stage === 'signedIn') {
-      void takeHeldLink().then((state) => setOpening({ state }));
+      // A transition pauses for replies that were asked for at the start, so the first screen can be drawn once, with them.
+      void takeHeldLink().then((state) => startTransition(() => setOpening({ state })));
       return undefined;
     }
     const listener = Linking.addEventListener('url', ({ url }) => void holdLink(url));
@@ -99,6 +101,8 @@ export function Navigation({ stage }: { stage: SessionStage }): ReactElement | n
         ))}
       </Stack.Navigator>
       {stage === 'signedIn' && backgrounds.map((Background, index) => <Background key={index} />)}
+      <FirstScreenWatch />
+      <Preloader />
     </NavigationContainer>
   );
 }

@@ -14,7 +14,7 @@ import { safetyFeature } from '@/features/safety';
 import { searchFeature } from '@/features/search';
 import { settingsFeature } from '@/features/settings';
 import { switcherFeature } from '@/features/switcher';
-import type { Feature, ScreenName } from '@/shared/routes';
+import { preloadScreens, type Feature, type ScreenName } from '@/shared/routes';
 import type { ComponentType } from 'react';
 import { LiveConnection } from './LiveConnection';
 import { ScreenChanges } from './ScreenChanges';
@@ -46,7 +46,9 @@ export const backgrounds: ComponentType[] = [
   ScreenChanges,
 ];
 
+/** Asks for a screen's code and its first replies, without waiting for either. */
 export function prefetchFor(name: ScreenName): void {
+  void preloadScreens([name]);
   for (const feature of features) feature.prefetch?.[name]?.();
 }
 

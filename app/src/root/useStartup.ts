@@ -9,15 +9,16 @@ import {
   sessionToken,
   watchConnection,
 } from '@/shared/services';
-import { loadFonts } from '@/styles';
 import { prefetchFor } from './features';
+import { fontsLoaded } from './fonts';
 import { holdOpeningLink, openingScreen } from './links';
 
 async function restore(): Promise<void> {
   await restoreSession();
   const isSignedIn = sessionToken() !== null;
   if (Platform.OS !== 'web' || !isSignedIn) await holdOpeningLink();
-  if (isSignedIn && activeProfileId()) prefetchFor(await openingScreen());
+  if (!isSignedIn) prefetchFor('Welcome');
+  else prefetchFor(activeProfileId() ? await openingScreen() : 'Onboarding');
 }
 
 function followAppState(): () => void {
@@ -31,7 +32,7 @@ function followAppState(): () => void {
 export function useStartup(): boolean {
   const [isReady, setIsReady] = useState(false);
 
-  useEffect(() => void Promise.allSettled([loadFonts(), restore()]).then(() => setIsReady(true)), []);
+  useEffect(() => void Promise.allSettled([fontsLoaded, restore()]).then(() => setIsReady(true)), []);
   useEffect(watchConnection, []);
   useEffect(followAppState, []);
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { Feature, ScreenName } from './params';
 
 type Screens = Feature['screens'];
 
-const loaders: (() => Promise<unknown>)[] = [];
+const loaders = new Map<ScreenName, () => Promise<unknown>>();
 
 /**
  * Screens that a browser fetches apart from the first load. A phone has them in its one bundle.
@@ -22,7 +22,7 @@ export function lazyScreens<Name extends ScreenName>(
     loaded = screens;
     return screens;
   }
-  loaders.push(fetchScreens);
+  for (const name of names) loaders.set(name, fetchScreens);
 
   function standInFor(name: Name): ComponentType {
     return function LazyScreen(props: object): ReactElement | null {
@@ -37,7 +37,7 @@ export function lazyScreens<Name extends ScreenName>(
   return Object.fromEntries(names.map((name) => [name, standInFor(name)]));
 }
 
-/** Fetches every screen ahead of need, so that all open at once, and with no network. */
-export async function preloadScreens(): Promise<void> {
-  await Promise.allSettled(loaders.map((fetchScreens) => fetchScreens()));
+/** Fetches screens ahead of need, all unless some are named, so that they open at once and with no network. */
+export async function preloadScreens(names = [...loaders.keys()]): Promise<void> {
+  await Promise.allSettled(names.map((name) => loaders.get(name)?.()));
 }

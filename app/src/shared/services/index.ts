@@ -4,6 +4,7 @@ export { call, type Args } from './apiClient';
 export * from './apiError';
 export * from './clientId';
 export * from './drafts';
+export * from './firstScreen';
 export * from './format';
 export * from './formRetry';
 export { refreshOnFrames } from './liveRefresh';

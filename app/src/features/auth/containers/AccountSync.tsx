@@ -1,11 +1,11 @@
 import { api } from '@creative-network/contract';
 import { useEffect } from 'react';
-import { call, deviceTimeZone, setProfiles, useApiQuery, useIsOnline } from '@/shared/services';
+import { call, deviceTimeZone, setProfiles, useApiQuery, useCanWorkAhead } from '@/shared/services';
 
 /** Keeps the device's list of profiles current, and the server's idea of the account's day. */
 export function AccountSync(): null {
   const profiles = useApiQuery(api.getMe).data?.profiles;
-  const isOnline = useIsOnline();
+  const canWorkAhead = useCanWorkAhead();
 
   useEffect(() => {
     if (profiles) setProfiles(profiles);
@@ -13,8 +13,8 @@ export function AccountSync(): null {
 
   useEffect(() => {
     // Nobody asked for this call, so a failure is not shown. It is made again at the next start or reconnection.
-    if (isOnline) call(api.reportTimeZone, { body: { timeZone: deviceTimeZone() } }).catch(() => undefined);
-  }, [isOnline]);
+    if (canWorkAhead) call(api.reportTimeZone, { body: { timeZone: deviceTimeZone() } }).catch(() => undefined);
+  }, [canWorkAhead]);
 
   return null;
 }

@@ -1,7 +1,7 @@
 import type { Notification, ProfileCard } from '@creative-network/contract';
 import { useEffect } from 'react';
 import { navigationRef } from '@/shared/routes';
-import { activeProfileId, isolate, offerToast, showToast, useIsOnline, useProfiles } from '@/shared/services';
+import { activeProfileId, isolate, offerToast, showToast, useCanWorkAhead, useProfiles } from '@/shared/services';
 import { openNotification } from '../services/openNotification';
 import { pushService } from '../services/pushService';
 import { sentenceOf } from '../services/wording';
@@ -27,12 +27,12 @@ function alertOf(notification: Notification, profiles: ProfileCard[]): void {
 }
 
 export function LiveAlerts(): null {
-  const isOnline = useIsOnline();
+  const canWorkAhead = useCanWorkAhead();
   const profiles = useProfiles();
   useEffect(() => pushService.onReceive((notification) => alertOf(notification, profiles)), [profiles]);
   useEffect(() => {
     // Nobody asked for this call, so a failure is not shown. It is made again at the next start or reconnection.
-    if (isOnline) pushService.register().catch(() => undefined);
-  }, [isOnline]);
+    if (canWorkAhead) pushService.register().catch(() => undefined);
+  }, [canWorkAhead]);
   return null;
 }

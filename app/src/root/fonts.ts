@@ -1,0 +1,3 @@
+import { loadFonts } from '@/styles';
+
+export const fontsLoaded = loadFonts();
