@@ -31,7 +31,7 @@ export function connectionSettings(url: string): pg.ClientConfig {
 }
 
 export async function connectToPostgres<Tables>(url: string, log: Logger): Promise<Kysely<Tables>> {
-  const pool = new pg.Pool({ ...connectionSettings(url), max: POOL_SIZE, idleTimeoutMillis: 300_000 });
+  const pool = new pg.Pool({ ...connectionSettings(url), max: POOL_SIZE, idleTimeoutMillis: 0 });
   const report = (error: Error): void => log.warn({ reason: error.message }, 'lost a database connection');
   // The pool listens only to idle connections, and an unheard error would end the process.
   pool.on('connect', (client) => client.on('error', report));
