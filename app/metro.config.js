@@ -13,13 +13,16 @@ config.resolver.resolveRequest = (context, name, platform) =>
 
 config.resolver.assetExts.push('woff2');
 
-// What a library or the kit imports runs when first used, so starting the app runs only the parts that it needs.
+// On the web, what a library or the kit imports runs when first used, so a start runs only the parts that it needs.
 // Other imports run at once, because a store must have been read from the device before a screen uses it.
 const LAZY = /node_modules|shared[\\/]components/;
 const OTHER_FILES = new Proxy({}, { has: (_files, file) => !LAZY.test(file) });
 
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: { blockList: OTHER_FILES } },
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: platform === 'web' && { blockList: OTHER_FILES },
+  },
 });
 
 module.exports = config;

@@ -55,7 +55,7 @@ function useOpening(stage: SessionStage): { state?: InitialState } | undefined {
   const [opening, setOpening] = useState(stage === 'signedIn' ? undefined : {});
   useEffect(() => {
     if (stage === 'signedIn') {
-      // A transition pauses for replies that were asked for at the start, so the first screen can be drawn once, with them.
+      // A transition lets prefetched replies in as it renders, so the first screen is drawn once, with them.
       void takeHeldLink().then((state) => startTransition(() => setOpening({ state })));
       return undefined;
     }

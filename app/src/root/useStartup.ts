@@ -17,8 +17,7 @@ async function restore(): Promise<void> {
   await restoreSession();
   const isSignedIn = sessionToken() !== null;
   if (Platform.OS !== 'web' || !isSignedIn) await holdOpeningLink();
-  if (!isSignedIn) prefetchFor('Welcome');
-  else prefetchFor(activeProfileId() ? await openingScreen() : 'Onboarding');
+  if (isSignedIn && activeProfileId()) prefetchFor(await openingScreen());
 }
 
 function followAppState(): () => void {
