@@ -21,6 +21,47 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for the elements that the kit draws itself. Any style overrides them. */
+      :where(.box, .letters) {
+        position: relative;
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where(.box) {
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+      }
+      :where(.letters) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(span.letters) {
+        white-space: inherit;
+      }
+      :where(.picture) {
+        width: 100%;
+        height: 100%;
+      }
+      :where(button.box) {
+        margin: 0;
+        padding: 0;
+        background: none;
+        font: inherit;
+        text-align: start;
+        touch-action: manipulation;
+        -webkit-touch-callout: none;
+      }
+      :where(button.box:enabled) {
+        cursor: pointer;
+      }
+      button.box:enabled:active {
+        opacity: 0.6;
+      }
       /* A flick stops at the next page. */
       * {
         scroll-snap-stop: always;

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Overlays } from '@/shared/components';
 import { queryClient, useSessionStage } from '@/shared/services';
+import { SystemTheme } from '@/styles';
 import { Navigation } from './Navigation';
 import { useStartup } from './useStartup';
 
@@ -16,12 +17,14 @@ export function App(): ReactElement | null {
   if (!isReady) return null;
 
   return (
-    <SafeAreaProvider>
-      <QueryClientProvider client={queryClient}>
-        <StatusBar style="auto" />
-        <Navigation key={stage} stage={stage} />
-        <Overlays />
-      </QueryClientProvider>
-    </SafeAreaProvider>
+    <SystemTheme>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <Navigation key={stage} stage={stage} />
+          <Overlays />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </SystemTheme>
   );
 }

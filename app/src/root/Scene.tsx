@@ -4,7 +4,8 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ScreenBoundary } from './ScreenBoundary';
 
 // On the web a screen that was left stays in the page. This keeps the keyboard out of it, and its layout whole.
-const LEFT = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+// With `contentVisibility`, the browser also leaves its styles alone.
+const LEFT = Platform.OS === 'web' && ({ visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle);
 
 export function Scene({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();

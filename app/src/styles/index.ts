@@ -1,4 +1,5 @@
 export type { ColorName, Theme } from './themes';
+export * from './sheetsBy';
 export * from './tokens';
 export * from './useTheme';
 export { loadFonts } from './fontLoader';

@@ -2,6 +2,9 @@ const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC\u200F\u202B\u202E\u2067]/;
+const ISOLATED = /\u2068[^\u2069]*\u2069/g;
+const LETTER = /\p{L}/u;
+const THOUSANDS = /\B(?=(\d{3})+$)/g;
 const CALENDAR_DAY = /^\d{4}-\d\d-\d\d$/;
 
 /** Making a formatter is slow, so each is made once, and not while the app starts. */
@@ -64,14 +67,26 @@ export function formatCount(count: number): string {
   return `${count < 10 * unit ? Math.floor((count * 10) / unit) / 10 : Math.floor(count / unit)}${suffix}`;
 }
 
+/** "1,204" */
+export function formatWhole(count: number): string {
+  return String(count).replace(THOUSANDS, ',');
+}
+
 /** "1 like", "1,204 likes" */
 export function plural(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  return `${formatWhole(count)} ${count === 1 ? one : many}`;
 }
 
 /** Keeps right-to-left text from reordering its neighbours in a sentence. */
 export function isolate(text: string): string {
   return RIGHT_TO_LEFT.test(text) ? text.replace(/[^\n]+/g, '\u2068$&\u2069') : text;
+}
+
+/** The way a text reads, by its first letter. What `isolate` has wrapped counts only if there is nothing else. */
+export function directionOf(text: string): 'ltr' | 'rtl' {
+  if (!RIGHT_TO_LEFT.test(text)) return 'ltr';
+  const [letter = ''] = LETTER.exec(text.replace(ISOLATED, '')) ?? LETTER.exec(text) ?? [];
+  return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
 }
 
 /** "Lisbon · Remote", leaving out what is missing. */

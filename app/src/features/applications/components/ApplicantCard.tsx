@@ -1,7 +1,6 @@
 import { formatRate, type Application, type Decision } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Avatar, Icon, Tappable, Text, useColumnWidth } from '@/shared/components';
+import { Avatar, Box, Icon, Tappable, Text, useColumnWidth } from '@/shared/components';
 import { joinFacts } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
 import { formatAnswer } from '../services/wording';
@@ -24,13 +23,13 @@ function Summary({ application }: { application: Application }): ReactElement {
   const { coverNote, quote, answers, privateNote } = application;
   return (
     <>
-      <View style={styles.marks}>
+      <Box style={styles.marks}>
         <StandingMarks application={application} />
         <Text variant="small" weight="bold" align="right" style={styles.fill}>
           {quote && formatRate(quote)}
         </Text>
         <Icon name="chevron-forward" size={16} color="secondary" />
-      </View>
+      </Box>
       {coverNote ? (
         <Text variant="small" numberOfLines={2}>
           {coverNote}
@@ -39,22 +38,22 @@ function Summary({ application }: { application: Application }): ReactElement {
       {answers
         .filter(({ value }) => typeof value === 'boolean')
         .map((answer) => (
-          <View key={answer.questionId} style={styles.line}>
+          <Box key={answer.questionId} style={styles.line}>
             <Text variant="detail" color="secondary" numberOfLines={1} style={styles.shrink}>
               {answer.question}
             </Text>
             <Text variant="detail" weight="bold">
               {formatAnswer(answer)}
             </Text>
-          </View>
+          </Box>
         ))}
       {privateNote ? (
-        <View style={styles.line}>
+        <Box style={styles.line}>
           <Icon name="lock-closed-outline" size={14} color="brand" />
           <Text variant="detail" color="brand" numberOfLines={1} style={styles.shrink}>
             {privateNote}
           </Text>
-        </View>
+        </Box>
       ) : null}
     </>
   );
@@ -70,7 +69,7 @@ export function ApplicantCard(props: ApplicantCardProps): ReactElement {
   const isWithdrawn = status === 'withdrawn';
 
   return (
-    <View role="article" aria-label={name} style={[styles.card, selected && styles.selected]}>
+    <Box role="article" aria-label={name} style={[styles.card, selected && styles.selected]}>
       {work.length > 0 && (
         <Tappable label={`See the work of ${name}`} onPress={onOpen}>
           <WorkStrip
@@ -80,17 +79,17 @@ export function ApplicantCard(props: ApplicantCardProps): ReactElement {
           />
         </Tappable>
       )}
-      <View style={styles.head}>
+      <Box style={styles.head}>
         <Tappable label={`Open the profile of ${name}`} onPress={onOpenProfile} style={styles.person}>
           <Avatar profile={applicant} size="post" />
-          <View style={styles.fill}>
+          <Box style={styles.fill}>
             <Text weight="bold" numberOfLines={1}>
               {name}
             </Text>
             <Text variant="detail" color="secondary" numberOfLines={1}>
               {joinFacts(applicant.headline ?? `@${applicant.handle}`, applicant.location)}
             </Text>
-          </View>
+          </Box>
         </Tappable>
         {!isWithdrawn && (
           <Tappable
@@ -107,16 +106,16 @@ export function ApplicantCard(props: ApplicantCardProps): ReactElement {
             />
           </Tappable>
         )}
-      </View>
+      </Box>
       <Tappable accessibilityHint="Opens the application" onPress={onOpen} style={styles.summary}>
         <Summary application={application} />
       </Tappable>
       {!isWithdrawn && (
-        <View style={styles.foot}>
+        <Box style={styles.foot}>
           <DecisionButtons name={name} status={status} sending={sending} onDecide={onDecide} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ApplicationStatus, Decision } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { Box, Button } from '@/shared/components';
 import { space } from '@/styles';
 import { DECISION_WORDS } from '../services/wording';
 
@@ -20,7 +20,7 @@ interface DecisionButtonsProps {
 export function DecisionButtons({ name, status, sending, onDecide }: DecisionButtonsProps): ReactElement {
   const likelyNext = status === 'shortlisted' ? 'hired' : status === 'submitted' ? 'shortlisted' : undefined;
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {FROM_NO_TO_YES.map((decision) => (
         <Button
           key={decision}
@@ -34,7 +34,7 @@ export function DecisionButtons({ name, status, sending, onDecide }: DecisionBut
           onPress={() => onDecide(decision)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

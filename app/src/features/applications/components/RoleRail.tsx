@@ -41,37 +41,40 @@ export function RoleRail({ roles, currentId, onChoose }: RoleRailProps): ReactEl
       {roles.map((role) => {
         const isCurrent = role.id === currentId;
         return (
-          <Tappable
+          <View
             key={role.id}
-            role="tab"
-            aria-selected={isCurrent}
-            label={`${role.title}, ${progressOf(role)}, ${role.unseen} new`}
             onLayout={({ nativeEvent: { layout } }) =>
               setOffsets((known) => ({ ...known, [role.id]: layout.x }))
             }
-            onPress={() => onChoose(role.id)}
-            style={[styles.role, isCurrent && styles.current]}
           >
-            <View style={styles.title}>
-              <Text
-                variant="small"
-                weight="bold"
-                color={isCurrent ? 'onBrand' : 'text'}
-                numberOfLines={1}
-                style={styles.name}
-              >
-                {role.title}
+            <Tappable
+              role="tab"
+              aria-selected={isCurrent}
+              label={`${role.title}, ${progressOf(role)}, ${role.unseen} new`}
+              onPress={() => onChoose(role.id)}
+              style={[styles.role, isCurrent && styles.current]}
+            >
+              <View style={styles.title}>
+                <Text
+                  variant="small"
+                  weight="bold"
+                  color={isCurrent ? 'onBrand' : 'text'}
+                  numberOfLines={1}
+                  style={styles.name}
+                >
+                  {role.title}
+                </Text>
+                {isFinished(role) ? (
+                  <Icon name="checkmark-circle" size={18} color={isCurrent ? 'onBrand' : 'success'} />
+                ) : (
+                  <Badge count={role.unseen} />
+                )}
+              </View>
+              <Text variant="detail" color={isCurrent ? 'onBrand' : 'secondary'}>
+                {progressOf(role)}
               </Text>
-              {isFinished(role) ? (
-                <Icon name="checkmark-circle" size={18} color={isCurrent ? 'onBrand' : 'success'} />
-              ) : (
-                <Badge count={role.unseen} />
-              )}
-            </View>
-            <Text variant="detail" color={isCurrent ? 'onBrand' : 'secondary'}>
-              {progressOf(role)}
-            </Text>
-          </Tappable>
+            </Tappable>
+          </View>
         );
       })}
     </ScrollView>
@@ -81,6 +84,7 @@ export function RoleRail({ roles, currentId, onChoose }: RoleRailProps): ReactEl
 const useStyles = makeStyles(({ colors }) => ({
   rail: { gap: space.sm, paddingHorizontal: space.sm },
   role: {
+    flexGrow: 1,
     minWidth: 150,
     maxWidth: 260,
     gap: 2,

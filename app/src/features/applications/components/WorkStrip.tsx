@@ -1,7 +1,8 @@
 import type { Media } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MediaThumbnail, Pill } from '@/features/media';
+import { Box } from '@/shared/components';
 import { space } from '@/styles';
 
 const SHOWN = 3;
@@ -18,13 +19,13 @@ export function WorkStrip({ work, width, caption }: WorkStripProps): ReactElemen
   const shown = work.slice(0, SHOWN);
   const tileWidth = (width - GAP * (shown.length - 1)) / shown.length;
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       {shown.map((media) => (
         <MediaThumbnail key={media.id} media={media} width={tileWidth} height={Math.round(width * 0.4)} />
       ))}
       {caption && <Pill text={caption} style={styles.caption} />}
       {work.length > SHOWN && <Pill text={`+${work.length - SHOWN}`} style={styles.more} />}
-    </View>
+    </Box>
   );
 }
 

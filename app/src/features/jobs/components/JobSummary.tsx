@@ -8,8 +8,8 @@ import {
   type PayKind,
 } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, StatusPill, Text } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Box, StatusPill, Text } from '@/shared/components';
 import { formatAgo, joinFacts, plural } from '@/shared/services';
 import { size, space, type ColorName } from '@/styles';
 import { describeClosing, describePlace } from '../services/wording';
@@ -28,7 +28,7 @@ export function StateMarks({ job, note }: { job: JobCard; note?: string | false 
   const closing = job.status === 'open' && job.closesAt ? describeClosing(job.closesAt) : null;
   const applied = job.myApplication && APPLIED_MARKS[job.myApplication.status];
   return (
-    <View style={styles.marks}>
+    <Box style={styles.marks}>
       {applied && <StatusPill {...applied} />}
       {job.status === 'closed' && <StatusPill icon="lock-closed-outline" label="Closed" />}
       {job.status === 'draft' && <StatusPill tone="warning" icon="create-outline" label="Draft" />}
@@ -36,7 +36,7 @@ export function StateMarks({ job, note }: { job: JobCard; note?: string | false 
       <Text variant="detail" color="secondary" style={styles.shrink}>
         {joinFacts(note, formatAgo(job.createdAt), closing && !closing.isSoon && closing.label)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -53,9 +53,9 @@ export function JobSummary({ job, hidePoster, hideProject }: JobSummaryProps): R
   const pay = payKind(job);
   return (
     <>
-      <View style={styles.head}>
+      <Box style={styles.head}>
         {!hidePoster && <Avatar profile={job.poster} size="post" />}
-        <View style={styles.names}>
+        <Box style={styles.names}>
           <Text weight="bold" align="left" numberOfLines={3}>
             {job.title}
           </Text>
@@ -64,16 +64,16 @@ export function JobSummary({ job, hidePoster, hideProject }: JobSummaryProps): R
               {byline}
             </Text>
           ) : null}
-        </View>
-      </View>
-      <View style={styles.facts}>
+        </Box>
+      </Box>
+      <Box style={styles.facts}>
         <Text weight={pay === 'not_stated' ? 'regular' : 'semibold'} color={PAY_COLORS[pay]}>
           {formatPay(job)}
         </Text>
         <Text variant="small" align="left">
           {joinFacts(describePlace(job), JOB_TYPE_LABELS[job.jobType], ART_TYPE_LABELS[job.artType])}
         </Text>
-      </View>
+      </Box>
       <StateMarks job={job} note={job.openings > 1 && plural(job.openings, 'opening')} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { Media } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, Text } from '@/shared/components';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box, Icon, Text } from '@/shared/components';
 import { makeStyles, radius, space } from '@/styles';
 import { formatLength } from '../services/labels';
 import { fitInside, ratioOf, stillRatio } from '../services/shape';
@@ -33,7 +33,7 @@ export function MediaThumbnail({
     fit === 'cover' ? Math.max(width, height * stillRatio(media)) : fitInside(media, { width, height }).width;
 
   return (
-    <View aria-hidden style={[styles.box, styles[media.kind], { width, height }, style]}>
+    <Box aria-hidden style={[styles.box, styles[media.kind], { width, height }, style]}>
       {(media.kind === 'image' || media.placeholder !== null) && (
         <Picture
           url={media.url}
@@ -45,9 +45,9 @@ export function MediaThumbnail({
         />
       )}
       {media.kind === 'video' && (
-        <View style={[styles.play, isRoomy && styles.largePlay]}>
+        <Box style={[styles.play, isRoomy && styles.largePlay]}>
           <Icon name="md:play-arrow" size={isRoomy ? 30 : 20} color="onPicture" />
-        </View>
+        </Box>
       )}
       {isRoomy && media.durationSec !== null && (
         <Pill text={formatLength(media.durationSec)} style={styles.length} />
@@ -69,7 +69,7 @@ export function MediaThumbnail({
           )}
         </>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, Text, type IconName } from '@/shared/components';
+import { type StyleProp, type ViewStyle } from 'react-native';
+import { Box, Icon, Text, type IconName } from '@/shared/components';
 import { makeStyles, radius, space } from '@/styles';
 
 interface PillProps {
@@ -13,12 +13,12 @@ interface PillProps {
 export function Pill({ text, icon, style }: PillProps): ReactElement {
   const styles = useStyles();
   return (
-    <View aria-hidden style={[styles.pill, style]}>
+    <Box aria-hidden style={[styles.pill, style]}>
       {icon && <Icon name={icon} size={12} color="onPicture" />}
       <Text variant="detail" weight="semibold" color="onPicture" maxFontSizeMultiplier={1.4}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 

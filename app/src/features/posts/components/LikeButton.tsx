@@ -1,10 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, type StyleProp, type ViewStyle } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, Tappable } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import { plural } from '@/shared/services';
 import type { ColorName } from '@/styles';
 import type { Like } from '../services/useMarks';
+import { Pop } from './Pop';
+import type { PopHandle } from './Pop.types';
 
 interface LikeButtonProps {
   like: Like;
@@ -17,19 +19,12 @@ interface LikeButtonProps {
 
 export function LikeButton({ like, size, color, style, children }: LikeButtonProps): ReactElement {
   const isStill = useReducedMotion();
-  const [scale] = useState(() => new Animated.Value(1));
+  const pop = useRef<PopHandle>(null);
 
   // The press starts the animation, not the state, so a recycled tile stays still.
   function toggle(): void {
     like.set(!like.liked);
-    if (like.liked || isStill) return;
-    scale.setValue(0.5);
-    Animated.spring(scale, {
-      toValue: 1,
-      friction: 4,
-      tension: 160,
-      useNativeDriver: Platform.OS !== 'web',
-    }).start();
+    if (!like.liked && !isStill) pop.current?.play();
   }
 
   return (
@@ -38,13 +33,13 @@ export function LikeButton({ like, size, color, style, children }: LikeButtonPro
       onPress={toggle}
       style={style}
     >
-      <Animated.View style={{ transform: [{ scale }] }}>
+      <Pop ref={pop}>
         <Icon
           name={like.liked ? 'heart' : 'heart-outline'}
           size={size}
           color={like.liked ? 'heart' : color}
         />
-      </Animated.View>
+      </Pop>
       {children}
     </Tappable>
   );

@@ -6,7 +6,7 @@ import { openScreen } from '@/shared/routes';
 /** Text whose #tags lead to Search. */
 export function PostText({ text, ...look }: TextProps & { text: string }): ReactElement {
   return (
-    <Text variant="small" {...look}>
+    <Text variant="small" whole={text} {...look}>
       {splitAtTags(text).map((part, index) =>
         part.isTag ? (
           <Text

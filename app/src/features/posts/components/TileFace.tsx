@@ -1,9 +1,9 @@
 import type { Media } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { MediaThumbnail, Pill, tileRatio } from '@/features/media';
-import { Icon, Text } from '@/shared/components';
-import { makeStyles, space, typography, type TextVariant } from '@/styles';
+import { Box, Icon, Text } from '@/shared/components';
+import { makeStyles, space, typography } from '@/styles';
+import { holdsEveryWord } from '../services/fitting';
 
 export interface TileFaceProps {
   media: Media[];
@@ -14,20 +14,26 @@ export interface TileFaceProps {
 
 const QUOTE_MARK = 26;
 const MAX_TEXT_SCALE = 1.3;
+/** A text steps down these until its longest word stays whole. A web address, which none holds, breaks. */
+const SIZES = ['name', 'body', 'small', 'detail', 'tiny'] as const;
 
 /** Few words are set large. The shape follows from the length alone, so it is known before any text is measured. */
-function settingOf(text: string): { variant: TextVariant; ratio: number } {
-  if (text.length <= 45) return { variant: 'name', ratio: 1 };
-  return text.length <= 110 ? { variant: 'body', ratio: 5 / 6 } : { variant: 'small', ratio: 3 / 4 };
+function settingOf(text: string): { largest: (typeof SIZES)[number]; ratio: number } {
+  if (text.length <= 45) return { largest: 'name', ratio: 1 };
+  return text.length <= 110 ? { largest: 'body', ratio: 5 / 6 } : { largest: 'small', ratio: 3 / 4 };
 }
 
 function Quotation({ text, width }: Omit<TileFaceProps, 'media'>): ReactElement {
   const styles = useStyles();
-  const { variant, ratio } = settingOf(text);
+  const { largest, ratio } = settingOf(text);
+  const variant =
+    SIZES.slice(SIZES.indexOf(largest)).find((size) =>
+      holdsEveryWord(text, typography[size].fontSize, width - 2 * space.md),
+    ) ?? 'small';
   const height = Math.round(width / ratio);
   const lines = Math.floor((height - 2 * space.md - QUOTE_MARK) / typography[variant].lineHeight);
   return (
-    <View style={[styles.quotation, { height }]}>
+    <Box style={[styles.quotation, { height }]}>
       <Icon name="md:format-quote" size={QUOTE_MARK} color="orchid" style={styles.mark} />
       <Text
         variant={variant}
@@ -38,7 +44,7 @@ function Quotation({ text, width }: Omit<TileFaceProps, 'media'>): ReactElement 
       >
         {text.replace(/\n\s*\n/g, '\n')}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -53,7 +59,7 @@ export function TileFace({ media, text, width }: TileFaceProps): ReactElement {
   if (!cover) return <Quotation text={text} width={width} />;
   const isDocument = cover.kind === 'document';
   return (
-    <View>
+    <Box>
       <MediaThumbnail
         media={cover}
         width={width}
@@ -61,7 +67,7 @@ export function TileFace({ media, text, width }: TileFaceProps): ReactElement {
       />
       {isDocument && <Pill text="PDF" style={styles.kind} />}
       {media.length > 1 && <Pill icon="copy" text={String(media.length)} style={styles.count} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,13 @@
 import type { ProfileCard } from '@creative-network/contract';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar, Tappable, Text } from '@/shared/components';
+import { Avatar, Box, Gradient, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
-import { makeStyles, radius, size, space, useTheme } from '@/styles';
+import { makeStyles, radius, size, space, typography, useTheme } from '@/styles';
+import { holdsEveryWord } from '../services/fitting';
 
 export interface TileFrameProps {
   creator: ProfileCard;
+  width: number;
   /** What a screen reader says of the work. */
   label: string;
   onPress: () => void;
@@ -19,11 +19,12 @@ export interface TileFrameProps {
 }
 
 const AVATAR = 26;
-const MENU_ACTIONS = [{ name: 'longpress', label: 'More options' }];
+const BEFORE_NAME = AVATAR + 16;
 
 /** A rounded tile: the work above, untinted, and its creator on a plum strip below. */
 export function TileFrame({
   creator,
+  width,
   label,
   onPress,
   onMenu,
@@ -32,33 +33,27 @@ export function TileFrame({
 }: TileFrameProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const nameWidth = width - BEFORE_NAME - (trailing ? size.target : space.sm);
   return (
-    <View style={styles.tile}>
-      <Tappable
-        label={label}
-        onPress={onPress}
-        {...(onMenu && {
-          onLongPress: () => onMenu(),
-          accessibilityActions: MENU_ACTIONS,
-          onAccessibilityAction: () => onMenu(),
-        })}
-      >
+    <Box style={styles.tile}>
+      <Tappable label={label} onPress={onPress} onMenu={onMenu}>
         {children}
       </Tappable>
-      <LinearGradient colors={[`${colors.orchid}30`, `${colors.orchid}00`]} style={styles.strip}>
+      <Gradient from={`${colors.orchid}30`} to={`${colors.orchid}00`} style={styles.strip}>
         <Tappable
           label={`${creator.displayName}'s profile`}
           onPress={() => openScreen('Profile', { profileId: creator.id })}
           style={[styles.creator, !trailing && styles.alone]}
         >
-          <View style={styles.ring}>
+          <Box style={styles.ring}>
             <Avatar profile={creator} size={AVATAR} />
-          </View>
+          </Box>
           <Text
             variant="detail"
             weight="semibold"
             color="onPicture"
-            numberOfLines={2}
+            // One line ends in an ellipsis, where two would break a long name in the middle.
+            numberOfLines={holdsEveryWord(creator.displayName, typography.detail.fontSize, nameWidth) ? 2 : 1}
             maxFontSizeMultiplier={1.4}
             style={styles.name}
           >
@@ -66,8 +61,8 @@ export function TileFrame({
           </Text>
         </Tappable>
         {trailing}
-      </LinearGradient>
-    </View>
+      </Gradient>
+    </Box>
   );
 }
 
@@ -77,5 +72,5 @@ const useStyles = makeStyles(({ colors }) => ({
   creator: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 8 },
   alone: { paddingRight: space.sm },
   ring: { borderWidth: 1, borderRadius: radius.pill, borderColor: colors.orchid },
-  name: { flex: 1, minWidth: 0, lineHeight: 14, textAlign: 'left' },
+  name: { flex: 1, minWidth: 0, lineHeight: 14 },
 }));

@@ -9,7 +9,7 @@ const BONE_RATIOS = [0.65, 1, 0.8, 1.1, 0.7];
 
 export interface TileGridProps<Item> extends Omit<
   PagedListProps<Item>,
-  'renderItem' | 'columns' | 'masonry' | 'inset' | 'gap'
+  'renderItem' | 'columns' | 'inset' | 'gap'
 > {
   renderTile: (item: Item, width: number) => ReactElement | null;
 }
@@ -50,7 +50,6 @@ export function TileGrid<Item>({ renderTile, ...list }: TileGridProps<Item>): Re
       <PagedList
         skeleton={<GridSkeleton columns={columns} />}
         {...list}
-        masonry
         columns={columns}
         inset={GAP}
         gap={GAP}

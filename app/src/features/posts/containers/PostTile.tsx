@@ -9,7 +9,7 @@ import { size, space } from '@/styles';
 import { LikeButton } from '../components/LikeButton';
 import { coverOf, TileFace } from '../components/TileFace';
 import { TileFrame } from '../components/TileFrame';
-import { useLike, useMark } from '../services/useMarks';
+import { readMark, useLike } from '../services/useMarks';
 import { ORIGINAL_REMOVED, summaryOf, titleOf } from '../services/wording';
 import { usePostMenu } from './usePostMenu';
 
@@ -28,24 +28,28 @@ function TileHeart({ post }: { post: Post }): ReactElement {
 
 export const PostTile = memo(function PostTile({ post, width }: { post: Post; width: number }): ReactElement {
   const menu = usePostMenu(post);
-  const [saved, setSaved] = useMark(post.id, 'saved', post.saved);
   const media = post.media.length > 0 ? post.media : (post.sharedPost?.media ?? []);
   const text = post.text || (post.sharedPost?.text ?? ORIGINAL_REMOVED);
   const cover = coverOf(media);
   const summary = cover && (cover.alt || !post.text) ? describeMedia(cover) : summaryOf(text);
+
+  function openMenu(): void {
+    const [saved, setSaved] = readMark(post.id, 'saved', post.saved);
+    menu.open({
+      label: saved ? 'Remove from Saved' : 'Save',
+      icon: saved ? 'bookmark' : 'bookmark-outline',
+      onPress: () => setSaved(!saved),
+    });
+  }
+
   return (
     <>
       <TileFrame
         creator={post.author}
+        width={width}
         label={`${titleOf(post)}: ${summary}`}
         onPress={() => openScreen('PostDetail', { postId: post.id })}
-        onMenu={() =>
-          menu.open({
-            label: saved ? 'Remove from Saved' : 'Save',
-            icon: saved ? 'bookmark' : 'bookmark-outline',
-            onPress: () => setSaved(!saved),
-          })
-        }
+        onMenu={openMenu}
         trailing={<TileHeart post={post} />}
       >
         <TileFace media={media} text={text} width={width} />

@@ -27,7 +27,10 @@ export interface Wish {
 type Wishes = Record<string, Wish | undefined>;
 
 const RETRY_MS = 5_000;
-const LISTS: Record<Mark, Endpoint[]> = { liked: [api.listLiked, api.listLikers], saved: [api.listSaved] };
+const LISTS: Record<Mark, Endpoint[]> = {
+  liked: [api.listLiked, api.listLikers, api.getProfile],
+  saved: [api.listSaved],
+};
 const VERBS: Record<Mark, string> = { liked: 'like', saved: 'save' };
 
 export const useUnsent = createAccountStore<Wishes>(
@@ -36,10 +39,21 @@ export const useUnsent = createAccountStore<Wishes>(
   (wishes) => Object.values(wishes).filter(Boolean).length,
 );
 /** Granted wishes, kept for as long as a reply from before them can still arrive. */
-export const useGranted = create<Wishes>(() => ({}));
+const useGranted = create<Wishes>(() => ({}));
 
-export function wishKey({ profileId, postId, mark }: Omit<Wish, 'value'>): string {
+function wishKey({ profileId, postId, mark }: Omit<Wish, 'value'>): string {
   return `${profileId}/${postId}/${mark}`;
+}
+
+/** What the profile last chose, for as long as the server's replies may say otherwise. */
+export function wishedValue(subject: Omit<Wish, 'value'>): boolean | undefined {
+  const key = wishKey(subject);
+  return (useUnsent.getState()[key] ?? useGranted.getState()[key])?.value;
+}
+
+export function onWishesChange(listener: () => void): () => void {
+  const stops = [useUnsent.subscribe(listener), useGranted.subscribe(listener)];
+  return () => stops.forEach((stop) => stop());
 }
 
 function forget(store: typeof useUnsent, wish: Wish): void {
@@ -85,6 +99,8 @@ let sending: Promise<void> | undefined;
 
 /** One at a time, so that a like and the unlike after it cannot pass each other. */
 async function sendAll(): Promise<void> {
+  // The heart is drawn first.
+  await new Promise((resolve) => setTimeout(resolve));
   const postponed = new Set<Wish>();
   const next = (): Wish | undefined =>
     isOnline() && sessionToken() !== null

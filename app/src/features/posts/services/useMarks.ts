@@ -1,19 +1,22 @@
 import type { Post } from '@creative-network/contract';
+import { useSyncExternalStore } from 'react';
 import { tapFeedback } from '@/shared/device';
-import { useActiveProfile } from '@/shared/services';
-import { makeWish, useGranted, useUnsent, wishKey, type Mark } from './outbox';
+import { activeProfileId, useActiveProfile } from '@/shared/services';
+import { makeWish, onWishesChange, wishedValue, type Mark } from './outbox';
+
+type MarkState = [value: boolean, set: (value: boolean) => void];
 
 /** The active profile's heart or bookmark on a post, with what the server has yet to show laid over it. */
-export function useMark(
-  postId: string,
-  mark: Mark,
-  served: boolean,
-): [value: boolean, set: (value: boolean) => void] {
+export function readMark(postId: string, mark: Mark, served: boolean): MarkState {
+  const subject = { profileId: activeProfileId() ?? '', postId, mark };
+  return [wishedValue(subject) ?? served, (value) => makeWish({ ...subject, value })];
+}
+
+/** The same, kept up to date. */
+export function useMark(postId: string, mark: Mark, served: boolean): MarkState {
   const subject = { profileId: useActiveProfile().id, postId, mark };
-  const key = wishKey(subject);
-  const unsent = useUnsent((wishes) => wishes[key]?.value);
-  const granted = useGranted((wishes) => wishes[key]?.value);
-  return [unsent ?? granted ?? served, (value) => makeWish({ ...subject, value })];
+  const wished = useSyncExternalStore(onWishesChange, () => wishedValue(subject));
+  return [wished ?? served, (value) => makeWish({ ...subject, value })];
 }
 
 export interface Like {

@@ -13,6 +13,7 @@ export function ProjectTile({ project, width }: { project: PortfolioPage; width:
   return (
     <TileFrame
       creator={profile}
+      width={width}
       label={`Project by ${isolate(profile.displayName)}: ${title}`}
       onPress={() => openScreen('PortfolioProject', { projectId: id })}
     >

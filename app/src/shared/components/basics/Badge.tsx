@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, space, useTheme, type ColorName } from '@/styles';
+import { Box } from '../elements/Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -17,11 +18,11 @@ export function Badge({
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <View aria-hidden style={[styles.badge, style]}>
+    <Box aria-hidden style={[styles.badge, style]}>
       <Text variant="tiny" color="onBrand" maxFontSizeMultiplier={1.2}>
         {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -46,12 +47,12 @@ export function StatusPill({ label, tone = 'neutral', icon, style }: StatusPillP
   const color = TONES[tone];
   const borderColor = `${useTheme().colors[color]}55`;
   return (
-    <View style={[styles.pill, { borderColor }, style]}>
+    <Box style={[styles.pill, { borderColor }, style]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text variant="detail" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

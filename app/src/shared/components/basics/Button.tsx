@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, size, space, useTheme, type ColorName } from '@/styles';
+import { Box } from '../elements/Box';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
@@ -53,7 +54,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={loading}
       style={[styles.target, grow && styles.grow, style]}
     >
-      <View
+      <Box
         style={[
           styles.pill,
           small && styles.small,
@@ -73,7 +74,7 @@ export function Button(props: ButtonProps): ReactElement {
           {label}
         </Text>
         <Badge count={props.badge ?? 0} />
-      </View>
+      </Box>
     </Tappable>
   );
 }

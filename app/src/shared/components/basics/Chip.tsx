@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, size, space } from '@/styles';
+import { Box } from '../elements/Box';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from './Text';
 
 interface ChipProps {
@@ -22,13 +23,13 @@ export function Chip({ label, icon, selected, onPress, onRemove }: ChipProps): R
   const isFilled = selected ?? onRemove !== undefined;
   const color = isFilled ? 'onBrand' : 'brand';
   const pill = (
-    <View style={[styles.pill, isTag && styles.tag, isFilled && styles.filled]}>
+    <Box style={[styles.pill, isTag && styles.tag, isFilled && styles.filled]}>
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="small" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
       {onRemove && <Icon name="close" size={16} color={color} />}
-    </View>
+    </Box>
   );
   if (isTag) return pill;
   return (
@@ -53,7 +54,7 @@ interface ChipRowProps {
 
 export function ChipRow({ children, scroll, style }: ChipRowProps): ReactElement {
   const styles = useStyles();
-  if (!scroll) return <View style={[styles.wrapping, style]}>{children}</View>;
+  if (!scroll) return <Box style={[styles.wrapping, style]}>{children}</Box>;
   return (
     <ScrollView
       horizontal

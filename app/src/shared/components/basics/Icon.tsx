@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
-import { glyphOf, useTheme, type ColorName, type IconName } from '@/styles';
+import type { StyleProp, TextStyle } from 'react-native';
+import { glyphOf, sheetsBy, useInk, type ColorName, type IconName } from '@/styles';
+import { Letters } from '../elements/Letters';
 
 export type { IconName };
 
@@ -11,25 +12,30 @@ interface IconProps {
   style?: StyleProp<TextStyle>;
 }
 
+const setIn = sheetsBy((fontFamily: string) => ({ face: { fontFamily, includeFontPadding: false } }));
+const sized = sheetsBy((side: number) => ({
+  square: {
+    flexShrink: 0,
+    width: side,
+    height: side,
+    fontSize: side,
+    lineHeight: side,
+    textAlign: 'center',
+    userSelect: 'none',
+  },
+}));
+
 /** Hidden from screen readers: the control around it carries the label. */
 export function Icon({ name, size = 22, color = 'text', style }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const ink = useInk();
   const { fontFamily, character } = glyphOf(name);
-  const look = {
-    fontFamily,
-    fontSize: size,
-    lineHeight: size,
-    width: size,
-    height: size,
-    color: colors[color],
-  };
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, look, style]}>
+    <Letters
+      aria-hidden
+      allowFontScaling={false}
+      style={[setIn(fontFamily).face, sized(size).square, ink[color], style]}
+    >
       {character}
-    </Text>
+    </Letters>
   );
 }
-
-const styles = StyleSheet.create({
-  glyph: { flexShrink: 0, textAlign: 'center', includeFontPadding: false, userSelect: 'none' },
-});

@@ -3,7 +3,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, size as sizes, useTheme, type ColorName } from '@/styles';
 import { Badge } from './Badge';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable } from '../elements/Tappable';
 
 export interface IconButtonProps {
   icon: IconName;

@@ -1,6 +1,6 @@
 import type { ReactElement, SyntheticEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { thumbHashToAverageRGBA } from 'thumbhash';
+import { domStyle } from '../elements/domStyle.web';
 import { identityOf, type StillProps } from './Still.types';
 
 function averageColor(placeholder: string): string {
@@ -18,27 +18,22 @@ function hideBrokenIcon({ currentTarget }: SyntheticEvent<HTMLImageElement>): vo
 
 /** A bare `img`. Expo's renders several times for each picture and forces a layout in each, which stalls a scroll. */
 export function Still({ source, placeholder, alt, fit = 'cover', style }: StillProps): ReactElement {
+  const look = domStyle('picture', style);
   return (
-    <View style={[styles.box, style]}>
-      <img
-        key={identityOf(source)}
-        src={source}
-        alt={alt ?? ''}
-        loading="lazy"
-        decoding="async"
-        draggable={false}
-        onLoad={show}
-        onError={hideBrokenIcon}
-        style={{
-          position: 'absolute',
-          width: '100%',
-          height: '100%',
-          objectFit: fit,
-          backgroundColor: placeholder && fit === 'cover' ? averageColor(placeholder) : undefined,
-        }}
-      />
-    </View>
+    <img
+      key={identityOf(source)}
+      src={source}
+      alt={alt ?? ''}
+      decoding="async"
+      draggable={false}
+      onLoad={show}
+      onError={hideBrokenIcon}
+      className={look.className}
+      style={{
+        ...look.style,
+        objectFit: fit,
+        backgroundColor: placeholder && fit === 'cover' ? averageColor(placeholder) : undefined,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ box: { overflow: 'hidden' } });

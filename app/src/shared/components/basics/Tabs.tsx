@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { makeStyles, radius, size, space } from '@/styles';
+import { Box } from '../elements/Box';
 import { Badge } from './Badge';
 import type { Choice } from './choice';
 import { Icon, type IconName } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from './Text';
 
 interface TabsProps<Value extends string, Extra = unknown> {
@@ -40,7 +41,7 @@ export function Tabs<Value extends string>({
       style={styles.band}
       contentContainerStyle={styles.fill}
     >
-      <View role="tablist" style={styles.underlineRow}>
+      <Box role="tablist" style={styles.underlineRow}>
         {tabs.map(({ value: own, label, badge = 0 }) => (
           <Tappable
             key={own}
@@ -50,15 +51,15 @@ export function Tabs<Value extends string>({
             onPress={() => onChange(own)}
             style={styles.underlineTab}
           >
-            <View style={[styles.underline, own === value && styles.underlineChosen]}>
+            <Box style={[styles.underline, own === value && styles.underlineChosen]}>
               <Text color={own === value ? 'brand' : 'secondary'} weight="semibold">
                 {label}
               </Text>
               <Badge count={badge} />
-            </View>
+            </Box>
           </Tappable>
         ))}
-      </View>
+      </Box>
     </ScrollView>
   );
 }
@@ -71,7 +72,7 @@ export function IconTabs<Value extends string>({
 }: TabsProps<Value, { icon: IconName }>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.strip}>
+    <Box role="tablist" style={styles.strip}>
       {tabs.map(({ value: own, label, icon }) => (
         <Tappable
           key={own}
@@ -89,7 +90,7 @@ export function IconTabs<Value extends string>({
           )}
         </Tappable>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -101,7 +102,7 @@ export function SegmentSwitch<Value extends string>({
 }: TabsProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.capsule}>
+    <Box role="tablist" style={styles.capsule}>
       {tabs.map(({ value: own, label }) => (
         <Tappable
           key={own}
@@ -115,7 +116,7 @@ export function SegmentSwitch<Value extends string>({
           </Text>
         </Tappable>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -5,7 +5,7 @@ import { useTheme } from '@/styles';
 import { formatDate, toDate, toDay } from '../../services';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
-import { Tappable } from '../basics/Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from '../basics/Text';
 import type { DateFieldProps } from './DateField.types';
 import { Field, useInputStyles } from './Field';

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, size, space, typography } from '@/styles';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
 
 export interface FieldProps {
   label: string;
@@ -17,9 +18,9 @@ export interface FieldProps {
 export function Field(props: FieldProps & { aside?: ReactNode; children: ReactNode }): ReactElement {
   const { label, hideLabel, optional, hint, error, aside, style, children } = props;
   return (
-    <View style={[styles.field, style]}>
+    <Box style={[styles.field, style]}>
       {(!hideLabel || aside) && (
-        <View style={styles.head}>
+        <Box style={styles.head}>
           <Text variant="small" weight="semibold" style={styles.label}>
             {!hideLabel && label}
             {optional && !hideLabel && (
@@ -29,7 +30,7 @@ export function Field(props: FieldProps & { aside?: ReactNode; children: ReactNo
             )}
           </Text>
           {aside}
-        </View>
+        </Box>
       )}
       {children}
       {error ? (
@@ -42,7 +43,7 @@ export function Field(props: FieldProps & { aside?: ReactNode; children: ReactNo
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -4,7 +4,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/styles';
 import type { Choice } from '../basics/choice';
 import { Icon } from '../basics/Icon';
-import { Tappable } from '../basics/Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from '../basics/Text';
 import { Field, useInputStyles, type FieldProps } from './Field';
 

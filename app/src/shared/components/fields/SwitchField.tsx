@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, Switch, View } from 'react-native';
 import { size, space, useTheme } from '@/styles';
-import { Tappable } from '../basics/Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from '../basics/Text';
 import { Field, type FieldProps } from './Field';
 

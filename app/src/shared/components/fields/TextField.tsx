@@ -1,8 +1,10 @@
 import { countCharacters } from '@creative-network/contract';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { typography, useTheme } from '@/styles';
+import { formatWhole } from '../../services';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
 import { Field, useInputStyles, type FieldProps } from './Field';
 
 /** The counter appears once this much of the limit is used. */
@@ -24,7 +26,7 @@ function Counter({ value, max }: { value: string; max: number }): ReactElement {
   const count = countCharacters(value.trim());
   return (
     <Text variant="detail" color={count > max ? 'error' : 'secondary'}>
-      {`${count.toLocaleString('en-US')}/${max.toLocaleString('en-US')}`}
+      {`${formatWhole(count)}/${formatWhole(max)}`}
     </Text>
   );
 }
@@ -55,7 +57,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       {...{ label, hideLabel, optional, hint, error, style }}
       aside={isCounted && <Counter value={input.value} max={max} />}
     >
-      <View style={[look.box, isFocused && look.focused, error ? look.invalid : null]}>
+      <Box style={[look.box, isFocused && look.focused, error ? look.invalid : null]}>
         {prefix ? (
           <Text color="secondary" style={styles.prefix}>
             {prefix}
@@ -84,7 +86,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           ]}
         />
         {trailing}
-      </View>
+      </Box>
     </Field>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { makeStyles, space } from '@/styles';
+import { Box } from '../elements/Box';
 import { useBottomClearance } from './clearance';
 
 /** A row of controls at the foot of a screen or sheet, which wraps under large text. Give `grow` to the buttons that should fill it. */
 export function ActionBar({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const paddingBottom = Math.max(useBottomClearance(), space.sm);
-  return <View style={[styles.bar, { paddingBottom }]}>{children}</View>;
+  return <Box style={[styles.bar, { paddingBottom }]}>{children}</Box>;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

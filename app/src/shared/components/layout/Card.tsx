@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, space } from '@/styles';
-import { Tappable } from '../basics/Tappable';
+import { Box } from '../elements/Box';
+import { Tappable } from '../elements/Tappable';
 
 interface CardProps {
   children: ReactNode;
@@ -18,18 +19,18 @@ interface CardProps {
 export function Card({ children, bar, onPress, label, corner, footer, style }: CardProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.card, bar && styles.barred, style]}>
-      {bar && <View style={styles.bar} />}
+    <Box style={[styles.card, bar && styles.barred, style]}>
+      {bar && <Box style={styles.bar} />}
       {onPress ? (
         <Tappable label={label} onPress={onPress} style={styles.body}>
           {children}
         </Tappable>
       ) : (
-        <View style={styles.body}>{children}</View>
+        <Box style={styles.body}>{children}</Box>
       )}
-      {corner ? <View style={styles.corner}>{corner}</View> : null}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </View>
+      {corner ? <Box style={styles.corner}>{corner}</Box> : null}
+      {footer ? <Box style={styles.footer}>{footer}</Box> : null}
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import { pictureUrl } from '@creative-network/contract';
-import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, useWindowDimensions } from 'react-native';
 import { makeStyles, radius, size, space, useTheme } from '@/styles';
+import { Still } from '../basics/Still';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
+import { Gradient } from '../elements/Gradient';
 
 /** Fills its parent with a cover picture, or with the brand's gradient if there is none. */
 export function CoverPicture({ url }: { url: string | null | undefined }): ReactElement {
@@ -12,22 +13,16 @@ export function CoverPicture({ url }: { url: string | null | undefined }): React
   const { colors } = useTheme();
   if (!url) {
     return (
-      <LinearGradient
-        aria-hidden
-        colors={[colors.plum, colors.orchid]}
-        start={{ x: 0, y: 0.2 }}
-        end={{ x: 1, y: 1 }}
-        style={StyleSheet.absoluteFill}
-      />
+      <Gradient aria-hidden diagonal from={colors.plum} to={colors.orchid} style={StyleSheet.absoluteFill} />
     );
   }
   return (
-    <Image
-      source={pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))}
-      accessibilityLabel=""
-      transition={150}
-      style={[StyleSheet.absoluteFill, { backgroundColor: colors.field }]}
-    />
+    <Box style={[StyleSheet.absoluteFill, { backgroundColor: colors.field }]}>
+      <Still
+        source={pictureUrl(url, PixelRatio.getPixelSizeForLayoutSize(width))}
+        style={StyleSheet.absoluteFill}
+      />
+    </Box>
   );
 }
 
@@ -43,18 +38,18 @@ interface PageCoverProps {
 export function PageCover({ url, title, subtitle, leading }: PageCoverProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.stack}>
-      <View style={[styles.print, styles.farPrint]}>
+    <Box style={styles.stack}>
+      <Box style={[styles.print, styles.farPrint]}>
         <CoverPicture url={url} />
-      </View>
-      <View style={[styles.print, styles.nearPrint]}>
+      </Box>
+      <Box style={[styles.print, styles.nearPrint]}>
         <CoverPicture url={url} />
-      </View>
-      <View style={styles.cover}>
+      </Box>
+      <Box style={styles.cover}>
         <CoverPicture url={url} />
-        <View style={styles.plate}>
+        <Box style={styles.plate}>
           {leading}
-          <View style={styles.words}>
+          <Box style={styles.words}>
             <Text role="heading" variant="name" color="onPicture">
               {title}
             </Text>
@@ -63,10 +58,10 @@ export function PageCover({ url, title, subtitle, leading }: PageCoverProps): Re
                 {subtitle}
               </Text>
             ) : null}
-          </View>
-        </View>
-      </View>
-    </View>
+          </Box>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 

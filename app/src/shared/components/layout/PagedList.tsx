@@ -1,5 +1,4 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import {
   use,
   useEffect,
@@ -12,22 +11,22 @@ import {
   type Ref,
   type RefObject,
 } from 'react';
-import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { space, useTheme } from '@/styles';
 import { isOnline, showError, type PagedQuery } from '../../services';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
 import { ErrorState, OfflineState } from '../states/EmptyState';
 import { Skeleton } from '../states/Skeleton';
 import { useBottomClearance, useIsInTab } from './clearance';
+import { ListView } from './ListView';
+import type { ListHandle, ListViewProps } from './ListView.types';
 import { RefreshSlot } from './refreshSlot';
 
 type ListQuery<Item> = Omit<PagedQuery<Item>, 'firstPage'>;
 
-type PassedToFlashList =
-  'masonry' | 'getItemType' | 'extraData' | 'onScroll' | 'onViewableItemsChanged' | 'overrideItemLayout';
-
-export interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedToFlashList> {
+export interface PagedListProps<Item> extends Pick<ListViewProps<Item>, 'getItemType' | 'onScroll'> {
   /** From `usePagedQuery`. To show other items than it loaded, pass `{ ...query, items }`. */
   query: ListQuery<Item>;
   renderItem: (item: Item, index: number) => ReactElement | null;
@@ -40,13 +39,14 @@ export interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedT
   /** Follows the last item, from edge to edge, once there is no more to load. */
   footer?: ReactNode;
   skeleton?: ReactElement;
+  /** Each item goes to the column that is shortest so far. */
   columns?: number;
   /** Space at the sides, and between items. Both are 10 unless set. */
   inset?: number;
   gap?: number;
   /** What else a pull should refresh. */
   onRefresh?: () => unknown;
-  ref?: Ref<FlashListRef<Item>>;
+  ref?: Ref<ListHandle>;
 }
 
 function idOf(item: unknown): string {
@@ -76,11 +76,10 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     ref,
     ...more
   } = props;
-  const { inset = space.sm, gap = space.sm, onRefresh, ...flashList } = more;
-  const { colors } = useTheme();
+  const { inset = space.sm, gap = space.sm, onRefresh, getItemType, onScroll } = more;
   const clearance = useBottomClearance();
-  const list = useRef<FlashListRef<Item>>(null);
-  useImperativeHandle(ref, () => list.current as FlashListRef<Item>);
+  const list = useRef<ListHandle>(null);
+  useImperativeHandle(ref, () => list.current as ListHandle);
   const isInTab = useIsInTab();
 
   const pull = usePullToRefresh(() => Promise.all([query.refresh(), onRefresh?.()]));
@@ -95,57 +94,56 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     return () => fillSlot(null);
   }, [fillSlot]);
 
-  function placeholder(): ReactElement {
-    if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
-    if (!query.isPending) return empty;
-    return query.isPaused ? <OfflineState /> : (skeleton ?? <Skeleton />);
-  }
-
   // Each cell carries half the gap on both sides, so the list's own padding makes up the rest of the inset.
   const cellInset = columns > 1 ? gap / 2 : 0;
   const edgeToEdge = { marginHorizontal: cellInset - inset };
 
   return (
-    <FlashList
+    <ListView
       ref={list}
-      data={query.items}
-      keyExtractor={keyOf}
-      numColumns={columns}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingHorizontal: cellInset, paddingBottom: gap }}>{renderItem(item, index)}</View>
-      )}
-      ListHeaderComponent={
-        <View style={edgeToEdge}>
+      items={query.items}
+      keyOf={keyOf}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      columns={columns}
+      header={
+        <Box style={edgeToEdge}>
           {pull.refreshing && Platform.OS === 'web' && <Spinner label="Refreshing" />}
           {isInTab && <ScrollToTopOnTabPress list={list} />}
           {header}
-        </View>
+        </Box>
       }
-      ListEmptyComponent={<View style={edgeToEdge}>{placeholder()}</View>}
-      ListFooterComponent={
-        query.items.length > 0 ? (
-          <View style={edgeToEdge}>
+      footer={
+        <Box style={edgeToEdge}>
+          {query.items.length === 0 ? (
+            <Placeholder {...{ query, empty, skeleton }} />
+          ) : (
             <ListFoot query={query} />
-            {!query.hasMore && footer}
-          </View>
-        ) : null
+          )}
+          {query.items.length > 0 && !query.hasMore && footer}
+        </Box>
       }
+      cellStyle={{ paddingHorizontal: cellInset, paddingBottom: gap }}
+      contentStyle={{ paddingHorizontal: inset - cellInset, paddingBottom: clearance + space.sm }}
+      pull={pull}
+      onScroll={onScroll}
       onEndReached={query.loadMore}
-      onEndReachedThreshold={1.5}
-      refreshControl={<RefreshControl {...pull} tintColor={colors.brand} colors={[colors.plum]} />}
-      // The default would hold the old first row in place, and hide a new one above it.
-      maintainVisibleContentPosition={KEEP_TOP_IN_VIEW}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: inset - cellInset, paddingBottom: clearance + space.sm }}
-      {...flashList}
     />
   );
 }
 
-const KEEP_TOP_IN_VIEW = { disabled: true };
+function Placeholder({
+  query,
+  empty,
+  skeleton,
+}: Pick<PagedListProps<unknown>, 'query' | 'empty' | 'skeleton'>): ReactElement {
+  if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
+  if (!query.isPending) return empty;
+  return query.isPaused ? <OfflineState /> : (skeleton ?? <Skeleton />);
+}
 
 /** Apart from the list, because the hook throws outside a screen, as in a sheet that a `Background` holds. */
-function ScrollToTopOnTabPress<Item>({ list }: { list: RefObject<FlashListRef<Item> | null> }): null {
+function ScrollToTopOnTabPress({ list }: { list: RefObject<ListHandle | null> }): null {
   useScrollToTop(list);
   return null;
 }
@@ -158,12 +156,12 @@ function ListFoot({ query }: { query: ListQuery<unknown> }): ReactElement | null
   if (query.isLoadingMore) return <Spinner label="Loading more" />;
   if (!query.error) return null;
   return (
-    <View style={styles.foot}>
+    <Box style={styles.foot}>
       <Text variant="small" color="secondary" align="center">
         {query.error.message}
       </Text>
       <Button label="Retry" variant="text" onPress={query.retry} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
 import type { ProfileCard } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/styles';
 import { openScreen } from '../../routes';
 import { joinFacts } from '../../services';
 import { Avatar } from '../basics/Avatar';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
 import { Card } from './Card';
 import { Row, type RowProps } from './Row';
 
@@ -53,9 +54,9 @@ export function PersonCard({
 }: PersonCardProps): ReactElement {
   return (
     <Card onPress={onPress ?? (() => openProfile(profile))} footer={actions} corner={corner}>
-      <View style={[styles.identity, corner ? styles.besideCorner : null]}>
+      <Box style={[styles.identity, corner ? styles.besideCorner : null]}>
         <Avatar profile={profile} size="rail" />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text weight="bold" numberOfLines={2}>
             {profile.displayName}
           </Text>
@@ -67,8 +68,8 @@ export function PersonCard({
               {note}
             </Text>
           ) : null}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
     </Card>
   );

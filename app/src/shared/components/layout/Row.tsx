@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, size, space, type ColorName } from '@/styles';
 import { Icon, type IconName } from '../basics/Icon';
-import { Tappable } from '../basics/Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
 
 export interface RowProps {
   title: string;
@@ -31,7 +32,7 @@ export function Row(props: RowProps): ReactElement {
   const content = (
     <>
       {icon ? <Icon name={icon} color={color ?? 'brand'} style={styles.icon} /> : leading}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text weight="semibold" color={color} numberOfLines={2}>
           {title}
         </Text>
@@ -41,21 +42,21 @@ export function Row(props: RowProps): ReactElement {
           </Text>
         ) : null}
         {props.children}
-      </View>
+      </Box>
       {chevron && <Icon name="chevron-forward" size={18} color="secondary" />}
     </>
   );
   return (
-    <View style={[styles.row, !plain && styles.card, selected && styles.selected, props.style]}>
+    <Box style={[styles.row, !plain && styles.card, selected && styles.selected, props.style]}>
       {onPress ? (
         <Tappable label={props.label} onPress={onPress} style={styles.main}>
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <Box style={styles.main}>{content}</Box>
       )}
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-    </View>
+      {trailing ? <Box style={styles.trailing}>{trailing}</Box> : null}
+    </Box>
   );
 }
 
@@ -70,11 +71,11 @@ interface FactRowProps {
 export function FactRow({ icon, label, value }: FactRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.fact}>
-      <View style={styles.disc}>
+    <Box style={styles.fact}>
+      <Box style={styles.disc}>
         <Icon name={icon} size={20} color="brand" />
-      </View>
-      <View style={styles.words}>
+      </Box>
+      <Box style={styles.words}>
         {label ? (
           <Text variant="detail" color="secondary">
             {label}
@@ -83,8 +84,8 @@ export function FactRow({ icon, label, value }: FactRowProps): ReactElement {
         <Text variant="small" weight="semibold">
           {value}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -3,7 +3,6 @@ import { use, useEffect, useState, type ReactElement, type ReactNode, type Ref }
 import {
   KeyboardAvoidingView,
   ScrollView,
-  View,
   type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
@@ -11,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, size, space } from '@/styles';
 import { IconButton } from '../basics/IconButton';
+import { Box } from '../elements/Box';
 import { OfflineBanner } from '../states/OfflineBanner';
 import { ActionBar } from './ActionBar';
 import { IsFootCleared, useBottomClearance, useIsInTab } from './clearance';
@@ -49,7 +49,7 @@ export function Screen({
 
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={keyboardOffset} style={styles.page}>
-      <View
+      <Box
         style={[
           styles.column,
           wide && styles.wide,
@@ -73,11 +73,11 @@ export function Screen({
         <OfflineBanner />
         <RefreshSlot value={setSlot}>
           <IsFootCleared value={Boolean(footer)}>
-            <View style={styles.content}>{children}</View>
+            <Box style={styles.content}>{children}</Box>
           </IsFootCleared>
         </RefreshSlot>
         {footer ? <ActionBar>{footer}</ActionBar> : null}
-      </View>
+      </Box>
     </KeyboardAvoidingView>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { space } from '@/styles';
 import { Text } from '../basics/Text';
+import { Box } from '../elements/Box';
 
 interface SectionProps {
   title: string;
@@ -14,9 +15,9 @@ interface SectionProps {
 
 export function Section({ title, hint, action, children, style }: SectionProps): ReactElement {
   return (
-    <View style={[styles.section, style]}>
-      <View style={styles.head}>
-        <View style={styles.words}>
+    <Box style={[styles.section, style]}>
+      <Box style={styles.head}>
+        <Box style={styles.words}>
           <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>
@@ -25,11 +26,11 @@ export function Section({ title, hint, action, children, style }: SectionProps):
               {hint}
             </Text>
           ) : null}
-        </View>
+        </Box>
         {action}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -5,7 +5,7 @@ import { makeStyles, radius, size, space } from '@/styles';
 import { hideToast, useToast, type ToastMessage } from '../../services/toast';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
-import { Tappable } from '../basics/Tappable';
+import { Tappable } from '../elements/Tappable';
 import { Text } from '../basics/Text';
 import { useTabBarOffset } from '../layout/clearance';
 

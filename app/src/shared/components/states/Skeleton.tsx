@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, View, type ViewStyle } from 'react-native';
+import { Animated, type ViewStyle } from 'react-native';
 import { avatarSize, makeStyles, radius, space } from '@/styles';
 import { useReducedMotion } from '../../device';
+import { Box } from '../elements/Box';
 import { usePulse } from './usePulse';
 
 const PULSE_MS = 1_600;
@@ -12,7 +13,7 @@ export function Bone(
   shape: Pick<ViewStyle, 'width' | 'height' | 'borderRadius' | 'flex' | 'aspectRatio'>,
 ): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.bone, shape]} />;
+  return <Box style={[styles.bone, shape]} />;
 }
 
 /** Pulses its bones. With none given, it draws rows with an avatar and two lines. */
@@ -24,13 +25,13 @@ export function Skeleton({ children }: { children?: ReactNode }): ReactElement {
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.group, pulse]}>
       {children ??
         Array.from({ length: ROWS }, (_, index) => (
-          <View key={index} style={styles.row}>
+          <Box key={index} style={styles.row}>
             <Bone width={avatarSize.row} height={avatarSize.row} borderRadius={radius.pill} />
-            <View style={styles.lines}>
+            <Box style={styles.lines}>
               <Bone width="55%" height={14} />
               <Bone width="85%" height={12} />
-            </View>
-          </View>
+            </Box>
+          </Box>
         ))}
     </Animated.View>
   );

@@ -1,9 +1,8 @@
-import type { DiscoveryLane, Post } from '@creative-network/contract';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { DiscoveryLane } from '@creative-network/contract';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PostTile, TileGrid } from '@/features/posts';
-import { choicesOf, IconButton, Screen, SegmentSwitch, Text } from '@/shared/components';
+import { choicesOf, IconButton, Screen, SegmentSwitch, Text, type ListHandle } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { space } from '@/styles';
 import { DisciplineChips } from '../../components/DisciplineChips';
@@ -19,7 +18,7 @@ const LANE_HINTS: Record<DiscoveryLane, string> = {
 
 export function DiscoveryScreen(): ReactElement {
   const { view, setView, posts, creators } = useDiscovery();
-  const grid = useRef<FlashListRef<Post>>(null);
+  const grid = useRef<ListHandle>(null);
 
   function showFromTop(next: DiscoveryView): void {
     grid.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,8 +1,7 @@
-import { LIMITS, type Comment, type Post } from '@creative-network/contract';
-import type { FlashListRef } from '@shopify/flash-list';
+import { LIMITS, type Post } from '@creative-network/contract';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Button, PagedList, QueryView, Screen, SendField, Text } from '@/shared/components';
+import { Button, PagedList, QueryView, Screen, SendField, Text, type ListHandle } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import { goBack, openScreen, type ScreenProps } from '@/shared/routes';
 import { plural } from '@/shared/services';
@@ -42,7 +41,7 @@ function CommentsHeading({ post }: { post: Post }): ReactElement {
 export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactElement {
   const { postId } = route.params;
   const query = usePost(postId);
-  const list = useRef<FlashListRef<Comment>>(null);
+  const list = useRef<ListHandle>(null);
   const input = useRef<TextInput>(null);
   const animated = !useReducedMotion();
 

@@ -1,8 +1,7 @@
-import { api, type Post } from '@creative-network/contract';
-import type { FlashListRef } from '@shopify/flash-list';
+import { api } from '@creative-network/contract';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EmptyState, IconButton, Screen } from '@/shared/components';
+import { EmptyState, IconButton, Screen, type ListHandle } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { useActiveProfile, usePagedQuery, useUnread } from '@/shared/services';
 import { space } from '@/styles';
@@ -12,7 +11,7 @@ import { PostList } from '../card/PostList';
 /** Apart from the screen, so that each profile starts at the top of its own feed. */
 function Feed(): ReactElement {
   const feed = usePagedQuery(api.getFeed, {}, { offline: true });
-  const list = useRef<FlashListRef<Post>>(null);
+  const list = useRef<ListHandle>(null);
 
   useEffect(() => useLastPublished.subscribe(() => list.current?.scrollToOffset({ offset: 0 })), []);
 

@@ -1,11 +1,10 @@
 import type { Profile, ProfileCard, ProfileSections } from '@creative-network/contract';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProfileProjects } from '@/features/jobs';
 import { useRemoveConnection } from '@/features/network';
 import { useSafety } from '@/features/safety';
-import { Bone, PagedList, showMenu, Skeleton, Tabs } from '@/shared/components';
+import { Bone, PagedList, showMenu, Skeleton, Tabs, type ListHandle } from '@/shared/components';
 import { goBack, linkTo, openScreen } from '@/shared/routes';
 import { refreshTopics, shareLink, type ApiQuery } from '@/shared/services';
 import { radius, size, space } from '@/styles';
@@ -16,7 +15,6 @@ import { stepsOf } from '../../services/completeness';
 import { openingTab, tabsOf, type ProfileTab } from '../../services/tabs';
 import { addTo, editSection } from '../edit/destinations';
 import { EmptyTab } from './EmptyTab';
-import type { ProfileRow } from './sectionRows';
 import { useScrollStage } from './useScrollStage';
 import { useTabContent } from './useTabContent';
 
@@ -37,7 +35,7 @@ export function ProfilePage({
   chosenTab,
   onChooseTab,
 }: ProfilePageProps): ReactElement {
-  const list = useRef<FlashListRef<ProfileRow>>(null);
+  const list = useRef<ListHandle>(null);
   const { stage, tabsOffset, onHeroLayout, onScroll } = useScrollStage();
   const [tabsHeight, setTabsHeight] = useState<number>(size.control);
   const safety = useSafety({ kind: 'profile', id: card.id, owner: card }, goBack);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 import { COVER_HEIGHT } from '../../components/ProfileHero';
 import { TOP_BAR_HEIGHT } from '../../components/TopBar';
 
@@ -10,7 +10,7 @@ interface ScrollStage {
   /** The scroll offset at which the tabs touch the top bar. */
   tabsOffset: number;
   onHeroLayout: (event: LayoutChangeEvent) => void;
-  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  onScroll: (offset: number) => void;
 }
 
 /** How far the page has scrolled, in steps, so that scrolling renders only when one is crossed. */
@@ -24,9 +24,9 @@ export function useScrollStage(): ScrollStage {
       // A browser reports no height while another screen covers this one.
       if (layout.height > 0) setTabsOffset(Math.floor(layout.height) - TOP_BAR_HEIGHT);
     },
-    onScroll: ({ nativeEvent: { contentOffset } }) => {
-      if (contentOffset.y >= tabsOffset) setStage('pastTabs');
-      else setStage(contentOffset.y > COVER_HEIGHT - TOP_BAR_HEIGHT ? 'pastCover' : 'onCover');
+    onScroll: (offset) => {
+      if (offset >= tabsOffset) setStage('pastTabs');
+      else setStage(offset > COVER_HEIGHT - TOP_BAR_HEIGHT ? 'pastCover' : 'onCover');
     },
   };
 }

@@ -1,9 +1,16 @@
-import { ART_TYPES, type FoundPerson, type FoundWork } from '@creative-network/contract';
-import type { FlashListRef } from '@shopify/flash-list';
+import { ART_TYPES } from '@creative-network/contract';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PostTile, TileGrid } from '@/features/posts';
-import { choicesOf, EmptyState, PagedList, Screen, SearchPill, Tabs } from '@/shared/components';
+import {
+  choicesOf,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchPill,
+  Tabs,
+  type ListHandle,
+} from '@/shared/components';
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { isolate } from '@/shared/services';
 import { space } from '@/styles';
@@ -34,8 +41,8 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   const { work, people } = useSearch(typed, tab, filters);
   const showTab = (next: SearchTab): void => navigation.setParams({ tab: next });
 
-  const workList = useRef<FlashListRef<FoundWork>>(null);
-  const peopleList = useRef<FlashListRef<FoundPerson>>(null);
+  const workList = useRef<ListHandle>(null);
+  const peopleList = useRef<ListHandle>(null);
   useEffect(
     () => (workList.current ?? peopleList.current)?.scrollToOffset({ offset: 0, animated: false }),
     [typed],

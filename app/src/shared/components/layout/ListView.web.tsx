@@ -1,0 +1,99 @@
+import {
+  memo,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Box } from '../elements/Box';
+import { domStyle } from '../elements/domStyle.web';
+import type { ListViewProps } from './ListView.types';
+import { NO_ROWS, RowWindow } from './RowWindow.web';
+
+interface RowProps<Item> extends Pick<ListViewProps<Item>, 'renderItem'> {
+  id: string;
+  item: Item;
+  index: number;
+  style: StyleProp<ViewStyle>;
+  observe: RowWindow['observe'];
+}
+
+const Row = memo(function Row<Item>({ id, item, index, renderItem, style, observe }: RowProps<Item>) {
+  return (
+    <div ref={(row) => (row ? observe(row) : undefined)} data-row={id} {...domStyle('box', style)}>
+      {renderItem(item, index)}
+    </div>
+  );
+}) as <Item>(props: RowProps<Item>) => ReactElement;
+
+/** FlashList's browser version forces a layout after each of several renders for each step of a scroll. */
+export function ListView<Item>(props: ListViewProps<Item>): ReactElement {
+  const { items, keyOf, renderItem, columns, header, footer, ref, ...more } = props;
+  const { contentStyle, cellStyle, onScroll, onEndReached } = more;
+  const scroller = useRef<HTMLDivElement>(null);
+  const head = useRef<HTMLDivElement>(null);
+  const rows = useRef<HTMLDivElement>(null);
+  const [drawn, setDrawn] = useState(NO_ROWS);
+  const [rowWindow] = useState(() => new RowWindow(setDrawn));
+  const keys = useMemo(() => items.map((item) => keyOf(item)), [items, keyOf]);
+  const rowStyle = useMemo(
+    () => [styles.row, cellStyle, { width: `${100 / columns}%` } as const],
+    [cellStyle, columns],
+  );
+
+  useLayoutEffect(() => {
+    if (!scroller.current || !head.current || !rows.current) return undefined;
+    return rowWindow.attach({ scroller: scroller.current, header: head.current, rows: rows.current });
+  }, [rowWindow]);
+  useLayoutEffect(() => rowWindow.update({ keys, columns, drawn, onEndReached }));
+  useImperativeHandle(ref, () => ({
+    scrollToOffset: ({ offset, animated = true }) =>
+      void scroller.current?.scrollTo({ top: offset, behavior: animated ? 'smooth' : 'instant' }),
+    getFirstItemOffset: () => rowWindow.rowsTop,
+  }));
+
+  return (
+    <div
+      ref={scroller}
+      onScroll={({ currentTarget: { scrollTop } }) => {
+        rowWindow.scrolledTo(scrollTop);
+        onScroll?.(scrollTop);
+      }}
+      {...domStyle('box', styles.scroller)}
+    >
+      <Box style={contentStyle}>
+        <div ref={head} className="box">
+          {header}
+        </div>
+        <div ref={rows} className="box">
+          {items.slice(drawn.first, drawn.end).map((item, turn) => (
+            <Row
+              key={keyOf(item)}
+              id={keyOf(item)}
+              item={item}
+              index={drawn.first + turn}
+              renderItem={renderItem}
+              style={rowStyle}
+              observe={rowWindow.observe}
+            />
+          ))}
+        </div>
+        {footer}
+      </Box>
+    </div>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: {
+    flex: 1,
+    overflowX: 'hidden',
+    overflowY: 'auto',
+    overflowAnchor: 'none',
+    willChange: 'scroll-position',
+  } as ViewStyle,
+  row: { position: 'absolute', contain: 'layout style' } as ViewStyle,
+});

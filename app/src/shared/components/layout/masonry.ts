@@ -1,0 +1,34 @@
+export interface Place {
+  column: number;
+  top: number;
+  bottom: number;
+}
+
+/** The rows from `first` up to, and not including, `end`. */
+export interface Span {
+  first: number;
+  end: number;
+}
+
+/** Puts each row at the foot of the column that is shortest so far. */
+export function placeRows(heights: number[], columns: number): { places: Place[]; height: number } {
+  const feet = new Array<number>(columns).fill(0);
+  const places = heights.map((height) => {
+    const top = Math.min(...feet);
+    const column = feet.indexOf(top);
+    feet[column] = top + height;
+    return { column, top, bottom: top + height };
+  });
+  return { places, height: Math.max(...feet) };
+}
+
+/** The shortest span with every row that lies partly between two heights. */
+export function rowsBetween(places: Place[], from: number, to: number): Span {
+  const end = places.findLastIndex(({ top }) => top < to) + 1;
+  const first = places.findIndex(({ bottom }) => bottom > from);
+  return { first: first < 0 ? end : Math.min(first, end), end };
+}
+
+export function covers(outer: Span, inner: Span): boolean {
+  return inner.first === inner.end || (outer.first <= inner.first && inner.end <= outer.end);
+}
