@@ -78,7 +78,11 @@ test('a producer fills five roles from 200 applicants, and every one of them lea
   await test.step('step through the rest', async () => {
     await button(page, 'See the work of Cinematographer 40').click();
     await expect(page.getByRole('heading', { name: '1 of 10' })).toBeVisible();
+    await page.context().setOffline(true);
     await page.getByLabel('Private note').fill('Best reel so far');
+    await expect(shown(page, 'It is kept on this device')).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(shown(page, 'Saved. The applicant never sees this')).toBeVisible();
     await expectAccessible(page);
     await button(page, 'Shortlist Cinematographer 40').click();
     await button(page, 'Reject Cinematographer 36').click();

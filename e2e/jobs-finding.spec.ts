@@ -28,6 +28,13 @@ test('acceptance check 9: a budget of 400–900 lists the 100–500 job and not 
   await expect(shown(page, / mural$/)).toHaveCount(2);
   await button(page, /400–900/).click();
   await expect(shown(page, '3 jobs')).toBeVisible();
+
+  // Offline, the last results must not pass for those of a new search.
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('large mural');
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(shown(page, / mural$/)).toHaveText(['Large mural']);
 });
 
 test('a saved search notifies of a new match, which can then be saved', async ({ server, person }) => {

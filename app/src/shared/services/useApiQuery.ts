@@ -127,11 +127,13 @@ export function usePagedQuery<E extends Endpoint>(
     if (hasExpired) void startOver(queryKey);
   }, [hasExpired, queryKey]);
 
-  const pages = list.data?.pages;
+  // Offline, the earlier results would stay for good, as if they answered the new search.
+  const isStranded = list.isPlaceholderData && list.isPaused;
+  const pages = isStranded ? undefined : list.data?.pages;
   return {
     items: (pages?.flatMap((page) => page.items) ?? []) as ItemOf<E>[],
     firstPage: pages?.[0] as Reply<E> | undefined,
-    isPending: list.isPending,
+    isPending: list.isPending || isStranded,
     isPaused: list.isPaused,
     error: list.error,
     hasMore: list.hasNextPage,

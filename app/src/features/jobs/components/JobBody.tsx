@@ -88,7 +88,7 @@ export function JobBody({ job, byline }: { job: JobContent; byline?: ReactNode }
           role="heading"
           aria-level={2}
           variant={job.title.length > LONG_TITLE ? 'name' : 'title'}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
           selectable
         >
           {job.title}

@@ -2,7 +2,7 @@ import type { Application } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState, IconButton, PagedList, QueryView, Screen, showMenu } from '@/shared/components';
-import { linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { linkTo, openScreen, replaceScreen, type ScreenProps } from '@/shared/routes';
 import { shareLink } from '@/shared/services';
 import { ApplicantCard } from '../../components/ApplicantCard';
 import { NextStepCard } from '../../components/NextStepCard';
@@ -117,7 +117,17 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
         )
       }
     >
-      <QueryView query={overview}>
+      <QueryView
+        query={overview}
+        missing={
+          <EmptyState
+            icon="lock-closed-outline"
+            title="These applicants are not available"
+            message="Only the profile that posted a job sees its applicants."
+            action={{ label: 'View the job', onPress: () => replaceScreen('JobDetail', { jobId }) }}
+          />
+        }
+      >
         {(loaded) =>
           role && (
             <>

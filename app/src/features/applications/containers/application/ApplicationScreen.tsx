@@ -1,6 +1,6 @@
 import { api, DECISIONS, type Application } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, QueryView, Screen, showMenu } from '@/shared/components';
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { useApiQuery } from '@/shared/services';
@@ -43,7 +43,7 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
       onPress: () => decisions.propose({ chosen, status: decision }),
     }));
     return (
-      <>
+      <View style={styles.bar}>
         <DecisionButtons
           name={applicant.displayName}
           status={status}
@@ -56,7 +56,7 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
           onPress={() => showMenu(applicant.displayName, withMessage)}
           style={styles.tucked}
         />
-      </>
+      </View>
     );
   }
 
@@ -111,5 +111,8 @@ export function ApplicationScreen({ route, navigation }: ScreenProps<'Applicatio
   );
 }
 
-// The icon's own padding serves as the gap, which lets all three decisions fit a narrow phone.
-const styles = StyleSheet.create({ tucked: { marginHorizontal: -space.sm } });
+const styles = StyleSheet.create({
+  bar: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  // The icon has padding of its own, and without this Hire would not fit a narrow phone.
+  tucked: { marginRight: -space.sm },
+});
