@@ -10,7 +10,7 @@ export * from './formRetry';
 export { refreshOnFrames } from './liveRefresh';
 export { keepOfflineCache } from './offlineCache';
 export * from './online';
-export { queryClient, refreshTopics, updateCached } from './queryCache';
+export { primeCached, queryClient, refreshTopics, updateCached } from './queryCache';
 export * from './session';
 export {
   activeProfileId,

@@ -30,6 +30,13 @@ export async function refreshTopics(...topics: Topic[]): Promise<void> {
   await queryClient.invalidateQueries({ predicate: ({ queryKey }) => topics.includes(queryKey[0] as Topic) });
 }
 
+/** Hands a read the reply that is already known, so that its screen opens with it and checks it afterwards. */
+export function primeCached<E extends Endpoint>(endpoint: E, args: Args<E>, reply: Reply<E>): void {
+  queryClient.setQueryData<unknown>(keyOf(endpoint, activeProfileId(), args as AnyArgs, false), reply, {
+    updatedAt: 0,
+  });
+}
+
 /** Rewrites one profile's cached replies from an endpoint. For a list, `update` gets each page in turn. */
 export function updateCached<E extends Endpoint>(
   endpoint: E,

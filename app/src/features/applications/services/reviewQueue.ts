@@ -1,12 +1,15 @@
 import { api, type ApplicantFilter, type Application } from '@creative-network/contract';
 import { useState } from 'react';
 import { openScreen } from '@/shared/routes';
-import { useApiQuery } from '@/shared/services';
+import { primeCached, useApiQuery } from '@/shared/services';
 
 /** The filter of the list that an application was last opened from. */
 let openedFrom: { applicationId: string; filter: ApplicantFilter } | undefined;
 
-export function openFromList(applicationId: string, filter: ApplicantFilter): void {
+/** A list holds the whole application, so its screen has nothing to wait for. */
+export function openFromList(application: Application, filter: ApplicantFilter = {}): void {
+  const applicationId = application.id;
+  primeCached(api.getApplication, { params: { id: applicationId } }, application);
   openedFrom = { applicationId, filter };
   openScreen('Application', { applicationId });
 }

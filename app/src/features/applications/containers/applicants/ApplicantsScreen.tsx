@@ -63,7 +63,7 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
         application={application}
         selected={selection.has(id)}
         sending={decisions.sendingFor(id)}
-        onOpen={() => openFromList(id, filter)}
+        onOpen={() => openFromList(application, filter)}
         onOpenProfile={() => openScreen('Profile', { profileId: applicantId })}
         onSelect={() => applicants.toggle(id)}
         onDecide={(status) => decisions.decide({ chosen: chooseOne(jobId, application), status })}

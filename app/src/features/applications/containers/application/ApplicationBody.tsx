@@ -1,8 +1,7 @@
 import type { Application } from '@creative-network/contract';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ActionBar, Avatar, Button, Row, Tabs, Text } from '@/shared/components';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { ActionBar, Avatar, Button, Row, ScrollBody, Tabs, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { isolate, joinFacts } from '@/shared/services';
 import { space } from '@/styles';
@@ -62,7 +61,6 @@ export function ApplicationBody({ application, actions, onWithdraw }: Applicatio
   const isMissed = tab === 'contents' && (hasNewMessage || hasMissedMessage);
   if (isMissed !== hasMissedMessage) setHasMissedMessage(isMissed);
   const scroller = useRef<ScrollView>(null);
-  const { bottom } = useSafeAreaInsets();
   const footer = tab === 'timeline' && canMessage ? <TimelineComposer applicationId={id} /> : actions;
   const canWithdraw = side === 'applicant' && status !== 'withdrawn' && status !== 'rejected';
 
@@ -73,11 +71,11 @@ export function ApplicationBody({ application, actions, onWithdraw }: Applicatio
 
   return (
     <>
-      <ScrollView
+      <ScrollBody
         ref={scroller}
-        tabIndex={0}
+
         stickyHeaderIndices={TABS_INDEX}
-        keyboardShouldPersistTaps="handled"
+        style={styles.page}
       >
         <View style={styles.party}>
           <OtherParty application={application} />
@@ -92,7 +90,7 @@ export function ApplicationBody({ application, actions, onWithdraw }: Applicatio
             ]}
           />
         </View>
-        <View style={[styles.content, !footer && { paddingBottom: space.lg + bottom }]}>
+        <View style={styles.content}>
           {tab === 'timeline' ? (
             <TimelineTab
               application={application}
@@ -108,13 +106,14 @@ export function ApplicationBody({ application, actions, onWithdraw }: Applicatio
             <Button small variant="outline" label="Withdraw" onPress={onWithdraw} style={styles.withdraw} />
           )}
         </View>
-      </ScrollView>
+      </ScrollBody>
       {footer ? <ActionBar>{footer}</ActionBar> : null}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { gap: 0, paddingHorizontal: 0, paddingTop: 0 },
   party: { paddingHorizontal: space.sm, paddingBottom: space.sm },
   applicant: { gap: space.sm },
   marks: {
@@ -125,6 +124,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   shrink: { flexShrink: 1 },
-  content: { gap: space.lg, padding: space.lg, paddingTop: space.md },
+  content: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.md },
   withdraw: { alignSelf: 'flex-start' },
 });

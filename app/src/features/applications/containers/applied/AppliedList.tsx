@@ -7,15 +7,13 @@ import { useApiMutation, usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
 import { JobBriefCard } from '../../components/JobBriefCard';
 import { StandingMarks } from '../../components/StandingMarks';
+import { openFromList } from '../../services/reviewQueue';
 
 const INVITATIONS_SHOWN = 3;
 
 function renderApplication(application: Application): ReactElement {
   return (
-    <JobBriefCard
-      job={application.job}
-      onPress={() => openScreen('Application', { applicationId: application.id })}
-    >
+    <JobBriefCard job={application.job} onPress={() => openFromList(application)}>
       <StandingMarks application={application} />
     </JobBriefCard>
   );
