@@ -7,6 +7,7 @@ import { useServer } from '../../../test/harness.ts';
 import { block, connect, report } from '../../../test/network.ts';
 import { commentOn, like, publish, share } from '../../../test/posts.ts';
 import { DAY, HOUR, MINUTE } from '../../platform/clock.ts';
+import { LONG_FIRST_TURN } from './ranker.ts';
 
 const server = useServer();
 let reader, artist;
@@ -185,6 +186,25 @@ test('Fresh starts with the least noticed creator, and gives each one turn befor
     star[1],
     unseen[2],
   ]);
+});
+
+test('Fresh goes on past a long first turn with no repeat or gap', async () => {
+  // Each creator's second post is a day older than their first.
+  await sql`with creators as (
+      insert into profiles (id, account_id, kind, handle, display_name, created_at)
+      select gen_random_uuid(), account_id, 'business', 'creator' || n, 'Creator', created_at - n * interval '1 second'
+      from profiles, generate_series(1, ${sql.lit(LONG_FIRST_TURN + 7)}) n where id = ${artist.id} returning *
+    )
+    insert into posts (id, author_id, account_id, created_at, text)
+    select gen_random_uuid(), id, account_id, created_at - days * interval '1 day', 'A study'
+    from creators, generate_series(0, 1) days`.execute(server.ctx.db);
+  const posts = await server.ctx.db.selectFrom('posts').select('id').orderBy('created_at', 'desc').execute();
+
+  await server.ctx.db.deleteFrom('rankings').execute();
+  await page({ lane: 'fresh' });
+  const stored = await sql`select max(length(ids)) / 16 as longest from rankings`.execute(server.ctx.db);
+  expect(stored.rows).toEqual([{ longest: LONG_FIRST_TURN + 7 }]);
+  expect(await lane({ lane: 'fresh', limit: 50 })).toEqual(ids(posts));
 });
 
 test('a creator with a first good week rises above a star with a usual one', async () => {

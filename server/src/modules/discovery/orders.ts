@@ -16,7 +16,7 @@ export interface Order {
   by: RawBuilder<unknown>;
 }
 
-function recentWork({ discipline }: RankedList, now: Date, window: number): RawBuilder<unknown> {
+function recentWork({ discipline }: Partial<RankedList>, now: Date, window: number): RawBuilder<unknown> {
   return sql`(select id, author_id, engagement, created_at from posts
     where created_at >= ${new Date(now.getTime() - window)} and created_at <= ${now}
       and deleted_at is null and not is_private and shared_post_id is null
@@ -35,13 +35,31 @@ function trending(list: RankedList, now: Date): Order {
   };
 }
 
-function fresh(list: RankedList, now: Date): Order {
+function inTurns(work: RawBuilder<unknown>): Order {
   return {
     rows: sql`(select id, created_at, coalesce(attention.total, 0) as attention,
         row_number() over (partition by author_id order by created_at desc, id desc) as turn
-      from ${recentWork(list, now, FRESH_WINDOW)} work left join ${attentionSoFar} attention using (author_id))`,
+      from ${work} work left join ${attentionSoFar} attention using (author_id))`,
     by: sql`turn, attention, created_at desc, id desc`,
   };
+}
+
+function fresh(list: RankedList, now: Date): Order {
+  return inTurns(recentWork(list, now, FRESH_WINDOW));
+}
+
+/** How Fresh opens: every creator's newest post. */
+export function firstTurnOfFresh(now: Date): Order {
+  return inTurns(sql`(select newest.* from profiles creator, lateral (
+    select * from ${recentWork({}, now, FRESH_WINDOW)} work where author_id = creator.id
+    order by created_at desc, id desc limit 1) newest)`);
+}
+
+/** The rest of Fresh. `firstTurn` selects the ids that it opened with. */
+export function laterTurnsOfFresh(now: Date, firstTurn: RawBuilder<unknown>): Order {
+  return inTurns(
+    sql`(select * from ${recentWork({}, now, FRESH_WINDOW)} work where id not in (${firstTurn}))`,
+  );
 }
 
 /** Attention to this week's work, discounted by the attention that the creator's other work has had. */

@@ -7,9 +7,10 @@ import { decodeCursor, toPage } from '../../paging.ts';
 import { runCompiledOnce } from '../../platform/database/compile-once.ts';
 import type { RankedList } from './orders.ts';
 import type { Ranker } from './ranker.ts';
-import { rankingSlice, type Slice } from './ranking-store.ts';
+import { rankingSlice, type Ranking, type Slice } from './ranking-store.ts';
 
-const rankingAndPlace = z.tuple([id, z.int().min(0)]);
+/** The last key is 1 in the first turn of Fresh. */
+const rankingAndPlace = z.tuple([id, z.int().min(0), z.literal([0, 1])]);
 const WIDEST_SLICE = 20_000;
 
 interface Placed<Row> {
@@ -35,7 +36,9 @@ export type RankedPager<Item> = (
 export function rankedPager<Row, Item>(view: RankedView<Row, Item>): RankedPager<Item> {
   return async (ctx, ranker, reader, { cursor, limit, ...list }) => {
     const position = decodeCursor(cursor, rankingAndPlace);
-    const ranking = await (position ? ranker.held(position[0]) : ranker.current(list));
+    let ranking = position
+      ? { isFirstTurn: position[2] === 1, ...(await ranker.held(position[0])) }
+      : await ranker.current(list);
     // `offset 0` keeps this a look-up for each id in turn, which stops once the page is full.
     const read = ({ rankingId, start, count }: Slice): Promise<Placed<Row>[]> =>
       runCompiledOnce(
@@ -47,19 +50,20 @@ export function rankedPager<Row, Item>(view: RankedView<Row, Item>): RankedPager
         order by ranked.place limit ${sql.lit(limit + 1)}`,
       );
 
-    const rows: Placed<Row>[] = [];
+    const rows: (Placed<Row> & { ranking: Ranking })[] = [];
     let start = position?.[1] ?? 0;
     let count = limit * 2 + 10;
-    while (rows.length <= limit && start < ranking.size) {
+    while (rows.length <= limit && (start < ranking.size || ranking.isFirstTurn)) {
+      if (start >= ranking.size) [ranking, start] = [await ranker.after(ranking), 0];
       const slice = { rankingId: ranking.id, start: String(start), count: String(count) };
-      for (const { row, place } of await read(slice)) rows.push({ row, place: start + place });
+      for (const { row, place } of await read(slice)) rows.push({ row, place: start + place, ranking });
       start += count;
       count = Math.min(count * 8, WIDEST_SLICE);
     }
     return toPage(
       rows,
       limit,
-      ({ place }) => [ranking.id, place],
+      (last) => [last.ranking.id, last.place, last.ranking.isFirstTurn ? 1 : 0],
       ({ row }) => view.toItem(ctx, reader, row),
     );
   };

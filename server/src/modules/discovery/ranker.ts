@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Context } from '../../context.ts';
 import { Refusal } from '../../errors.ts';
-import { orderOf, type RankedList } from './orders.ts';
-import { RENEWAL_MARGIN, renewRanking, storeRanking, type Ranking } from './ranking-store.ts';
+import { firstTurnOfFresh, laterTurnsOfFresh, orderOf, type RankedList } from './orders.ts';
+import { rankingSlice, RENEWAL_MARGIN, renewRanking, storeRanking, type Ranking } from './ranking-store.ts';
 
 /** Up to this many posts, ranking costs about what a page does, so a first page reflects every write. */
 const LIVE_UP_TO_POSTS = 2_000;
@@ -16,6 +16,8 @@ const LONGEST_LIFETIME_MS = 25_000;
 const POSTS_PER_LIFETIME_MS = 10;
 /** Past this share of its lifetime, a ranking is still served while the next one is made. */
 const RANK_AHEAD_AFTER = 0.7;
+/** With this many creators few readers get past the first turn of Fresh, so the rest is ranked only for those who do. */
+export const LONG_FIRST_TURN = 1_000;
 
 interface Latest {
   ranking: Ranking;
@@ -32,6 +34,15 @@ export class Ranker {
   readonly #latest = new Map<string, Latest>();
   readonly #underWay = new Map<string, Promise<Ranking>>();
   readonly #renewed = new LRUCache<string, { ranking: Ranking; at: number }>({ max: 5_000 });
+  readonly #laterTurns = new LRUCache<string, Ranking, Ranking>({
+    max: 100,
+    ttl: LONGEST_LIFETIME_MS,
+    ignoreFetchAbort: true,
+    fetchMethod: (_id, _stale, { context: { id, size } }) => {
+      const shown = sql`select id from ${rankingSlice({ rankingId: id, start: '0', count: String(size) })}`;
+      return storeRanking(this.ctx, laterTurnsOfFresh(this.ctx.clock.now(), shown));
+    },
+  });
   #storagePaidUntil = -Infinity;
 
   constructor(private readonly ctx: Context) {}
@@ -56,6 +67,11 @@ export class Ranker {
     if (!ranking) throw new Refusal('cursor_expired', 'There is newer work to see. Refresh to go on.');
     this.#renewed.set(id, { ranking, at });
     return ranking;
+  }
+
+  /** What follows a ranking that `isFirstTurn`. */
+  after(firstTurn: Ranking): Promise<Ranking> {
+    return this.#laterTurns.forceFetch(firstTurn.id, { context: firstTurn });
   }
 
   #since(moment: number): number {
@@ -95,7 +111,12 @@ export class Ranker {
       ])
       .executeTakeFirstOrThrow();
     const now = this.ctx.clock.now();
-    const ranking = await storeRanking(this.ctx, orderOf(list, now));
+    const mayBeLong = list.kind === 'fresh' && !list.discipline && network.posts > LIVE_UP_TO_POSTS;
+    const firstTurn = mayBeLong && (await storeRanking(this.ctx, firstTurnOfFresh(now)));
+    const ranking =
+      firstTurn && firstTurn.size >= LONG_FIRST_TURN
+        ? { ...firstTurn, isFirstTurn: true }
+        : await storeRanking(this.ctx, orderOf(list, now));
 
     if (network.posts <= LIVE_UP_TO_POSTS && ranking.id !== this.#latest.get(name)?.ranking.id) {
       this.#storagePaidUntil =

@@ -13,6 +13,8 @@ const ID_BYTES = sql.lit(16);
 export interface Ranking {
   id: string;
   size: number;
+  /** It holds only the first turn of Fresh, and the list goes on after it. */
+  isFirstTurn?: boolean;
 }
 
 /** Sorts inside the database, and writes nothing if that order is already stored. */

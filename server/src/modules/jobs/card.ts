@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { canSeeProfile } from '../../access/profiles.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
+import { isoTime } from '../../platform/database/iso-time.ts';
 import { cardOf, toCard, type CardRow } from '../profiles/card.ts';
 
 export type JobCardRow = [
@@ -42,9 +43,6 @@ const PLAIN_COLUMNS = [
   'budget_period',
   'openings',
   'deadline',
-  'closes_at',
-  'status',
-  'created_at',
 ];
 
 /** Selects the `jobs` row named `alias` for `toJobCard`. The caller has checked that it may be seen. */
@@ -54,6 +52,7 @@ export function jobCardRow(actor: Actor, alias: string): RawBuilder<JobCardRow> 
     case when ${job}.project_id is not null then
       (select json_build_object('id', parent.id, 'title', parent.title) from projects parent where parent.id = ${job}.project_id) end,
     ${sql.raw(PLAIN_COLUMNS.map((column) => `${alias}.${column}`).join(', '))},
+    ${isoTime(`${alias}.closes_at`)}, ${job}.status, ${isoTime(`${alias}.created_at`)},
     exists (select from saved_jobs kept where kept.profile_id = ${actor.profileId} and kept.job_id = ${job}.id),
     (select json_build_object('id', mine.id, 'status', mine.status, 'applicantId', mine.applicant_id)
       from applications mine where mine.job_id = ${job}.id and mine.account_id = ${actor.accountId}),
@@ -84,15 +83,14 @@ export function toJobCard(ctx: Context, row: JobCardRow): JobCard {
     budgetPeriod,
     openings,
     deadline,
-    closing,
+    closesAt,
     storedStatus,
-    created,
+    createdAt,
     saved,
     myApplication,
     applicants,
   ] = row;
-  const closesAt = closing === null ? null : new Date(closing);
-  const expired = storedStatus === 'open' && closesAt !== null && closesAt <= ctx.clock.now();
+  const expired = storedStatus === 'open' && closesAt !== null && new Date(closesAt) <= ctx.clock.now();
   return {
     id,
     posterId: poster[0],
@@ -110,9 +108,9 @@ export function toJobCard(ctx: Context, row: JobCardRow): JobCard {
     budgetPeriod,
     openings,
     deadline,
-    closesAt: closesAt?.toISOString() ?? null,
+    closesAt,
     status: expired ? 'closed' : storedStatus,
-    createdAt: new Date(created).toISOString(),
+    createdAt,
     saved,
     myApplication,
     applicants,

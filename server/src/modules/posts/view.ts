@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { canDeletePost, canSeePost } from '../../access/posts.ts';
 import type { Actor } from '../../actor.ts';
 import type { Context } from '../../context.ts';
+import { isoTime } from '../../platform/database/iso-time.ts';
 import { attachedMedia, toMedia, type MediaRow } from '../media/view.ts';
 import { cardOf, toCard, type CardRow } from '../profiles/card.ts';
 
@@ -23,10 +24,6 @@ export type PostRow = [
   canDelete: boolean,
   editedAt: string | null,
 ];
-
-function isoTime(column: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
 
 function contentRow(alias: string): RawBuilder<ContentRow> {
   const post = sql.table(alias);
