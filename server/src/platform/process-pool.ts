@@ -23,7 +23,7 @@ export class ProcessPool<Job extends object, Answer> {
 
   ask(job: Job): Promise<Answer> {
     return this.#inTurn(async () => {
-      const child = this.#wake() ?? this.#start();
+      const child = this.#wake() ?? (await this.#start());
       const ended = new AbortController();
       const abort = (): void => ended.abort(`It ended with ${child.signalCode ?? child.exitCode}`);
       child.once('exit', abort).send(job);
@@ -33,9 +33,10 @@ export class ProcessPool<Job extends object, Answer> {
     });
   }
 
-  #start(): ChildProcess {
+  async #start(): Promise<ChildProcess> {
     // What decoders print stays out of the log.
     const child = forkWorker(this.source, { stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    await once(child, 'spawn');
     return child.once('disconnect', () => this.#forget(child));
   }
 

@@ -14,8 +14,10 @@ export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
 
 /** The same, as a process. */
 export function forkWorker(source: URL, options: ForkOptions): ChildProcess {
-  const execArgv = isBuilt ? [] : ['--import', 'tsx'];
-  return fork(isBuilt ? built(source) : source, { ...options, execArgv, serialization: 'advanced' });
+  const talking = { ...options, serialization: 'advanced' } as const;
+  if (isBuilt) return fork(built(source), { ...talking, execArgv: [] });
+  // Under `node --watch`, a process that inherits the environment sends its parent the name of every module.
+  return fork(source, { ...talking, execArgv: ['--import', 'tsx'], env: {} });
 }
 
 /** Runs a thread for its one message. Ending it gives back all the memory that the work took. */
