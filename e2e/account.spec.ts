@@ -112,6 +112,7 @@ test('a session that ends keeps its drafts for the same account, whose device an
   const page = await open(null, '/new-group', { timezoneId: 'Asia/Tokyo' });
   await register(page, 'lapsed@example.test');
   await onboard(page, 'Lap Sed', 'lap_sed');
+  await expect(button(page, 'Create group')).toBeVisible();
   await field(page, 'Name').fill('Night Printers');
   const { db } = server.ctx;
   const device = db

@@ -15,6 +15,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
         background: light-dark(#ffffff, #121212);
       }
