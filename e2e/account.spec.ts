@@ -77,7 +77,8 @@ test('signing in again restores a deleted account, and signing out ends the sess
   await expect(shown(page, '@lee_ver')).toBeVisible();
 
   await page.getByRole('button', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
+  await button(page, 'Change password').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(page).toHaveURL('/app/welcome');
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))

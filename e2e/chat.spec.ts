@@ -66,7 +66,8 @@ test('acceptance check 11: a message sent offline fails after 30 seconds, and Re
 
   cable.mend();
   await expect(shown(sender, /^Missed \d$/)).toHaveCount(3);
-  await sender.reload();
+  await sender.goto('/app/inbox');
+  await sender.getByRole('button', { name: 'Jun Park, Your message was not sent' }).click();
   await sender.getByRole('button', { name: 'Retry' }).click();
   await expect(shown(recipient, 'From the tunnel')).toHaveCount(1);
   await expect(shown(sender, /Sending…|Failed to send/)).toHaveCount(0);

@@ -33,6 +33,8 @@ test('an outside provider signs a person up, and in again after they back out or
   await onboard(page, 'Gil Guild', 'gil_guild');
   await expect(page).toHaveURL('/app/settings');
 
+  await expect(page.getByRole('switch', { name: 'Likes' })).toBeVisible();
+  await expect(button(page, 'Change password')).toBeHidden();
   await button(page, 'Sign out').click();
   await signIn.click();
   await button(page, 'Allow').click();

@@ -12,6 +12,8 @@ export const signInOptions = z.object({
   /** An OpenID Connect issuer: the server's own, or the one that the operator set. */
   issuer: z.url(),
   clientIds: z.object({ web: z.string(), native: z.string() }),
+  /** The provider is the server's own, whose sign-in page can change a password. */
+  hasPasswords: z.boolean(),
   /** One-tap sample accounts. Empty outside demo mode. */
   sampleAccounts: z.array(z.object({ idToken: z.string(), description: z.string(), profile: profileCard })),
 });

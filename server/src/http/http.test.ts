@@ -69,6 +69,24 @@ test('racing repeats of a clientId make one thing, and a changed body names it',
   expect((await mira.call(api.getMe)).profiles).toHaveLength(2);
 });
 
+test("GET /me gives each profile's own fields, the personal one first, and nothing of the account", async () => {
+  const mira = await server.person({ disciplines: ['film'] });
+  const studio = await mira.studio();
+  const { profiles } = await studio.call(api.getMe);
+  expect(profiles).toMatchObject([
+    {
+      id: mira.id,
+      kind: 'personal',
+      disciplines: ['film'],
+      bio: null,
+      coverUrl: null,
+      createdAt: expect.any(String),
+    },
+    { id: studio.id, kind: 'business' },
+  ]);
+  expect(JSON.stringify(profiles)).not.toMatch(/account|email/i);
+});
+
 test('signing out ends that session at once, and no other', async () => {
   const [phone, laptop] = [await server.signIn('two-devices'), await server.signIn('two-devices')];
   await phone.call(api.signOut);

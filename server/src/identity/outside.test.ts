@@ -40,7 +40,7 @@ test('starts while the provider is down, says so at sign-in, and recovers', asyn
 
 test('names the provider, and serves none of its own', async () => {
   const options = await server.anonymous.call(api.getSignInOptions);
-  expect(options).toMatchObject({ issuer, clientIds: { web: 'web', native: 'phone' } });
+  expect(options).toMatchObject({ issuer, hasPasswords: false, clientIds: { web: 'web', native: 'phone' } });
   expect((await fetch(`${server.url}/oidc/.well-known/openid-configuration`)).status).toBe(404);
 });
 

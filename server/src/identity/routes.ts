@@ -21,6 +21,7 @@ export async function serveSignIn(server: FastifyInstance, route: Route, ctx: Co
   route(api.getSignInOptions, async () => ({
     issuer: provider.issuer,
     clientIds: provider.clientIds,
+    hasPasswords: !ctx.config.oidc,
     sampleAccounts: await sampleAccounts(ctx),
   }));
   route(api.signIn, async ({ body: { idToken } }) =>

@@ -32,6 +32,11 @@ export function replaceScreen(...[name, params]: Destination<keyof StackParams>)
   navigationRef.dispatch(StackActions.replace(name, params));
 }
 
+/** Whether the screen in front was opened for the thing with this id. */
+export function isOnScreen(id: string): boolean {
+  return Object.values(navigationRef.getCurrentRoute()?.params ?? {}).includes(id);
+}
+
 export function goBack(): void {
   if (navigationRef.canGoBack()) navigationRef.goBack();
 }

@@ -9,6 +9,8 @@ import { faceOf } from '../services/naming';
 interface ConversationRowProps {
   conversation: Conversation;
   readerId: string;
+  /** A message of the reader's waits there for its Retry. */
+  hasFailed: boolean;
   onPress: () => void;
 }
 
@@ -19,11 +21,17 @@ function previewOf({ lastMessage, kind }: Conversation, readerId: string): strin
   return kind === 'group' ? `${isolate(lastMessage.sender.displayName)}: ${words}` : words;
 }
 
-export function ConversationRow({ conversation, readerId, onPress }: ConversationRowProps): ReactElement {
+export function ConversationRow({
+  conversation,
+  readerId,
+  hasFailed,
+  onPress,
+}: ConversationRowProps): ReactElement {
   const { unreadCount, lastMessageAt } = conversation;
   const face = faceOf(conversation);
-  const preview = previewOf(conversation, readerId);
+  const preview = hasFailed ? 'Your message was not sent' : previewOf(conversation, readerId);
   const isUnread = unreadCount > 0;
+  const color = isUnread ? 'text' : 'secondary';
   return (
     <Row
       title={face.displayName}
@@ -36,7 +44,7 @@ export function ConversationRow({ conversation, readerId, onPress }: Conversatio
       <View style={styles.preview}>
         <Text
           variant="small"
-          color={isUnread ? 'text' : 'secondary'}
+          color={hasFailed ? 'error' : color}
           weight={isUnread ? 'semibold' : 'regular'}
           numberOfLines={1}
           style={styles.words}

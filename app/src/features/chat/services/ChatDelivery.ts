@@ -1,6 +1,7 @@
 import { api, type ServerFrame } from '@creative-network/contract';
 import { useEffect } from 'react';
-import { onFrame } from '@/shared/services';
+import { isOnScreen, openScreen } from '@/shared/routes';
+import { activeProfileId, onFrame, showToast, switchProfile } from '@/shared/services';
 import { addToHistory, refetch } from './history';
 import {
   discardMessage,
@@ -20,6 +21,22 @@ async function settleWithoutEcho(clientId: string): Promise<void> {
   discardMessage(clientId);
 }
 
+/** Someone who has moved on from the chat would otherwise believe that it was sent. */
+function fail(clientId: string, refusal?: string): void {
+  const message = findOutgoing(clientId);
+  if (!message) return;
+  updateOutgoing(clientId, { status: 'failed', refusal });
+  const { profileId, conversationId } = message;
+  if (profileId === activeProfileId() && isOnScreen(conversationId)) return;
+  showToast('A message was not sent', {
+    label: 'Open',
+    onPress: () => {
+      switchProfile(profileId);
+      openScreen('Chat', { conversationId });
+    },
+  });
+}
+
 function handle(frame: ServerFrame): void {
   switch (frame.type) {
     case 'ready':
@@ -28,7 +45,7 @@ function handle(frame: ServerFrame): void {
       setTimeout(() => void settleWithoutEcho(frame.clientId), ECHO_WAIT_MS);
       return updateOutgoing(frame.clientId, { status: 'sent' });
     case 'message.error':
-      return updateOutgoing(frame.clientId, { status: 'failed', refusal: frame.message });
+      return fail(frame.clientId, frame.message);
     case 'message.new':
       addToHistory(frame.profileId, frame.message);
       if (frame.message.senderId === frame.profileId) discardMessage(frame.message.clientId);
@@ -46,8 +63,7 @@ export function ChatDelivery(): null {
 
   useEffect(() => {
     if (!oldest) return undefined;
-    const fail = (): void => updateOutgoing(oldest.clientId, { status: 'failed' });
-    const timer = setTimeout(fail, oldest.triedAt + FAIL_AFTER_MS - Date.now());
+    const timer = setTimeout(() => fail(oldest.clientId), oldest.triedAt + FAIL_AFTER_MS - Date.now());
     return () => clearTimeout(timer);
   }, [oldest]);
 

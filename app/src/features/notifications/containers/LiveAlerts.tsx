@@ -1,6 +1,6 @@
 import type { Notification, ProfileCard } from '@creative-network/contract';
 import { useEffect } from 'react';
-import { navigationRef } from '@/shared/routes';
+import { isOnScreen, navigationRef } from '@/shared/routes';
 import { activeProfileId, isolate, offerToast, showToast, useCanWorkAhead, useProfiles } from '@/shared/services';
 import { openNotification } from '../services/openNotification';
 import { pushService } from '../services/pushService';
@@ -10,7 +10,7 @@ function isAlreadyInView({ recipientId, targetId, type }: Notification): boolean
   const route = navigationRef.getCurrentRoute();
   if (!route || recipientId !== activeProfileId()) return false;
   const isListed = route.name === 'Notifications' || (route.name === 'Inbox' && type === 'message');
-  return isListed || Object.values(route.params ?? {}).includes(targetId);
+  return isListed || isOnScreen(targetId);
 }
 
 function alertOf(notification: Notification, profiles: ProfileCard[]): void {

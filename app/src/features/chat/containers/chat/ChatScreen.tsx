@@ -62,6 +62,7 @@ export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactElement {
         <EmptyState
           icon="chatbubbles-outline"
           title="Conversation unavailable"
+          message="It has ended, or it belongs to another of your profiles."
           action={{ label: 'Open Inbox', onPress: () => replaceScreen('Inbox') }}
         />
       </Screen>

@@ -5,10 +5,14 @@ import { EmptyState, IconButton, PagedList, PersonRow, Screen } from '@/shared/c
 import { openScreen } from '@/shared/routes';
 import { useActiveProfile, usePagedQuery } from '@/shared/services';
 import { ConversationRow } from '../../components/ConversationRow';
+import { useOutbox } from '../../services/outbox';
 
 export function InboxScreen(): ReactElement {
   const readerId = useActiveProfile().id;
   const inbox = usePagedQuery(api.listConversations, {}, { offline: true });
+  const failed = useOutbox(({ messages }) => messages).filter(
+    ({ status, profileId }) => status === 'failed' && profileId === readerId,
+  );
   const [isChoosing, setIsChoosing] = useState(false);
   const start = useOpenChat(() => setIsChoosing(false));
   const choose = (): void => setIsChoosing(true);
@@ -21,6 +25,7 @@ export function InboxScreen(): ReactElement {
           <ConversationRow
             conversation={conversation}
             readerId={readerId}
+            hasFailed={failed.some(({ conversationId }) => conversationId === conversation.id)}
             onPress={() => openScreen('Chat', { conversationId: conversation.id })}
           />
         )}

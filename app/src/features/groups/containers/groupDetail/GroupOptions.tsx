@@ -1,7 +1,8 @@
 import { api, type Group } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { confirm, IconButton, showMenu } from '@/shared/components';
-import { useApiMutation } from '@/shared/services';
+import { linkTo } from '@/shared/routes';
+import { shareLink, useApiMutation } from '@/shared/services';
 
 function consequenceOfLeaving({ privacy, memberCount, membership }: Group): string {
   const isLast = memberCount === 1;
@@ -38,6 +39,11 @@ export function GroupOptions({ group }: { group: Group }): ReactElement {
       label="Group options"
       onPress={() =>
         showMenu(group.name, [
+          {
+            label: 'Share link',
+            icon: 'share-outline',
+            onPress: () => shareLink(linkTo('GroupDetail', { groupId: group.id }), group.name),
+          },
           { label: 'Leave group', icon: 'exit-outline', destructive: true, onPress: askToLeave },
         ])
       }

@@ -1,7 +1,7 @@
 import { api } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { Screen, Tabs } from '@/shared/components';
-import type { ScreenProps } from '@/shared/routes';
+import { IconButton, Screen, Tabs } from '@/shared/components';
+import { openScreen, type ScreenProps } from '@/shared/routes';
 import { usePagedQuery } from '@/shared/services';
 import { ConnectionsTab } from './ConnectionsTab';
 import { RequestsTab } from './RequestsTab';
@@ -18,7 +18,16 @@ export function NetworkScreen({ route, navigation }: ScreenProps<'Network'>): Re
   const discover = { label: 'Discover People', onPress: () => navigation.setParams({ tab: 'suggestions' }) };
 
   return (
-    <Screen title="Network">
+    <Screen
+      title="Network"
+      actions={
+        <IconButton
+          icon="md:search"
+          label="Find people"
+          onPress={() => openScreen('Search', { tab: 'people' })}
+        />
+      }
+    >
       <Tabs tabs={tabs} value={tab} onChange={(chosen) => navigation.setParams({ tab: chosen })} />
       {tab === 'connections' && <ConnectionsTab discover={discover} />}
       {tab === 'requests' && <RequestsTab incoming={incoming} discover={discover} />}

@@ -14,7 +14,8 @@ const TOGGLES: Record<NotificationCategory, { label: string; hint?: string }> = 
 };
 
 export function SettingsScreen(): ReactElement {
-  const { notifications, setNotifying, askToSignOut, askToDelete } = useSettings();
+  const { notifications, setNotifying, hasPassword, askToChangePassword, askToSignOut, askToDelete } =
+    useSettings();
   return (
     <FormScreen title="Settings">
       <Section title="Notifications" hint="For all your profiles. Alerts appear while the app is open.">
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactElement {
         <Row icon="flag-outline" title="Reported" chevron onPress={() => openScreen('Reported')} />
       </Section>
       <Section title="Account">
+        {hasPassword && <Row icon="key-outline" title="Change password" onPress={askToChangePassword} />}
         <Row icon="log-out-outline" title="Sign out" onPress={askToSignOut} />
         <Row icon="trash-outline" title="Delete account" color="error" onPress={askToDelete} />
       </Section>

@@ -14,12 +14,16 @@ import {
   updateCached,
   useApiMutation,
   useApiQuery,
+  useProfiles,
   type ApiQuery,
 } from '@/shared/services';
 
 interface Settings {
   notifications: ApiQuery<NotificationSettings>;
   setNotifying: (category: NotificationCategory, isOn: boolean) => void;
+  /** False with an outside provider, and for a sample account. */
+  hasPassword: boolean;
+  askToChangePassword: () => Promise<void>;
   askToSignOut: () => Promise<void>;
   askToDelete: () => Promise<void>;
 }
@@ -37,7 +41,19 @@ async function askToSignOut(): Promise<void> {
   if (isAgreed) await signOut();
 }
 
+async function askToChangePassword(): Promise<void> {
+  const isAgreed = await confirm({
+    title: 'Change your password',
+    message:
+      'Sign out, then choose "Change your password" on the sign-in page. It signs you out on your other devices too.',
+    confirmLabel: 'Sign out',
+  });
+  if (isAgreed) await askToSignOut();
+}
+
 export function useSettings(): Settings {
+  const signIn = useApiQuery(api.getSignInOptions).data;
+  const [personal] = useProfiles();
   const notifications = useApiQuery(api.getNotificationSettings);
   const update = useApiMutation(api.updateNotificationSettings, {
     onSuccess: (saved) => updateCached(api.getNotificationSettings, () => saved),
@@ -52,6 +68,10 @@ export function useSettings(): Settings {
   return {
     notifications,
     setNotifying: (category, isOn) => update.mutate({ body: { [category]: isOn } }),
+    hasPassword:
+      signIn?.hasPasswords === true &&
+      signIn.sampleAccounts.every(({ profile }) => profile.id !== personal?.id),
+    askToChangePassword,
     askToSignOut,
     askToDelete: async () => {
       const isAgreed = await confirm({
