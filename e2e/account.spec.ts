@@ -114,6 +114,7 @@ test('a session that ends keeps its drafts for the same account, whose device an
   await register(page, 'lapsed@example.test');
   await onboard(page, 'Lap Sed', 'lap_sed');
   await expect(button(page, 'Create group')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Create group' })).toBeVisible();
   await field(page, 'Name').fill('Night Printers');
   const { db } = server.ctx;
   const device = db
