@@ -55,14 +55,19 @@ export function placesProblem(value: number, currency: string | undefined): stri
     : `${subject} has at most ${places} decimal places`;
 }
 
+/** Making one takes longer than drawing a job's card. */
+const formatters = new Map<string, Intl.NumberFormat>();
+
 /** "400–900", or "25.50–30.00": the currency's places appear as soon as one amount needs them. */
 export function formatAmounts(values: number[], currency: string | undefined, locale?: string): string {
   const places = placesOf(currency);
-  const digits = {
-    minimumFractionDigits: currency && !values.every(Number.isInteger) ? places : 0,
-    maximumFractionDigits: places,
-  };
-  return values.map((value) => value.toLocaleString(locale, digits)).join('–');
+  const fewest = currency && !values.every(Number.isInteger) ? places : 0;
+  const key = `${locale}/${fewest}/${places}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(locale, { minimumFractionDigits: fewest, maximumFractionDigits: places });
+  formatters.set(key, formatter);
+  return values.map((value) => formatter.format(value)).join('–');
 }
 
 /** "USD 25.50". The code is shown, because a symbol such as $ names many currencies. */

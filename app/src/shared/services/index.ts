@@ -5,6 +5,7 @@ export * from './apiError';
 export * from './clientId';
 export * from './drafts';
 export * from './firstScreen';
+export * from './afterDrawing';
 export * from './format';
 export * from './formRetry';
 export { refreshOnFrames } from './liveRefresh';

@@ -6,7 +6,8 @@ import {
   type QueryFunctionContext,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
+import { afterDrawing } from './afterDrawing';
 import { send, type AnyArgs, type Args, type ArgsAnd } from './apiClient';
 import type { ApiError } from './apiError';
 import { keyOf, queryClient, type ApiKey } from './queryCache';
@@ -43,6 +44,8 @@ function useQueryBasics<Data>(endpoint: Endpoint, args: AnyArgs, paged: boolean,
   };
 }
 
+const sendAfterDrawing: typeof send = (...request) => afterDrawing().then(() => send(...request));
+
 export type ApiQuery<Data> = UseQueryResult<Data, ApiError>;
 
 /** Reads an endpoint as the active profile. With `null` for its arguments, it waits. */
@@ -55,7 +58,7 @@ export function useApiQuery<E extends Endpoint>(
   return useQuery<object, ApiError, object, ApiKey>({
     ...basics,
     ...(args === null && { enabled: false }),
-    queryFn: ({ signal }) => send(endpoint, given, { profileId, signal }) as Promise<object>,
+    queryFn: ({ signal }) => sendAfterDrawing(endpoint, given, { profileId, signal }) as Promise<object>,
   }) as ApiQuery<Reply<E>>;
 }
 
@@ -89,12 +92,12 @@ function startOver(queryKey: ApiKey): Promise<void> {
   return queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
-function pagingOf(endpoint: Endpoint, args: AnyArgs, profileId: string | null) {
+function pagingOf(endpoint: Endpoint, args: AnyArgs, profileId: string | null, ask: typeof send) {
   return {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
     queryFn: ({ pageParam: cursor, signal }: QueryFunctionContext<ApiKey, string | undefined>) =>
-      send(endpoint, { ...args, query: { ...args.query, cursor } }, { profileId, signal }) as Promise<
+      ask(endpoint, { ...args, query: { ...args.query, cursor } }, { profileId, signal }) as Promise<
         Page<unknown>
       >,
   };
@@ -103,7 +106,10 @@ function pagingOf(endpoint: Endpoint, args: AnyArgs, profileId: string | null) {
 /** Asks for the first page of a list that `usePagedQuery` is about to read with the same arguments. */
 export function prefetchList<E extends Endpoint>(endpoint: E, args: Args<E>): void {
   const queryKey = keyOf(endpoint, activeProfileId(), args as AnyArgs, true);
-  void queryClient.prefetchInfiniteQuery({ queryKey, ...pagingOf(endpoint, args as AnyArgs, queryKey[2]) });
+  void queryClient.prefetchInfiniteQuery({
+    queryKey,
+    ...pagingOf(endpoint, args as AnyArgs, queryKey[2], send),
+  });
 }
 
 /** Reads a list page by page, as the active profile. With `null` for its arguments, it waits. */
@@ -118,7 +124,7 @@ export function usePagedQuery<E extends Endpoint>(
     ...(args === null && { enabled: false }),
     // A list must not move under someone who only glanced at another app.
     refetchOnWindowFocus: false,
-    ...pagingOf(endpoint, given, profileId),
+    ...pagingOf(endpoint, given, profileId, sendAfterDrawing),
   });
 
   const { queryKey } = basics;
@@ -130,8 +136,9 @@ export function usePagedQuery<E extends Endpoint>(
   // Offline, the earlier results would stay for good, as if they answered the new search.
   const isStranded = list.isPlaceholderData && list.isPaused;
   const pages = isStranded ? undefined : list.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   return {
-    items: (pages?.flatMap((page) => page.items) ?? []) as ItemOf<E>[],
+    items: items as ItemOf<E>[],
     firstPage: pages?.[0] as Reply<E> | undefined,
     isPending: list.isPending || isStranded,
     isPaused: list.isPaused,

@@ -25,10 +25,12 @@ function Summary({ application }: { application: Application }): ReactElement {
     <>
       <Box style={styles.marks}>
         <StandingMarks application={application} />
-        <Text variant="small" weight="bold" align="right" style={styles.fill}>
-          {quote && formatRate(quote)}
-        </Text>
-        <Icon name="chevron-forward" size={16} color="secondary" />
+        <Box style={[styles.line, styles.fill]}>
+          <Text variant="small" weight="bold" align="right" style={styles.fill}>
+            {quote && formatRate(quote)}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="secondary" />
+        </Box>
       </Box>
       {coverNote ? (
         <Text variant="small" numberOfLines={2}>

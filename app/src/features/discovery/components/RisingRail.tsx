@@ -1,7 +1,7 @@
 import type { ProfileCard } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Avatar, Bone, Section, Skeleton, Tappable, Text } from '@/shared/components';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Avatar, Bone, Box, Section, Skeleton, Tappable, Text } from '@/shared/components';
 import { avatarSize, radius, space } from '@/styles';
 
 const BONES = 6;
@@ -17,17 +17,17 @@ interface RisingRailProps {
 function RailSkeleton(): ReactElement {
   return (
     <Skeleton>
-      <View style={styles.bones}>
+      <Box style={styles.bones}>
         {Array.from({ length: BONES }, (_, index) => (
-          <View key={index} style={styles.creator}>
+          <Box key={index} style={styles.creator}>
             <Bone width={avatarSize.rail} height={avatarSize.rail} borderRadius={radius.pill} />
             {/* An empty name keeps the rail at its final height, at any text size. */}
             <Text variant="tiny" maxFontSizeMultiplier={NAME_SCALE}>
               {'\u00a0'}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </Skeleton>
   );
 }
@@ -35,7 +35,7 @@ function RailSkeleton(): ReactElement {
 export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): ReactElement | null {
   if (!isPending && creators.length === 0) return null;
   return (
-    <View style={styles.rail}>
+    <Box style={styles.rail}>
       <Section title="Rising creators" style={styles.title} />
       {isPending ? (
         <RailSkeleton />
@@ -62,7 +62,7 @@ export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): Re
           ))}
         </ScrollView>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,9 @@
 import { api, type JobCard } from '@creative-network/contract';
+import { useState } from 'react';
 import { tapFeedback } from '@/shared/device';
-import { updateCached, useApiMutation } from '@/shared/services';
+import { activeProfileId, call, refreshTopics, updateCached, withRetry } from '@/shared/services';
+
+type Bookmark = Pick<JobCard, 'id' | 'saved'>;
 
 /** Marks every copy on screen, so that no bookmark flickers back while the lists reload. */
 function markSaved(id: string, saved: boolean): void {
@@ -12,21 +15,32 @@ function markSaved(id: string, saved: boolean): void {
   updateCached(api.getProject, (project) => ({ ...project, roles: project.roles.map(mark) }));
 }
 
-export function useSaveJob({ id, saved }: Pick<JobCard, 'id' | 'saved'>): {
+async function sendWish({ id, saved }: Bookmark, profileId: string | null): Promise<void> {
+  await call(saved ? api.saveJob : api.unsaveJob, { params: { id } }, { profileId });
+  if (profileId === activeProfileId()) markSaved(id, saved);
+  void refreshTopics(api.saveJob.topic);
+}
+
+/** Every card in a list calls this, so it holds one piece of state and no mutation observer. */
+export function useSaveJob({ id, saved }: Bookmark): {
   isSaved: boolean;
   toggle: () => void;
 } {
-  const save = useApiMutation(api.saveJob, { onSuccess: (_reply, { params }) => markSaved(params.id, true) });
-  const unsave = useApiMutation(api.unsaveJob, {
-    onSuccess: (_reply, { params }) => markSaved(params.id, false),
-  });
   // A list reuses this card for other jobs, so what is pending counts only for its own id.
-  const isSaved = save.pendingArgs?.params.id === id || (saved && unsave.pendingArgs?.params.id !== id);
+  const [pending, setPending] = useState<Bookmark>();
+  const isSaved = pending?.id === id ? pending.saved : saved;
   return {
     isSaved,
     toggle: () => {
       tapFeedback();
-      (isSaved ? unsave : save).mutate({ params: { id } });
+      const wish = { id, saved: !isSaved };
+      const profileId = activeProfileId();
+      withRetry(() => {
+        setPending(wish);
+        return sendWish(wish, profileId).finally(() =>
+          setPending((latest) => (latest === wish ? undefined : latest)),
+        );
+      });
     },
   };
 }

@@ -1,6 +1,7 @@
 import { STILL_RATIO_LIMIT, type Media } from '@creative-network/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Box } from '@/shared/components';
 import { space } from '@/styles';
 import { describeMedia } from '../services/labels';
 import { clamp, ratioOf } from '../services/shape';
@@ -83,13 +84,13 @@ function Slides({
 
   if (shown.length === 1)
     return (
-      <View style={{ width }}>
+      <Box style={{ width }}>
         {slide(0)}
         {heart}
-      </View>
+      </Box>
     );
   return (
-    <View style={{ width }}>
+    <Box style={{ width }}>
       <Pager
         ref={pager}
         count={shown.length}
@@ -100,7 +101,7 @@ function Slides({
       <Pill text={`${index + 1}/${shown.length}`} style={styles.place} />
       <PagerArrows index={index} count={shown.length} onTurn={(pages) => pager.current?.turnBy(pages)} />
       {heart}
-    </View>
+    </Box>
   );
 }
 
@@ -109,7 +110,7 @@ export function MediaCarousel(props: MediaCarouselProps): ReactElement {
   const shown = props.media.filter(({ kind }) => kind !== 'document');
   const documents = props.media.filter(({ kind }) => kind === 'document');
   return (
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       {/* The key starts a recycled card at its first picture. */}
       {shown.length > 0 && (
         <Slides key={shown.length > 1 ? shown.map(({ id }) => id).join() : ''} {...props} shown={shown} />
@@ -117,7 +118,7 @@ export function MediaCarousel(props: MediaCarouselProps): ReactElement {
       {documents.map((document) => (
         <DocumentCard key={document.id} media={document} style={styles.document} />
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ProfileCard } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Avatar, Tappable, Text } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Box, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { size, space } from '@/styles';
 
@@ -20,14 +20,14 @@ export function Byline({ author, detail, small }: BylineProps): ReactElement {
       style={styles.byline}
     >
       <Avatar profile={author} size={small ? 'chat' : 'post'} />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text variant="small" weight="semibold" numberOfLines={1}>
           {author.displayName}
         </Text>
         <Text variant="detail" color="secondary" numberOfLines={1}>
           {detail}
         </Text>
-      </View>
+      </Box>
     </Tappable>
   );
 }

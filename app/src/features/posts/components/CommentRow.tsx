@@ -1,7 +1,6 @@
 import type { Comment } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Avatar, IconButton, Tappable, Text } from '@/shared/components';
+import { Avatar, Box, IconButton, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
@@ -11,7 +10,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
   const styles = useStyles();
   const { author } = comment;
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Tappable
         label={`${author.displayName}'s profile`}
         onPress={() => openScreen('Profile', { profileId: author.id })}
@@ -19,7 +18,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
       >
         <Avatar profile={author} size="chat" />
       </Tappable>
-      <View style={styles.bubble}>
+      <Box style={styles.bubble}>
         <Text variant="small" weight="semibold">
           {author.displayName}
           <Text
@@ -29,7 +28,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
           >{`  ${formatAgo(comment.createdAt)}`}</Text>
         </Text>
         <PostText text={comment.text} selectable />
-      </View>
+      </Box>
       {comment.isOwn && (
         <IconButton
           icon="trash-outline"
@@ -39,7 +38,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
           onPress={onDelete}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,7 @@
 import type { SharedPost } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { MediaCarousel } from '@/features/media';
-import { IconButton } from '@/shared/components';
+import { Box, IconButton } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo } from '@/shared/services';
 import { makeStyles, radius, space } from '@/styles';
@@ -20,8 +19,8 @@ export function SharedPostCard({ post, width }: { post: SharedPost | null; width
   const open = (): void => openScreen('PostDetail', { postId: post.id });
   const endsInPicture = post.media.length > 0 && post.media.every(({ kind }) => kind !== 'document');
   return (
-    <View style={[styles.card, !endsInPicture && styles.padded]}>
-      <View style={styles.head}>
+    <Box style={[styles.card, !endsInPicture && styles.padded]}>
+      <Box style={styles.head}>
         <Byline small author={post.author} detail={formatAgo(post.createdAt)} />
         <IconButton
           icon="chevron-forward"
@@ -30,12 +29,12 @@ export function SharedPostCard({ post, width }: { post: SharedPost | null; width
           size={20}
           onPress={open}
         />
-      </View>
+      </Box>
       {post.text !== '' && <PostText text={post.text} numberOfLines={4} style={styles.text} />}
       {post.media.length > 0 && (
         <MediaCarousel media={post.media} width={width - 2 * BORDER} onPress={open} />
       )}
-    </View>
+    </Box>
   );
 }
 

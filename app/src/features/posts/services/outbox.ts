@@ -2,6 +2,7 @@ import { api, type Endpoint, type Post } from '@creative-network/contract';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import {
+  afterDrawing,
   ApiError,
   call,
   createAccountStore,
@@ -99,8 +100,7 @@ let sending: Promise<void> | undefined;
 
 /** One at a time, so that a like and the unlike after it cannot pass each other. */
 async function sendAll(): Promise<void> {
-  // The heart is drawn first.
-  await new Promise((resolve) => setTimeout(resolve));
+  await afterDrawing();
   const postponed = new Set<Wish>();
   const next = (): Wish | undefined =>
     isOnline() && sessionToken() !== null

@@ -6,8 +6,7 @@ import {
   type ProfileCard,
 } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { Avatar, Chip, ChipRow, CoverPicture, PageCover, StatusPill, Text } from '@/shared/components';
+import { Avatar, Box, Chip, ChipRow, CoverPicture, PageCover, StatusPill, Text } from '@/shared/components';
 import { joinFacts, plural } from '@/shared/services';
 import { avatarSize, makeStyles, radius, space } from '@/styles';
 import { Biography } from './Biography';
@@ -33,18 +32,18 @@ function CreatorTop({
 }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.top}>
-      <View style={styles.cover}>{coverUrl !== undefined && <CoverPicture url={coverUrl} />}</View>
-      <View style={styles.rim}>
+    <Box style={styles.top}>
+      <Box style={styles.cover}>{coverUrl !== undefined && <CoverPicture url={coverUrl} />}</Box>
+      <Box style={styles.rim}>
         <Avatar profile={card} size="profile" />
-      </View>
+      </Box>
       <Text role="heading" variant="name" align="center" style={styles.inset}>
         {card.displayName}
       </Text>
       <Text variant="small" color="secondary" align="center" style={styles.inset}>
         {joinFacts(`@${card.handle}`, card.location)}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -87,7 +86,7 @@ export function ProfileHero({ card, profile, actions, onOpenConnections }: Profi
   const isStudio = card.kind === 'business';
   const align = isStudio ? 'left' : 'center';
   return (
-    <View>
+    <Box>
       {isStudio ? (
         <PageCover
           url={profile?.coverUrl}
@@ -98,7 +97,7 @@ export function ProfileHero({ card, profile, actions, onOpenConnections }: Profi
       ) : (
         <CreatorTop card={card} coverUrl={profile?.coverUrl} />
       )}
-      <View style={[styles.inset, styles.details]}>
+      <Box style={[styles.inset, styles.details]}>
         {card.headline ? (
           <Text align={align} weight={isStudio ? 'semibold' : undefined}>
             {card.headline}
@@ -111,10 +110,10 @@ export function ProfileHero({ card, profile, actions, onOpenConnections }: Profi
           <Standing card={card} profile={profile} />
         </ChipRow>
         <Counts counts={profile?.counts} onOpenConnections={onOpenConnections} />
-        <View style={styles.actions}>{actions}</View>
+        <Box style={styles.actions}>{actions}</Box>
         {profile && <Biography bio={profile.bio} links={profile.links} align={align} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
-import { IconButton, Text, type IconButtonProps } from '@/shared/components';
+import { Box, IconButton, Text, type IconButtonProps } from '@/shared/components';
 import { goBack } from '@/shared/routes';
 import { makeStyles, space } from '@/styles';
 
@@ -18,20 +17,20 @@ export function TopBar({ title, buttons, children }: TopBarProps): ReactElement 
   const styles = useStyles();
   const look = title === null ? ({ color: 'onPicture', background: 'scrim', size: 22 } as const) : {};
   return (
-    <View style={[styles.overlay, title !== null && styles.solid]}>
-      <View style={styles.bar}>
+    <Box style={[styles.overlay, title !== null && styles.solid]}>
+      <Box style={styles.bar}>
         <IconButton {...look} icon="md:arrow-back" label="Back" onPress={goBack} />
-        <View style={styles.middle}>
+        <Box style={styles.middle}>
           <Text variant="heading" color="brand" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {title}
           </Text>
-        </View>
+        </Box>
         {buttons.map((button) => (
           <IconButton key={button.label} {...look} {...button} />
         ))}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import {
+  startTransition,
   use,
   useEffect,
   useEffectEvent,
@@ -13,7 +14,7 @@ import {
 } from 'react';
 import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
 import { space, useTheme } from '@/styles';
-import { isOnline, showError, type PagedQuery } from '../../services';
+import { isOnline, withRetry, type PagedQuery } from '../../services';
 import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Box } from '../elements/Box';
@@ -56,9 +57,11 @@ function idOf(item: unknown): string {
 function usePullToRefresh(reload: () => Promise<unknown>): { refreshing: boolean; onRefresh: () => void } {
   const [refreshing, setRefreshing] = useState(false);
   function onRefresh(): void {
-    if (!isOnline()) return showError("You're offline", onRefresh);
-    setRefreshing(true);
-    void reload().finally(() => setRefreshing(false));
+    withRetry(async () => {
+      if (!isOnline()) throw new Error("You're offline");
+      setRefreshing(true);
+      await reload().finally(() => setRefreshing(false));
+    });
   }
   return { refreshing, onRefresh };
 }
@@ -90,7 +93,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   });
   useEffect(() => {
     if (Platform.OS !== 'web') return undefined;
-    fillSlot({ refresh: () => refreshFromTop() });
+    startTransition(() => fillSlot({ refresh: () => refreshFromTop() }));
     return () => fillSlot(null);
   }, [fillSlot]);
 

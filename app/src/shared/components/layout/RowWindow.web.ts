@@ -37,6 +37,7 @@ export class RowWindow {
   private contents: ListContents = { keys: [], columns: 1, drawn: NO_ROWS, onEndReached: () => undefined };
   private places: Place[] = [];
   private height = 0;
+  private shownHeight = 0;
   private asked = NO_ROWS;
   private endReachedOf?: string[];
   private screenHeight = Dimensions.get('window').height;
@@ -109,7 +110,12 @@ export class RowWindow {
     if (!this.parts) return;
     const { drawn, columns } = this.contents;
     const { rows } = this.parts;
-    rows.style.height = `${this.height}px`;
+    // A new height costs a second layout, so in the middle of the list it may be out by a screen.
+    const isExact =
+      Math.abs(this.height - this.shownHeight) > this.screenHeight ||
+      drawn.first === 0 ||
+      drawn.end >= this.places.length;
+    if (isExact) rows.style.height = `${(this.shownHeight = this.height)}px`;
     this.places.slice(drawn.first, drawn.end).forEach(({ top, column }, turn) => {
       const { style } = rows.children[turn] as HTMLElement;
       style.top = `${top}px`;

@@ -1,5 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  startTransition,
+  use,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -42,7 +50,11 @@ export function Screen({
   const navigation = use(NavigationContext);
   const [slot, setSlot] = useState<{ refresh: () => void } | null>(null);
 
-  useEffect(() => navigation?.setOptions({ title: header.title }), [navigation, header.title]);
+  // The title renders the whole navigator again, which can wait until the screen shows.
+  useEffect(
+    () => startTransition(() => navigation?.setOptions({ title: header.title })),
+    [navigation, header.title],
+  );
 
   // The keyboard covers the home bar, so the room that the footer leaves for that can go behind it.
   const keyboardOffset = footer ? Math.min(0, space.sm - insets.bottom) : 0;

@@ -11,10 +11,10 @@ import { useState } from 'react';
 import {
   call,
   shareFile,
-  showError,
   showToast,
   useApiQuery,
   usePagedQuery,
+  withRetry,
   type ApiQuery,
   type PagedQuery,
 } from '@/shared/services';
@@ -55,10 +55,10 @@ export interface Applicants {
   toggle: (applicationId: string) => void;
   deselect: (applicationIds: Iterable<string>) => void;
   /** Everyone who passes the filter, loaded or not. */
-  selectAll: () => Promise<void>;
+  selectAll: () => void;
   selectAllLabel: string;
   isSelectingAll: boolean;
-  exportList: (title: string) => Promise<void>;
+  exportList: (title: string) => void;
 }
 
 export function useApplicants(jobId: string): Applicants {
@@ -68,25 +68,24 @@ export function useApplicants(jobId: string): Applicants {
   const [isSelectingAll, setIsSelectingAll] = useState(false);
   const filter = toFilter(view);
 
-  async function selectAll(): Promise<void> {
-    setIsSelectingAll(true);
+  function selectAll(): void {
     const query = { ...filter, status: filter.status ?? UNDECIDED };
-    await call(api.listApplicantIds, { params, query }).then(
+    withRetry(async () => {
+      setIsSelectingAll(true);
+      const { ids } = await call(api.listApplicantIds, { params, query }).finally(() =>
+        setIsSelectingAll(false),
+      );
+      if (ids.length === 0) showToast('Everyone in this list has an answer');
       // If the view changed meanwhile, that emptied the selection, and these ids are no longer wanted.
-      ({ ids }) =>
-        ids.length === 0
-          ? showToast('Everyone in this list has an answer')
-          : setSelection((current) => (current === selection ? new Set(ids) : current)),
-      (error: unknown) => showError(error, () => void selectAll()),
-    );
-    setIsSelectingAll(false);
+      else setSelection((current) => (current === selection ? new Set(ids) : current));
+    });
   }
 
-  function exportList(title: string): Promise<void> {
-    return call(api.exportApplicants, { params, query: filter }).then(
-      (text) => shareFile({ name: `${title} applicants.csv`, mime: 'text/csv', text }),
-      (error: unknown) => showError(error, () => void exportList(title)),
-    );
+  function exportList(title: string): void {
+    withRetry(async () => {
+      const text = await call(api.exportApplicants, { params, query: filter });
+      await shareFile({ name: `${title} applicants.csv`, mime: 'text/csv', text });
+    });
   }
 
   return {

@@ -1,8 +1,16 @@
 import type { DiscoveryLane } from '@creative-network/contract';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PostTile, TileGrid } from '@/features/posts';
-import { choicesOf, IconButton, Screen, SegmentSwitch, Text, type ListHandle } from '@/shared/components';
+import {
+  Box,
+  choicesOf,
+  IconButton,
+  Screen,
+  SegmentSwitch,
+  Text,
+  type ListHandle,
+} from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { space } from '@/styles';
 import { DisciplineChips } from '../../components/DisciplineChips';
@@ -37,23 +45,23 @@ export function DiscoveryScreen(): ReactElement {
         renderTile={(post, width) => <PostTile post={post} width={width} />}
         onRefresh={creators.refresh}
         header={
-          <View style={styles.header}>
+          <Box style={styles.header}>
             <RisingRail
               creators={creators.items}
               isPending={creators.isPending}
               onOpen={({ id }) => openScreen('Profile', { profileId: id })}
             />
-            <View style={styles.lanes}>
+            <Box style={styles.lanes}>
               <SegmentSwitch tabs={LANES} value={view.lane} onChange={(lane) => setView({ ...view, lane })} />
               <Text variant="detail" color="secondary">
                 {LANE_HINTS[view.lane]}
               </Text>
-            </View>
+            </Box>
             <DisciplineChips
               value={view.discipline}
               onChange={(discipline) => setView({ ...view, discipline })}
             />
-          </View>
+          </Box>
         }
         empty={<Onward isEmpty view={view} onShow={showFromTop} />}
         footer={<Onward view={view} onShow={showFromTop} />}

@@ -5,7 +5,7 @@ import {
   type Post,
   type ProfileCard,
 } from '@creative-network/contract';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { prefetchList, usePagedQuery, type PagedQuery } from '@/shared/services';
 
@@ -38,13 +38,14 @@ export function useDiscovery(): Discovery {
   const creators = usePagedQuery(api.listRisingCreators, {}, HOLD_STILL);
 
   // An empty list has no place to lose, so it looks again on each visit.
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   const refreshIfEmpty = useEffectEvent(() => {
     for (const list of [posts, creators]) if (!list.isPending && list.items.length === 0) void list.refresh();
   });
   useEffect(() => {
-    if (isFocused) refreshIfEmpty();
-  }, [isFocused, view]);
+    refreshIfEmpty();
+    return navigation.addListener('focus', () => refreshIfEmpty());
+  }, [navigation, view]);
 
   return { view, setView, posts, creators };
 }

@@ -28,19 +28,24 @@ interface ExtrasProps {
 function Extras({ index, uploads, uploadsError }: ExtrasProps): ReactElement {
   const { control } = useFormContext<PostingValues>();
   const role = `roles.${index}` as const;
-  const values = useWatch({ control, name: role });
+  // Watching the whole role would render every fold again for each key of its description.
+  const [skills, asked, testTerms] = useWatch({
+    control,
+    name: [`${role}.skills`, `${role}.questions`, `${role}.testTerms`],
+  });
+  const terms = useWatch({ control, name: TERMS.map(({ field }) => `${role}.${field}` as const) });
   const statedTerms = joinFacts(
-    ...TERMS.map(({ field, label }) => values[field] && label),
-    values.testTerms && TEST_TERM_LABELS[values.testTerms],
+    ...TERMS.map(({ label }, turn) => terms[turn] && label),
+    testTerms && TEST_TERM_LABELS[testTerms],
   );
-  const [questions, files] = [values.questions.length, uploads.items.length];
+  const [questions, files] = [asked.length, uploads.items.length];
 
   return (
     <>
       <Fold
         icon="ribbon-outline"
         title="Skills"
-        summary={joinFacts(...values.skills) || 'Help the right people find it'}
+        summary={joinFacts(...skills) || 'Help the right people find it'}
         fields={[`${role}.skills`]}
       >
         <FormTags

@@ -1,7 +1,7 @@
 import type { Post } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Tappable, Text, type IconName } from '@/shared/components';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Tappable, Text, type IconName } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatCount, plural } from '@/shared/services';
 import { size, space } from '@/styles';
@@ -51,7 +51,7 @@ export function PostActions({
 }): ReactElement {
   const [saved, setSaved] = useMark(post.id, 'saved', post.saved);
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <LikeButton like={like} size={ICON + 1} color="text" style={styles.action}>
         <Count count={like.count} />
       </LikeButton>
@@ -69,14 +69,14 @@ export function PostActions({
           onPress={() => openScreen('Composer', { sharePostId: post.sharedPostId ?? post.id })}
         />
       )}
-      <View style={styles.spacer} />
+      <Box style={styles.spacer} />
       <Action
         icon={saved ? 'bookmark' : 'bookmark-outline'}
         label={saved ? 'Unsave' : 'Save'}
         isOn={saved}
         onPress={() => setSaved(!saved)}
       />
-    </View>
+    </Box>
   );
 }
 

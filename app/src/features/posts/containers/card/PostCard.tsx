@@ -1,8 +1,7 @@
 import { disciplineLabel, type Post } from '@creative-network/contract';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { MediaCarousel } from '@/features/media';
-import { Icon, IconButton, Tappable, Text, useColumnWidth } from '@/shared/components';
+import { Box, Icon, IconButton, Tappable, Text, useColumnWidth } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo, joinFacts } from '@/shared/services';
 import { makeStyles, size, space } from '@/styles';
@@ -54,7 +53,7 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
   const isCaption = post.media.some(({ kind }) => kind !== 'document');
   const shownText = detail ? post.text : excerptOf(post.text);
   const words = post.text !== '' && (
-    <View style={styles.inset}>
+    <Box style={styles.inset}>
       <PostText
         text={shownText}
         variant={isCaption || isShare ? 'small' : 'body'}
@@ -67,7 +66,7 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
           </Text>
         </Tappable>
       )}
-    </View>
+    </Box>
   );
   const facts = joinFacts(
     isShare ? 'Shared' : post.discipline && disciplineLabel(post.discipline),
@@ -76,27 +75,27 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
   );
 
   return (
-    <View role="article" style={styles.card}>
-      <View style={styles.head}>
+    <Box role="article" style={styles.card}>
+      <Box style={styles.head}>
         <Byline author={post.author} detail={facts} />
         {post.group && !hideGroup && <GroupLink group={post.group} />}
         <IconButton icon="md:more-vert" label="Post options" color="text" onPress={() => menu.open()} />
-      </View>
-      <View style={styles.body}>
+      </Box>
+      <Box style={styles.body}>
         {!isCaption && words}
         {post.media.length > 0 && (
           <MediaCarousel media={post.media} width={width} onDoubleTap={() => like.set(true)} />
         )}
         {isShare && (
-          <View style={styles.inset}>
+          <Box style={styles.inset}>
             <SharedPostCard post={post.sharedPost} width={width - 2 * space.sm} />
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <PostActions post={post} like={like} onComment={detail?.onComment ?? open} />
       {isCaption && words}
       {menu.sheet}
-    </View>
+    </Box>
   );
 });
 

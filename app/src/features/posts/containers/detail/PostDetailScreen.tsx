@@ -1,7 +1,16 @@
 import { LIMITS, type Post } from '@creative-network/contract';
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
-import { Button, PagedList, QueryView, Screen, SendField, Text, type ListHandle } from '@/shared/components';
+import { StyleSheet, type TextInput } from 'react-native';
+import {
+  Box,
+  Button,
+  PagedList,
+  QueryView,
+  Screen,
+  SendField,
+  Text,
+  type ListHandle,
+} from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import { goBack, openScreen, type ScreenProps } from '@/shared/routes';
 import { plural } from '@/shared/services';
@@ -21,7 +30,7 @@ const ABOVE_COMMENTS = 120;
 function CommentsHeading({ post }: { post: Post }): ReactElement {
   const { count } = useLike(post);
   return (
-    <View style={styles.heading}>
+    <Box style={styles.heading}>
       <Text role="heading" aria-level={2} variant="heading">
         {post.commentCount > 0 ? plural(post.commentCount, 'comment') : 'Comments'}
       </Text>
@@ -34,7 +43,7 @@ function CommentsHeading({ post }: { post: Post }): ReactElement {
           onPress={() => openScreen('PostLikers', { postId: post.id })}
         />
       )}
-    </View>
+    </Box>
   );
 }
 
