@@ -20,7 +20,7 @@ test('after a cold start with no network, the last feed, profile and conversatio
   const chat = await mira.call(api.openConversation, { body: { profileId: tomas.id } });
   await (await openSocket(tomas)).say(chat.id, 'See you at six');
   const visits = [
-    ['/app/', 'Model for act two', api.getFeed],
+    ['/app', 'Model for act two', api.getFeed],
     [`/app/profiles/${mira.id}`, 'Shoots harbours', api.getProfile],
     ['/app/inbox', 'See you at six', api.listConversations],
     [`/app/inbox/${chat.id}`, 'See you at six', api.listMessages],

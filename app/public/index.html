@@ -63,6 +63,11 @@
       button.box:enabled:active {
         opacity: 0.6;
       }
+      /* The browser's own ring would trace a label that is wider than its tab. */
+      [role='tab']:focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+      }
       /* A flick stops at the next page. */
       * {
         scroll-snap-stop: always;

@@ -29,6 +29,8 @@ registerRoute(
         new PrecacheFallbackPlugin({ fallbackURL: 'index.html' }),
       ],
     }),
+    // The worker's scope is a prefix, which the API's /applications also has.
+    { allowlist: [/^\/app\b/] },
   ),
 );
 addRoute();

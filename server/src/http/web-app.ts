@@ -28,6 +28,8 @@ export async function serveWebApp(server: FastifyInstance, config: Config, root:
             'cache-control',
             isFingerprinted ? 'public, max-age=31536000, immutable' : 'no-cache',
           );
+          // Lets the service worker answer for /app as well as for what lies under /app/.
+          response.setHeader('service-worker-allowed', '/app');
           response.setHeader('vary', 'accept-encoding');
           response.setHeader('content-security-policy', policy);
         },

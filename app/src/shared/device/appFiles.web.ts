@@ -4,6 +4,8 @@ import { WEB_ROOT } from '../routes/paths';
 export function keepAppOnDevice(): void {
   // The development server has no worker, and a browser offers none on plain http away from localhost.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
+  // Home's address has no last slash, so the scope has none.
+  const scope = `/${WEB_ROOT}`;
   // A browser may refuse, as in a private window. The app then needs the network to open.
-  navigator.serviceWorker.register(`/${WEB_ROOT}/service-worker.js`).catch(() => undefined);
+  navigator.serviceWorker.register(`${scope}/service-worker.js`, { scope }).catch(() => undefined);
 }
