@@ -32,7 +32,7 @@ import { criteriaOf, meetsCriteria, type Criteria } from './filter.ts';
  * tell which jobs may have the words, and in jobs read. As subqueries, so that the planner does not sort them all instead.
  */
 const SKIMMED = sql`(select 3000)`;
-const READ = sql`(select 600)`;
+const READ = sql`(select 1500)`;
 
 /** A budget is rare if so few of so many of the newest jobs meet it. */
 const RARE_BUDGET = { jobs: sql.lit(3), among: sql.lit(100) };
@@ -48,7 +48,9 @@ interface Search extends Actor, Criteria {
 }
 
 function searchOf(ctx: Context, actor: Actor, filter: JobFilter): Search {
-  return { now: ctx.clock.now(), prefixes: certainPrefixes(filter.q ?? ''), ...actor, ...criteriaOf(filter) };
+  // A job's words include its place, which a match must have unless remote work will do too.
+  const prefixes = certainPrefixes([filter.q, filter.remote ? '' : filter.location].join(' '));
+  return { now: ctx.clock.now(), prefixes, ...actor, ...criteriaOf(filter) };
 }
 
 /** Each art type has an index of its own by date. */
