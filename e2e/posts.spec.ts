@@ -114,6 +114,10 @@ test('a like queued offline stays with its profile through a switch, and counts 
     await page.getByRole('tab', { name: 'Home' }).click();
   };
 
+  // On a first visit, a browser fetches Menu's code after Home has shown.
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await expect(button(page, 'Switch profile')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
   await expect(button(page, 'Like, 7 likes')).toBeVisible();
   await page.context().setOffline(true);
   for (const name of ['Like, 7 likes', 'Unlike, 8 likes', 'Like, 7 likes']) await button(page, name).click();

@@ -80,7 +80,8 @@ test('an artist edits their header, with each mistake shown at its field and not
   await expect(shown(page, 'Profile saved')).toBeVisible();
   await page.goto(`/app/profiles/${me.id}`);
   await expect(page.getByRole('heading', { name: 'Mira Lens' })).toBeVisible();
-  await expect(shown(page, 'Open to freelance · USD 1,500 a day')).toBeVisible();
+  await expect(shown(page, 'Open to freelance')).toBeVisible();
+  await expect(shown(page, 'USD 1,500 a day')).toBeVisible();
   await expect(page.getByRole('link', { name: 'mira.example/reel' })).toBeVisible();
   await expect(shown(page, '4 of 8 done')).toBeVisible();
 

@@ -13,7 +13,8 @@ const SHORT_LENGTH = 130;
 interface BiographyProps {
   bio: string | null;
   links: string[];
-  align: 'left' | 'center';
+  /** Left out, the text follows its own direction. */
+  align: 'center' | undefined;
 }
 
 function Bio({ bio, align }: { bio: string; align: BiographyProps['align'] }): ReactElement {

@@ -53,21 +53,18 @@ function Standing({
 }: Pick<ProfileHeroProps, 'card' | 'profile'>): ReactElement {
   const styles = useStyles();
   const isAvailable = availability !== 'not_now';
-  const label = joinFacts(
-    availability && AVAILABILITY_LABELS[availability],
-    profile?.rate && formatRate(profile.rate),
-  );
   const openJobs = profile?.counts.openJobs ?? 0;
   return (
     <>
-      {label ? (
+      {availability && (
         <StatusPill
-          label={label}
+          label={AVAILABILITY_LABELS[availability]}
           tone={isAvailable ? 'success' : 'neutral'}
           icon={isAvailable ? 'checkmark-circle' : 'pause-circle'}
           style={styles.pill}
         />
-      ) : null}
+      )}
+      {profile?.rate && <StatusPill label={formatRate(profile.rate)} style={styles.pill} />}
       {openJobs > 0 && (
         <StatusPill
           label={`Hiring · ${plural(openJobs, 'open job')}`}
@@ -84,7 +81,7 @@ function Standing({
 export function ProfileHero({ card, profile, actions, onOpenConnections }: ProfileHeroProps): ReactElement {
   const styles = useStyles();
   const isStudio = card.kind === 'business';
-  const align = isStudio ? 'left' : 'center';
+  const align = isStudio ? undefined : 'center';
   return (
     <Box>
       {isStudio ? (

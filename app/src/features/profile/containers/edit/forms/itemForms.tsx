@@ -17,7 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { MediaThumbnail, tileRatio } from '@/features/media';
 import { FormDate, FormText } from '@/shared/components';
-import { radius, space } from '@/styles';
+import { radius } from '@/styles';
 import { typedYear } from '../../../services/typedYear';
 import { ItemForm } from './ItemForm';
 
@@ -95,23 +95,8 @@ export function EducationForm({ item }: { item: Education | undefined }): ReactE
     <ItemForm section="education" id={item?.id} form={form}>
       <FormText control={control} name="institution" label="Institution" max={LIMITS.title} />
       <FormText control={control} name="field" label="Field of study" optional max={LIMITS.title} />
-      <View style={styles.years}>
-        <FormText
-          control={control}
-          name="startYear"
-          label="Start year"
-          inputMode="numeric"
-          style={styles.year}
-        />
-        <FormText
-          control={control}
-          name="endYear"
-          label="End year"
-          optional
-          inputMode="numeric"
-          style={styles.year}
-        />
-      </View>
+      <FormText control={control} name="startYear" label="Start year" inputMode="numeric" />
+      <FormText control={control} name="endYear" label="End year" optional inputMode="numeric" />
     </ItemForm>
   );
 }
@@ -151,7 +136,5 @@ export function GalleryItemForm({ item }: { item: GalleryItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  years: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  year: { flexGrow: 1, flexBasis: 140 },
   preview: { alignSelf: 'center', overflow: 'hidden', borderRadius: radius.card },
 });
