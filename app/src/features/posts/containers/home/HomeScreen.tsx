@@ -1,10 +1,9 @@
 import { api } from '@creative-network/contract';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmptyState, IconButton, Screen, type ListHandle } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { useActiveProfile, usePagedQuery, useUnread } from '@/shared/services';
-import { space } from '@/styles';
+import { ComposeButton, RoomForComposeButton } from '../../components/ComposeButton';
 import { useLastPublished } from '../../services/published';
 import { PostList } from '../card/PostList';
 
@@ -19,6 +18,7 @@ function Feed(): ReactElement {
     <PostList
       ref={list}
       query={feed}
+      footer={<RoomForComposeButton />}
       empty={
         <EmptyState
           icon="people-outline"
@@ -40,26 +40,13 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen
       title="Home"
-      left={
-        <>
-          <IconButton
-            icon="md:add"
-            label="New post"
-            background="brand"
-            color="onBrand"
-            onPress={() => openScreen('Composer')}
-            style={styles.compose}
-          />
-          <IconButton icon="md:search" label="Search" onPress={() => openScreen('Search')} />
-        </>
-      }
+      left={<IconButton icon="md:search" label="Search" onPress={() => openScreen('Search')} />}
       actions={
         <IconButton icon="md:chat" label="Inbox" badge={messages} onPress={() => openScreen('Inbox')} />
       }
     >
+      <ComposeButton />
       <Feed key={profileId} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ compose: { marginLeft: space.xs } });
