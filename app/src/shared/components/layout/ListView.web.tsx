@@ -14,16 +14,15 @@ import type { ListViewProps } from './ListView.types';
 import { NO_ROWS, RowWindow } from './RowWindow.web';
 
 interface RowProps<Item> extends Pick<ListViewProps<Item>, 'renderItem'> {
-  id: string;
   item: Item;
   index: number;
   style: StyleProp<ViewStyle>;
   observe: RowWindow['observe'];
 }
 
-const Row = memo(function Row<Item>({ id, item, index, renderItem, style, observe }: RowProps<Item>) {
+const Row = memo(function Row<Item>({ item, index, renderItem, style, observe }: RowProps<Item>) {
   return (
-    <div ref={(row) => (row ? observe(row) : undefined)} data-row={id} {...domStyle('box', style)}>
+    <div ref={(row) => (row ? observe(row) : undefined)} data-row={index} {...domStyle('box', style)}>
       {renderItem(item, index)}
     </div>
   );
@@ -72,7 +71,6 @@ export function ListView<Item>(props: ListViewProps<Item>): ReactElement {
           {items.slice(drawn.first, drawn.end).map((item, turn) => (
             <Row
               key={keyOf(item)}
-              id={keyOf(item)}
               item={item}
               index={drawn.first + turn}
               renderItem={renderItem}

@@ -117,14 +117,16 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         </Box>
       }
       footer={
-        <Box style={edgeToEdge}>
-          {query.items.length === 0 ? (
+        query.items.length === 0 ? (
+          <Box key="placeholder" style={edgeToEdge}>
             <Placeholder {...{ query, empty, skeleton }} />
-          ) : (
+          </Box>
+        ) : (
+          <Box key="foot" style={edgeToEdge}>
             <ListFoot query={query} />
-          )}
-          {query.items.length > 0 && !query.hasMore && footer}
-        </Box>
+            {!query.hasMore && footer}
+          </Box>
+        )
       }
       cellStyle={{ paddingHorizontal: cellInset, paddingBottom: gap }}
       contentStyle={{ paddingHorizontal: inset - cellInset, paddingBottom: clearance + space.sm }}

@@ -25,11 +25,11 @@ export interface ListContents {
 }
 
 /**
- * Decides which rows a browser's list draws, and puts each in its place. Sizes come only from a `ResizeObserver`, so it
- * never forces a layout, and rows beyond the screen are drawn in a transition, which gives way to each frame.
+ * Decides which rows a browser's list draws, and puts each in its place. Rows beyond the screen are drawn in a
+ * transition, which gives way to each frame.
  */
 export class RowWindow {
-  private readonly observer = new ResizeObserver((entries) => this.measure(entries));
+  private readonly observer = new ResizeObserver(() => this.measure());
   /** A row that was never drawn has a guess. */
   private readonly heights = new Map<string, number>();
   private guess = FIRST_GUESS;
@@ -60,10 +60,15 @@ export class RowWindow {
 
   /** Call it after each render. */
   update(contents: ListContents): void {
-    const hasChanged = contents.keys !== this.contents.keys || contents.columns !== this.contents.columns;
+    const last = this.contents;
     this.contents = contents;
-    if (hasChanged) this.arrange();
-    this.position();
+    const hasOtherRows = contents.keys !== last.keys || contents.columns !== last.columns;
+    if (hasOtherRows) this.arrange();
+    if (hasOtherRows || contents.drawn !== last.drawn) {
+      this.position();
+      // The observer reports too late to keep a new row from counting as a layout shift.
+      if (this.parts?.rows.firstChild) this.measure();
+    }
     this.chooseRows();
   }
 
@@ -73,28 +78,33 @@ export class RowWindow {
     this.chooseRows();
   }
 
-  private measure(entries: ResizeObserverEntry[]): void {
+  private measure(): void {
     // Everything in a screen that is put away measures nothing.
     if (!this.parts?.scroller.clientHeight) return;
     const { scroller, rows } = this.parts;
+    const { keys, drawn } = this.contents;
     this.screenHeight = scroller.clientHeight;
     this.rowsTop = rows.offsetTop;
     this.offset = scroller.scrollTop;
-    for (const { target, borderBoxSize } of entries) {
-      const { row } = (target as HTMLElement).dataset;
-      if (row === undefined || !borderBoxSize[0]) continue;
-      this.guess = Math.ceil(borderBoxSize[0].blockSize);
-      this.heights.set(row, this.guess);
-    }
 
-    // A row above the screen that proves taller or shorter must not move what is being read.
+    let hasChanged = false;
+    keys.slice(drawn.first, drawn.end).forEach((key, turn) => {
+      this.guess = (rows.children[turn] as HTMLElement).offsetHeight;
+      hasChanged ||= this.guess !== this.heights.get(key);
+      this.heights.set(key, this.guess);
+    });
+    if (hasChanged) this.rearrange(scroller);
+    this.chooseRows();
+  }
+
+  /** A row above the screen that proves taller or shorter must not move what is being read. */
+  private rearrange(scroller: HTMLElement): void {
     const { first } = this.rowsNear(0, 0);
     const before = this.places[first]?.top ?? 0;
     this.arrange();
     this.position();
     const shift = (this.places[first]?.top ?? 0) - before;
     if (shift !== 0) scroller.scrollTop = this.offset += shift;
-    this.chooseRows();
   }
 
   private arrange(): void {
@@ -136,7 +146,9 @@ export class RowWindow {
     else if (!covers(this.asked, near)) startTransition(() => this.draw((this.asked = near)));
 
     const left = this.rowsTop + this.height - this.offset - this.screenHeight;
-    if (left > SCREENS_BEFORE_END * this.screenHeight || this.endReachedOf === keys) return;
+    // Until the reader scrolls, a second page would only compete with the first one's pictures.
+    const screens = this.offset > 0 ? SCREENS_BEFORE_END : 0;
+    if (left > screens * this.screenHeight || this.endReachedOf === keys) return;
     this.endReachedOf = keys;
     onEndReached();
   }
