@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, type InitialState } from '@react-nav
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
+import { Later } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import {
   navigationRef,
@@ -100,7 +101,7 @@ export function Navigation({ stage }: { stage: SessionStage }): ReactElement | n
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      {stage === 'signedIn' && backgrounds.map((Background, index) => <Background key={index} />)}
+      <Later>{stage === 'signedIn' && backgrounds.map((Background, index) => <Background key={index} />)}</Later>
       <FirstScreenWatch />
       <Preloader />
     </NavigationContainer>

@@ -43,5 +43,6 @@ export * from './overlays/Sheet';
 export * from './overlays/useDiscardGuard';
 export * from './overlays/useIsTopmost';
 export * from './states/EmptyState';
+export * from './states/Later';
 export * from './states/QueryView';
 export * from './states/Skeleton';

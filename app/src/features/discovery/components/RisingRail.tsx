@@ -1,10 +1,11 @@
 import type { ProfileCard } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Avatar, Bone, Box, Section, Skeleton, Tappable, Text } from '@/shared/components';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Avatar, Bone, Box, Later, Section, Skeleton, Tappable, Text } from '@/shared/components';
 import { avatarSize, radius, space } from '@/styles';
 
 const BONES = 6;
+const CREATOR_WIDTH = 78;
 /** Any larger, and a name under its avatar is cut to a few letters. */
 const NAME_SCALE = 1.3;
 
@@ -33,15 +34,9 @@ function RailSkeleton(): ReactElement {
 }
 
 export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): ReactElement | null {
+  const inView = Math.ceil(useWindowDimensions().width / CREATOR_WIDTH);
   if (!isPending && creators.length === 0) return null;
-  return (
-    <Box style={styles.rail}>
-      <Section title="Rising creators" style={styles.title} />
-      {isPending ? (
-        <RailSkeleton />
-      ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
-          {creators.map((creator) => (
+  const faces = creators.map((creator) => (
             <Tappable
               key={creator.id}
               label={`${creator.displayName}, rising creator`}
@@ -59,7 +54,16 @@ export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): Re
                 {creator.displayName}
               </Text>
             </Tappable>
-          ))}
+));
+  return (
+    <Box style={styles.rail}>
+      <Section title="Rising creators" style={styles.title} />
+      {isPending ? (
+        <RailSkeleton />
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
+          {faces.slice(0, inView)}
+          <Later>{faces.slice(inView)}</Later>
         </ScrollView>
       )}
     </Box>
@@ -71,6 +75,6 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: space.md },
   line: { gap: space.xs, paddingHorizontal: space.sm },
   bones: { flexDirection: 'row', gap: space.xs, overflow: 'hidden' },
-  creator: { alignItems: 'center', gap: space.xs, width: 78 },
+  creator: { alignItems: 'center', gap: space.xs, width: CREATOR_WIDTH },
   name: { maxWidth: '100%' },
 });
