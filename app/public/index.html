@@ -19,6 +19,19 @@
         overflow: hidden;
         background: light-dark(#ffffff, #121212);
       }
+      /* Shows while the script loads. The first screen then covers it. */
+      body::before {
+        content: 'Creative Network' / '';
+        position: fixed;
+        inset: 0;
+        z-index: -1;
+        display: grid;
+        place-items: center;
+        font:
+          700 25px system-ui,
+          sans-serif;
+        color: light-dark(#4b164c, #dd88cf);
+      }
       #root {
         display: flex;
       }
