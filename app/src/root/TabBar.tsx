@@ -86,7 +86,7 @@ const useStyles = makeStyles(({ colors, shadow }) => ({
     backgroundColor: colors.page,
     boxShadow: shadow,
   },
-  item: { flex: 1, gap: 3, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  item: { flex: 1, gap: 3, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   disc: { width: 48, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   activeDisc: { backgroundColor: colors.selected },
   badge: { position: 'absolute', top: -4, left: 26 },
