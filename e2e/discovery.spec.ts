@@ -199,6 +199,12 @@ test('open tile 57, then its creator, and go back twice: the same tiles in the s
   await expect(study(page, 57)).toBeHidden();
   await page.getByRole('tab', { name: 'Discovery' }).click();
   await expect.poll(() => inView(page)).toEqual(before);
+
+  await page.setViewportSize({ width: 1_000, height: 844 });
+  await expect.poll(drawnWidth).not.toBe(width);
+  await expect(study(page, 57)).toBeInViewport();
+  await page.getByRole('tab', { name: 'Discovery' }).click();
+  await expect(study(page, 1)).toBeInViewport();
 });
 
 test('1,000 tiles: one request a page, no recycled heart, and no more tiles mounted at the end', async ({

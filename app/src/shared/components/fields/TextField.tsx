@@ -1,5 +1,5 @@
 import { countCharacters } from '@creative-network/contract';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { typography, useTheme } from '@/styles';
 import { formatWhole } from '../../services';
@@ -23,7 +23,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 }
 
 function Counter({ value, max }: { value: string; max: number }): ReactElement {
-  const count = countCharacters(value.trim());
+  // The count follows the key, since drawing both in one frame takes two layouts.
+  const count = countCharacters(useDeferredValue(value).trim());
   return (
     <Text variant="detail" color={count > max ? 'error' : 'secondary'}>
       {`${formatWhole(count)}/${formatWhole(max)}`}

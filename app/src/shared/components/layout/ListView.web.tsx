@@ -49,8 +49,7 @@ export function ListView<Item>(props: ListViewProps<Item>): ReactElement {
   }, [rowWindow]);
   useLayoutEffect(() => rowWindow.update({ keys, columns, drawn, onEndReached }));
   useImperativeHandle(ref, () => ({
-    scrollToOffset: ({ offset, animated = true }) =>
-      void scroller.current?.scrollTo({ top: offset, behavior: animated ? 'smooth' : 'instant' }),
+    scrollToOffset: ({ offset }) => rowWindow.jumpTo(offset),
     getFirstItemOffset: () => rowWindow.rowsTop,
   }));
 

@@ -63,13 +63,20 @@ export class RowWindow {
     const last = this.contents;
     this.contents = contents;
     const hasOtherRows = contents.keys !== last.keys || contents.columns !== last.columns;
-    if (hasOtherRows) this.arrange();
     if (hasOtherRows || contents.drawn !== last.drawn) {
-      this.position();
+      if (hasOtherRows) this.rearrange(last.keys);
+      else this.position();
       // The observer reports too late to keep a new row from counting as a layout shift.
       if (this.parts?.rows.firstChild) this.measure();
     }
     this.chooseRows();
+  }
+
+  /** Never gliding: it would pass rows that have not been measured, and the first correction would stop it. */
+  jumpTo(offset: number): void {
+    if (!this.parts) return;
+    this.parts.scroller.scrollTop = offset;
+    this.scrolledTo(this.parts.scroller.scrollTop);
   }
 
   scrolledTo(offset: number): void {
@@ -93,18 +100,19 @@ export class RowWindow {
       hasChanged ||= this.guess !== this.heights.get(key);
       this.heights.set(key, this.guess);
     });
-    if (hasChanged) this.rearrange(scroller);
+    if (hasChanged) this.rearrange(keys);
     this.chooseRows();
   }
 
-  /** A row above the screen that proves taller or shorter must not move what is being read. */
-  private rearrange(scroller: HTMLElement): void {
+  /** Rows that arrive, leave or change height above the screen must not move what is being read. At the top they may. */
+  private rearrange(placedKeys: string[]): void {
     const { first } = this.rowsNear(0, 0);
-    const before = this.places[first]?.top ?? 0;
+    const before = this.offset > this.rowsTop ? this.places[first] : undefined;
     this.arrange();
     this.position();
-    const shift = (this.places[first]?.top ?? 0) - before;
-    if (shift !== 0) scroller.scrollTop = this.offset += shift;
+    const after = this.places[this.contents.keys.indexOf(placedKeys[first] ?? '')];
+    if (this.parts && before && after && after.top !== before.top)
+      this.parts.scroller.scrollTop = this.offset += after.top - before.top;
   }
 
   private arrange(): void {
