@@ -49,7 +49,7 @@ export const UNSUPPORTED_UPLOAD =
   'Use a picture (JPEG, PNG, WebP, GIF, HEIC, AVIF, TIFF), a video (MP4, MOV, WebM) or a PDF';
 
 /** What is known of a file so far. */
-export interface UploadFacts {
+interface UploadFacts {
   bytes?: number | null;
   pixels?: number | null;
   seconds?: number | null;

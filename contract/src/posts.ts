@@ -10,7 +10,7 @@ import { requiredText, text } from './rules/text.ts';
 export const EMPTY_POST_MESSAGE = 'Write something or add an attachment';
 
 export const postText = text('A post', LIMITS.postText);
-export const altText = text('Alt text', LIMITS.altText);
+const altText = text('Alt text', LIMITS.altText);
 const mediaIds = z
   .array(id)
   .max(LIMITS.postAttachments, `A post can have at most ${LIMITS.postAttachments} attachments`);

@@ -15,12 +15,11 @@ export const LINK_LIMIT = 5;
 /** How far back Viewers goes. */
 export const VIEWER_DAYS = 90;
 
-export const rate = z.object({
+const rate = z.object({
   amount: amount.gt(0, 'A rate must be more than 0'),
   currency: currencyCode,
   period: z.enum(BUDGET_PERIODS, 'Choose what the rate is for'),
 });
-export type Rate = z.infer<typeof rate>;
 
 const exactRate = rate.superRefine((given, context) => {
   const message = placesProblem(given.amount, given.currency);

@@ -17,7 +17,7 @@ export { inputPath } from '../../server/test/client.ts';
 
 export const WEB_APP = path.join(import.meta.dirname, '../../app/dist');
 
-export type Person = Client & { page: Page };
+type Person = Client & { page: Page };
 
 interface Fixtures {
   /** Where a browser may send requests. */

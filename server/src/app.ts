@@ -20,20 +20,20 @@ import { serveSocket } from './socket/serve.ts';
 import { openFileStore } from './platform/files/index.ts';
 import type { Tables } from './tables.ts';
 
-export interface AppOptions {
+interface AppOptions {
   log: Logger;
   clock?: Clock;
   /** Fails any reply that strays from the contract. For tests. */
   checkReplies?: boolean;
 }
 
-export interface App {
+interface App {
   /** Not yet listening. Closing it closes everything else. */
   server: FastifyInstance;
   ctx: Context;
 }
 
-export interface OpenContext {
+interface OpenContext {
   ctx: Context;
   events: EventBus<AppEvent | EventsMissed>;
   close(): Promise<void>;

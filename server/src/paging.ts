@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { fieldRefusal } from './errors.ts';
 
 /** Where a page ended: the last row's sort keys. Dates travel as milliseconds. */
-export type CursorKeys = readonly (string | number | Date | null)[];
+type CursorKeys = readonly (string | number | Date | null)[];
 
 export const cursorTime = z
   .int()
@@ -13,7 +13,7 @@ export const cursorTime = z
   .transform((milliseconds) => new Date(milliseconds));
 export const timeAndId = z.tuple([cursorTime, id]);
 
-export function encodeCursor(keys: CursorKeys): string {
+function encodeCursor(keys: CursorKeys): string {
   const plain = keys.map((key) => (key instanceof Date ? key.getTime() : key));
   return Buffer.from(JSON.stringify(plain)).toString('base64url');
 }

@@ -11,7 +11,7 @@ import {
   type Reply,
 } from '@creative-network/contract';
 
-export interface Args<E extends Endpoint> {
+interface Args<E extends Endpoint> {
   params?: Params<E>;
   query?: QueryInput<E>;
   body?: BodyInput<E> | FormData;

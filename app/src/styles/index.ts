@@ -1,4 +1,4 @@
-export type { ColorName, Theme } from './themes';
+export type { ColorName } from './themes';
 export * from './sheetsBy';
 export * from './tokens';
 export * from './useTheme';

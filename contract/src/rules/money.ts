@@ -1,7 +1,7 @@
 import { data as iso4217 } from 'currency-codes';
 import { z } from 'zod';
 
-export interface Currency {
+interface Currency {
   code: string;
   name: string;
   places: number;

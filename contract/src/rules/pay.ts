@@ -4,7 +4,7 @@ export const BUDGET_PERIODS = ['fixed', 'hourly', 'daily', 'weekly', 'monthly', 
 export type BudgetPeriod = (typeof BUDGET_PERIODS)[number];
 
 /** Each follows an amount: "EUR 400 a day". */
-export const BUDGET_PERIOD_LABELS: Record<BudgetPeriod, string> = {
+const BUDGET_PERIOD_LABELS: Record<BudgetPeriod, string> = {
   fixed: 'fixed fee',
   hourly: 'an hour',
   daily: 'a day',

@@ -1,7 +1,7 @@
 // A tag has a letter in it and starts a word, so "#1", "C#" and the anchor of a link are not tags.
 const TAG = /(^|[^\p{L}\p{N}\p{M}_/&#])(#(?=[\p{N}_]*\p{L})[\p{L}\p{N}\p{M}_]+)/gu;
 
-export interface TextPart {
+interface TextPart {
   text: string;
   isTag: boolean;
 }

@@ -7,7 +7,7 @@ export interface AmountFormat {
 }
 
 /** `amount` is null for an empty field. */
-export type ParsedAmount = { amount: number | null; error?: never } | { error: string; amount?: never };
+type ParsedAmount = { amount: number | null; error?: never } | { error: string; amount?: never };
 
 // The zeros of the Arabic, Persian, Devanagari, Bengali, Thai and Myanmar digits.
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040];

@@ -8,7 +8,7 @@ import { removeContent } from '../modules/moderation/content.ts';
 import { describeOpenReports, dismissReports } from '../modules/moderation/reports.ts';
 
 /** An operator's command that works on the data, in its own process or inside the server that holds it. */
-export interface Operation {
+interface Operation {
   description: string;
   /** `parse` runs in the operator's own process. */
   argument?: { name: string; description: string; parse?: (typed: string) => string };

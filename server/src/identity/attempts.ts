@@ -11,7 +11,7 @@ const PER_EMAIL = 50;
 // A school or studio shares one address.
 const PER_ADDRESS = 200;
 
-export interface Attempt {
+interface Attempt {
   email: string;
   address: string;
 }

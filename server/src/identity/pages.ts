@@ -5,7 +5,7 @@ import { SCRIPT, STYLE } from './page-assets.ts';
 
 export type Purpose = 'sign-in' | 'register' | 'change-password';
 
-export interface FormState {
+interface FormState {
   purpose: Purpose;
   email?: string;
   problem?: ErrorBody;

@@ -16,7 +16,7 @@ const CLIENT_IDS = { web: 'creative-network-web', native: 'creative-network-nati
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
 const FORM_SECONDS = 3_600;
 
-export interface BuiltInProvider extends IdentityProvider {
+interface BuiltInProvider extends IdentityProvider {
   engine: Provider;
 }
 

@@ -4,7 +4,7 @@ import type { Clock } from '../platform/clock.ts';
 import { SOCKET_LIMITS } from './limits.ts';
 
 /** A socket whose session has been verified. */
-export interface Peer {
+interface Peer {
   socket: WebSocket;
   accountId: string;
   token: string;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { SampleNetwork } from '../sample-network.ts';
 
-export type FieldPath = (string | number)[];
+type FieldPath = (string | number)[];
 
 /** Good values for the fields that a schema alone cannot fill. They are sent even where they are optional. */
 function knownFields({ stranger, friend, things }: SampleNetwork) {

@@ -11,7 +11,7 @@ export { AttachmentsField } from './containers/attachments/AttachmentsField';
 export { PictureField, type PictureFieldProps } from './containers/attachments/PictureField';
 export { describeMedia } from './services/labels';
 export { tileRatio } from './services/shape';
-export { savedUploads, type SavedUpload, type Upload } from './services/uploadQueue';
+export { savedUploads, type SavedUpload } from './services/uploadQueue';
 export { useFormUploads } from './services/useFormUploads';
 export { useUploads, type Uploads } from './services/useUploads';
 export { openViewer } from './services/viewer';

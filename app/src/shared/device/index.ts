@@ -1,5 +1,4 @@
 export { tapFeedback } from './haptics';
-export { serverUrl } from './serverUrl';
 export { useReducedMotion } from './useReducedMotion';
 export { sendOnEnter } from './enterKey';
 export { deviceKey } from './deviceKey';

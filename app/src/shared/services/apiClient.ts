@@ -37,7 +37,7 @@ export interface AnyArgs {
   body?: unknown;
 }
 
-export interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'onUploadProgress'> {
+interface CallOptions extends Pick<AxiosRequestConfig, 'signal' | 'onUploadProgress'> {
   /** Act as this profile instead of the active one. */
   profileId?: string | null;
   token?: string;

@@ -39,7 +39,7 @@ function useDraftKey(name: string): string {
   return `${useIdentity((identity) => identity.activeProfileId)}/${name}`;
 }
 
-export interface Draft<Value> {
+interface Draft<Value> {
   value: Value;
   setValue: (next: Value | ((current: Value) => Value)) => void;
   /** Lasts as long as the draft does, across restarts. */
@@ -64,7 +64,7 @@ export function useDraft<Value>(name: string, blank: Value): Draft<Value> {
   };
 }
 
-export interface ListedDraft<Value> {
+interface ListedDraft<Value> {
   name: string;
   value: Value;
   discard: () => void;

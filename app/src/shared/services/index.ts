@@ -15,7 +15,6 @@ export { primeCached, queryClient, refreshTopics, updateCached } from './queryCa
 export * from './session';
 export {
   activeProfileId,
-  dropSession,
   sessionToken,
   setProfiles,
   switchProfile,

@@ -10,7 +10,7 @@ import { showError, showToast } from './toast';
 
 type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError' | 'subscribe'>;
 
-export interface MutationOptions<E extends Endpoint, Values extends FieldValues> {
+interface MutationOptions<E extends Endpoint, Values extends FieldValues> {
   /** Topics to refresh besides the endpoint's own. */
   refresh?: Topic[];
   /** The server's messages for this form's fields show at those fields, and Retry lapses once it is edited. */

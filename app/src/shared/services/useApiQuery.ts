@@ -13,7 +13,7 @@ import type { ApiError } from './apiError';
 import { keyOf, queryClient, type ApiKey } from './queryCache';
 import { activeProfileId, useIdentity } from './sessionState';
 
-export interface QueryOptions {
+interface QueryOptions {
   enabled?: boolean;
   /** Keep the reply on the device, to show after a cold start with no network. */
   offline?: boolean;
@@ -80,7 +80,7 @@ export interface PagedQuery<Item, FirstPage = Page<Item>> {
   retry: () => void;
 }
 
-export type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : never;
+type ItemOf<E extends Endpoint> = Reply<E> extends Page<infer Item> ? Item : never;
 
 type Pages = InfiniteData<Page<unknown>, string | undefined>;
 

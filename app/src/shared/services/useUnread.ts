@@ -2,7 +2,7 @@ import { api } from '@creative-network/contract';
 import { useActiveProfile, useProfiles } from './sessionState';
 import { useApiQuery } from './useApiQuery';
 
-export interface Unread {
+interface Unread {
   notifications: number;
   messages: number;
 }

@@ -18,14 +18,14 @@ interface Placed<Row> {
   place: number;
 }
 
-export interface RankedView<Row, Item> {
+interface RankedView<Row, Item> {
   name: string;
   /** Selects, as `row`, the thing whose id is `ranked.id`, or nothing if the reader is not shown it. */
   select(reader: Actor): RawBuilder<unknown>;
   toItem(ctx: Context, reader: Actor, row: Row): Item;
 }
 
-export type RankedPager<Item> = (
+type RankedPager<Item> = (
   ctx: Context,
   ranker: Ranker,
   reader: Actor,

@@ -110,7 +110,7 @@ export async function setReferences(
   });
 }
 
-export interface Placement {
+interface Placement {
   id: string;
   status: 'draft' | 'open';
   project?: { id: string; title: string; position: number };

@@ -4,7 +4,7 @@ import type { Context } from '../../context.ts';
 import { fieldRefusal } from '../../errors.ts';
 import type { MediaSlot } from './tables.ts';
 
-export interface Attachments {
+interface Attachments {
   subjectId: string;
   slot: MediaSlot;
   /** In order. Null and undefined are skipped, so an optional id can be passed as it is. */

@@ -14,7 +14,7 @@ export interface IncomingFile {
   chunks: AsyncIterable<Buffer> | Iterable<Buffer>;
 }
 
-export interface ReceivedFile {
+interface ReceivedFile {
   kind: MediaKind;
   path: string;
 }

@@ -8,14 +8,14 @@ import { fileKey } from './keys.ts';
 import type { LinkPass } from './links.ts';
 import type { MediaSlot } from './tables.ts';
 
-export interface FileRequest {
+interface FileRequest {
   mediaId: string;
   /** Asks for a still at least this wide, or the widest there is. */
   width?: number | undefined;
   pass?: LinkPass | undefined;
 }
 
-export interface ServedFile {
+interface ServedFile {
   key: string;
   mime: string;
   name: string;

@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES, type NotificationType } from '@creative-network/con
 import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
 
-export interface Notice {
+interface Notice {
   recipientId: string;
   targetId: string;
   /** Null for a reminder. */

@@ -8,7 +8,7 @@ import { scheduleUpkeep } from './upkeep.ts';
 
 export type { DatabaseLocation };
 
-export interface OpenDatabase<Tables> {
+interface OpenDatabase<Tables> {
   db: Kysely<Tables>;
   close(): Promise<void>;
 }

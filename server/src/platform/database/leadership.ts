@@ -4,7 +4,7 @@ import { connectionSettings } from './postgres.ts';
 
 const SILENCE_ENDS_LEAD_MS = 30_000;
 
-export interface Leadership {
+interface Leadership {
   /** Whether this process leads, taking the lead if it is free. Call it every few seconds to keep the lead. */
   claim(): Promise<boolean>;
   resign(): Promise<void>;

@@ -5,7 +5,7 @@ import type pg from 'pg';
 const MAX_PREPARED = 1500;
 const SINGLE_DATA_STATEMENT = /^\s*\(*(select|insert|update|delete|with)\b[^;]*$/i;
 
-export type RunStatement = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
+type RunStatement = (text: string, values: readonly unknown[]) => Promise<pg.QueryResult>;
 
 /** Prepares a statement on its second use, so that one-off texts do not use up the bounded list. */
 export class PreparedStatements {

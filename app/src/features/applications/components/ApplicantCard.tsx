@@ -25,8 +25,8 @@ function Summary({ application }: { application: Application }): ReactElement {
     <>
       <Box style={styles.marks}>
         <StandingMarks application={application} />
-        <Box style={[styles.line, styles.fill]}>
-          <Text variant="small" weight="bold" align="right" style={styles.fill}>
+        <Box style={[styles.line, styles.quote]}>
+          <Text variant="small" weight="bold" align="right" style={styles.shrink}>
             {quote && formatRate(quote)}
           </Text>
           <Icon name="chevron-forward" size={16} color="secondary" />
@@ -147,6 +147,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  quote: { flexShrink: 1, marginLeft: 'auto' },
   foot: { flexDirection: 'row', paddingHorizontal: space.md, paddingBottom: space.xs },
   fill: { flexGrow: 1, flexShrink: 1 },
   shrink: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import type { Decision } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Text } from '@/shared/components';
+import { formatWhole } from '@/shared/services';
 import { space } from '@/styles';
 import { DecisionButtons } from './DecisionButtons';
 
@@ -26,11 +27,7 @@ export function SelectionBar({
     <View style={styles.fill}>
       <View style={styles.row}>
         <IconButton icon="md:close" label="Clear the selection" onPress={onClear} style={styles.clear} />
-        <Text
-          weight="bold"
-          aria-live="polite"
-          style={styles.count}
-        >{`${count.toLocaleString('en-US')} selected`}</Text>
+        <Text weight="bold" aria-live="polite" style={styles.count}>{`${formatWhole(count)} selected`}</Text>
         <Button small variant="text" label={selectAllLabel} loading={isSelectingAll} onPress={onSelectAll} />
       </View>
       <DecisionButtons name="the selection" onDecide={onDecide} />

@@ -14,7 +14,7 @@ export function openFromList(application: Application, filter: ApplicantFilter =
   openScreen('Application', { applicationId });
 }
 
-export interface ReviewQueue {
+interface ReviewQueue {
   position: number;
   length: number;
   previousId: string | undefined;

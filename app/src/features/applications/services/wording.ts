@@ -9,7 +9,7 @@ import {
 import type { IconName, Tone } from '@/shared/components';
 import { isolate, plural } from '@/shared/services';
 
-export interface Standing {
+interface Standing {
   label: string;
   tone: Tone;
 }

@@ -19,7 +19,7 @@ export interface Attempt {
   tokenEndpoint: DiscoveryDocument['tokenEndpoint'];
 }
 
-export interface Authorization {
+interface Authorization {
   request: AuthRequest;
   discovery: DiscoveryDocument;
   url: string;

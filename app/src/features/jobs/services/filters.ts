@@ -36,7 +36,7 @@ export function useRememberedSearch(): RememberedSearch {
 
 export const ANY_CURRENCY_AND_PERIOD: JobFilter = { currency: undefined, budgetPeriod: undefined };
 
-export interface FilterPart {
+interface FilterPart {
   label: string;
   /** The filter with this part taken off. */
   without: JobFilter;

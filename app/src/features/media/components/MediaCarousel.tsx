@@ -18,7 +18,7 @@ const TALLEST_RATIO = 2 / 3;
 /** Leaves room for the author above and the actions below. */
 const SHARE_OF_WINDOW = 0.7;
 
-export interface MediaCarouselProps {
+interface MediaCarouselProps {
   media: Media[];
   width: number;
   onDoubleTap?: () => void;

@@ -11,7 +11,7 @@ import { Pill } from './Pill';
 /** Below this width there is room for an icon but not for words. */
 const ROOMY = 100;
 
-export interface MediaThumbnailProps {
+interface MediaThumbnailProps {
   media: Media;
   width: number;
   height: number;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
 import { Still, type StillProps } from '@/shared/components';
 
-export interface PictureProps extends Omit<StillProps, 'source'> {
+interface PictureProps extends Omit<StillProps, 'source'> {
   /** Any media, avatar or cover URL. */
   url: string;
   /** How wide the picture is drawn, in points. It decides which size is fetched; `style` sizes the box. */

@@ -8,7 +8,7 @@ const STALL_MS = 60_000;
 // After the last byte the server still has to make the sizes, perhaps behind other uploads.
 const PROCESSING_MS = 180_000;
 
-export interface Transfer {
+interface Transfer {
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
   onPreview: (uri: string) => void;

@@ -5,7 +5,7 @@ import { call, createAccountStore, newClientId, onFrame } from '@/shared/service
 type Listener = (notification: Notification) => void;
 
 /** Where a push vendor would plug in. */
-export interface PushService {
+interface PushService {
   /** Tells the server how to reach this device. */
   register(): Promise<void>;
   /** Returns the function that stops listening. */

@@ -2,7 +2,7 @@ import { NOTIFICATION_TYPES, type Notification, type NotificationType } from '@c
 import { isolate, plural } from '@/shared/services';
 
 /** A sentence in three parts, of which the first and last are set in bold. */
-export interface Wording {
+interface Wording {
   who: string;
   did: string;
   what: string;

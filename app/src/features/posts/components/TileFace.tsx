@@ -5,7 +5,7 @@ import { Box, Icon, Text } from '@/shared/components';
 import { makeStyles, space, typography } from '@/styles';
 import { holdsEveryWord } from '../services/fitting';
 
-export interface TileFaceProps {
+interface TileFaceProps {
   media: Media[];
   /** Set as a quotation when there is no media. */
   text: string;

@@ -5,7 +5,7 @@ import { openScreen } from '@/shared/routes';
 import { makeStyles, radius, size, space, typography, useTheme } from '@/styles';
 import { holdsEveryWord } from '../services/fitting';
 
-export interface TileFrameProps {
+interface TileFrameProps {
   creator: ProfileCard;
   width: number;
   /** What a screen reader says of the work. */

@@ -7,10 +7,7 @@ const GAP = space.sm;
 const NARROWEST_WHEN_WIDE = 220;
 const BONE_RATIOS = [0.65, 1, 0.8, 1.1, 0.7];
 
-export interface TileGridProps<Item> extends Omit<
-  PagedListProps<Item>,
-  'renderItem' | 'columns' | 'inset' | 'gap'
-> {
+interface TileGridProps<Item> extends Omit<PagedListProps<Item>, 'renderItem' | 'columns' | 'inset' | 'gap'> {
   renderTile: (item: Item, width: number) => ReactElement | null;
 }
 

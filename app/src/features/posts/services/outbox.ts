@@ -18,7 +18,7 @@ import { changeCachedPost, pendingPostReplies } from './cachedPosts';
 export type Mark = 'liked' | 'saved';
 
 /** What a profile wants a post's heart or bookmark to be. A later wish replaces an earlier one. */
-export interface Wish {
+interface Wish {
   profileId: string;
   postId: string;
   mark: Mark;
@@ -34,7 +34,7 @@ const LISTS: Record<Mark, Endpoint[]> = {
 };
 const VERBS: Record<Mark, string> = { liked: 'like', saved: 'save' };
 
-export const useUnsent = createAccountStore<Wishes>(
+const useUnsent = createAccountStore<Wishes>(
   'post-outbox',
   {},
   (wishes) => Object.values(wishes).filter(Boolean).length,

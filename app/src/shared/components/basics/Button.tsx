@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, Platform, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, size, space, useTheme, type ColorName } from '@/styles';
 import { Box } from '../elements/Box';
 import { Badge } from './Badge';
@@ -31,7 +31,7 @@ export interface ButtonProps {
   badge?: number;
   loading?: boolean;
   disabled?: boolean;
-  /** Shares a row's width with its neighbours. */
+  /** Shares the width of a row that wraps with its neighbours. */
   grow?: boolean;
   /** Says more than the label, as in "Accept Mira's request". */
   accessibilityLabel?: string;
@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  // A phone squeezes a row's only child that both grows and shrinks, where it should wrap. A browser must shrink a long label.
+  grow: { flexGrow: 1, flexShrink: Platform.OS === 'web' ? 1 : 0 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,7 +25,7 @@ import { IsFootCleared, useBottomClearance, useIsInTab } from './clearance';
 import { Header, type HeaderProps } from './Header';
 import { RefreshSlot } from './refreshSlot';
 
-export interface ScreenLayoutProps extends HeaderProps {
+interface ScreenLayoutProps extends HeaderProps {
   /** Leaves the header out. The title still names the browser's tab. */
   headerless?: boolean;
   /** A wider column on large screens, for grids. */

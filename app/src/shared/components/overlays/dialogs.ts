@@ -8,7 +8,7 @@ export interface MenuAction {
   onPress: () => unknown;
 }
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirmLabel: string;
@@ -16,7 +16,7 @@ export interface Question {
   destructive?: boolean;
 }
 
-export type Dialog =
+type Dialog =
   | { kind: 'menu'; title: string; actions: MenuAction[] }
   | ({ kind: 'question'; answer: (confirmed: boolean) => void } & Question);
 

@@ -44,7 +44,7 @@ function toFilter({ q, status, unseen, answers }: ApplicantView): ApplicantFilte
   };
 }
 
-export interface Applicants {
+interface Applicants {
   overview: ApiQuery<HiringOverview>;
   list: PagedQuery<Application>;
   view: ApplicantView;

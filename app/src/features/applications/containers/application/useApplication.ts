@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { confirm } from '@/shared/components';
 import { useApiMutation, useApiQuery, type ApiQuery } from '@/shared/services';
 
-export interface OpenApplication {
+interface OpenApplication {
   query: ApiQuery<Application>;
   withdraw: () => Promise<void>;
 }

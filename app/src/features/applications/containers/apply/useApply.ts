@@ -14,7 +14,7 @@ import {
 } from '@/shared/services';
 import { blankApplication, check, fromWithdrawn, readApplication, type ApplyValues } from './applyForm';
 
-export interface Applying {
+interface Applying {
   control: Control<ApplyValues>;
   samples: Uploads;
   document: Uploads;

@@ -13,7 +13,7 @@ import {
 } from '@/shared/services';
 import { discardMessage, useOutbox, type OutgoingMessage } from '../../services/outbox';
 
-export interface Chat {
+interface Chat {
   profileId: string;
   conversation: ApiQuery<Conversation>;
   history: PagedQuery<Message>;

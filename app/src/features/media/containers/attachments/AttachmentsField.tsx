@@ -6,7 +6,7 @@ import { usesMouse } from '../../device/pointer';
 import type { Uploads } from '../../services/useUploads';
 import { UploadRow, type UploadRowProps } from './UploadRow';
 
-export type AttachmentsFieldProps = Partial<FieldProps> & Omit<UploadRowProps, 'item'>;
+type AttachmentsFieldProps = Partial<FieldProps> & Omit<UploadRowProps, 'item'>;
 
 function openCamera({ kinds, pick }: Uploads): void {
   // Only the iOS camera can switch between photo and video by itself.

@@ -13,7 +13,7 @@ import { excerptOf } from '../../services/wording';
 import { usePostMenu } from '../usePostMenu';
 import { PostActions } from './PostActions';
 
-export interface PostCardProps {
+interface PostCardProps {
   post: Post;
   /** On a group's own page, where naming the group says nothing. */
   hideGroup?: boolean;

@@ -4,7 +4,7 @@ import { PagedList, type PagedListProps } from '@/shared/components';
 import { PostSkeleton } from '../../components/PostSkeleton';
 import { PostCard } from './PostCard';
 
-export type PostListProps = Omit<PagedListProps<Post>, 'renderItem'> & { hideGroup?: boolean };
+type PostListProps = Omit<PagedListProps<Post>, 'renderItem'> & { hideGroup?: boolean };
 
 /** A card is recycled only into one of the same build. */
 function buildOf(post: Post): string {

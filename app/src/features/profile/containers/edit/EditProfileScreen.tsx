@@ -72,6 +72,6 @@ export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>): ReactE
   }
   if (named === 'header') return <HeaderForm key={me.id} profile={profile.data} />;
   if (!section) return <EditOverview profile={profile.data} sections={sections.data} />;
-  if (!item) return <SectionEditor section={section} sections={sections.data} />;
+  if (!item) return <SectionEditor key={me.id} section={section} sections={sections.data} />;
   return <ItemEditor key={me.id} section={section} sections={sections.data} id={item} />;
 }
