@@ -34,8 +34,7 @@ export class ProcessPool<Job extends object, Answer> {
   }
 
   async #start(): Promise<ChildProcess> {
-    // What decoders print stays out of the log.
-    const child = forkWorker(this.source, { stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    const child = forkWorker(this.source);
     await once(child, 'spawn');
     return child.once('disconnect', () => this.#forget(child));
   }

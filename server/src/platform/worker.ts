@@ -1,4 +1,5 @@
-import { fork, type ChildProcess, type ForkOptions } from 'node:child_process';
+import { fork, type ChildProcess } from 'node:child_process';
+import { tmpdir } from 'node:os';
 import { Worker, type WorkerOptions } from 'node:worker_threads';
 
 // The build puts each `*.worker.ts` beside the bundle as JavaScript; from source, tsx compiles it.
@@ -12,12 +13,15 @@ export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
   return new Worker(loader, { ...options, eval: true, execArgv: [] });
 }
 
-/** The same, as a process. */
-export function forkWorker(source: URL, options: ForkOptions): ChildProcess {
-  const talking = { ...options, serialization: 'advanced' } as const;
-  if (isBuilt) return fork(built(source), { ...talking, execArgv: [] });
-  // Under `node --watch`, a process that inherits the environment sends its parent the name of every module.
-  return fork(source, { ...talking, execArgv: ['--import', 'tsx'], env: {} });
+/** The same, as a process. What it prints stays out of the log, unless it is an error. */
+export function forkWorker(source: URL): ChildProcess {
+  return fork(isBuilt ? built(source) : source, {
+    execArgv: isBuilt ? [] : ['--import', 'tsx'],
+    // It gets none of the server's settings or secrets. With this threshold, glibc gives freed large blocks back.
+    env: { MALLOC_MMAP_THRESHOLD_: String(128 * 1024), TMPDIR: tmpdir() },
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    serialization: 'advanced',
+  });
 }
 
 /** Runs a thread for its one message. Ending it gives back all the memory that the work took. */

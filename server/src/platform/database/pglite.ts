@@ -54,7 +54,7 @@ async function createFolder(directory: string): Promise<void> {
   const draft = `${directory}.new`;
   fs.rmSync(draft, { recursive: true, force: true });
   // In a process of its own, since a hundred of the megabytes that this takes would never be given back.
-  const maker = forkWorker(new URL('./initdb.worker.ts', import.meta.url), {});
+  const maker = forkWorker(new URL('./initdb.worker.ts', import.meta.url));
   maker.send(draft);
   const [status] = await once(maker, 'exit');
   if (status !== 0) throw new Error(`The database could not be created in ${draft}`);
