@@ -112,7 +112,18 @@ test('a session that ends keeps its drafts for the same account, whose device an
 }) => {
   const page = await open(null, '/new-group', { timezoneId: 'Asia/Tokyo' });
   await register(page, 'lapsed@example.test');
+  const expireAt = (path: string) =>
+    page.route(
+      path,
+      (route) =>
+        route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
+      { times: 1 },
+    );
+  await expireAt('/profiles');
   await onboard(page, 'Lap Sed', 'lap_sed');
+  await signIn(page, 'lapsed@example.test');
+  await expect(field(page, 'Name')).toHaveValue('Lap Sed');
+  await button(page, 'Create profile').click();
   await expect(button(page, 'Create group')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Create group' })).toBeVisible();
   await field(page, 'Name').fill('Night Printers');
@@ -124,11 +135,7 @@ test('a session that ends keeps its drafts for the same account, whose device an
     .where('email', '=', 'lapsed@example.test');
   await expect.poll(() => device.execute()).toMatchObject([{ platform: 'web', time_zone: 'Asia/Tokyo' }]);
 
-  await page.route(
-    '/groups',
-    (route) => route.continue({ headers: { ...route.request().headers(), authorization: 'Bearer expired' } }),
-    { times: 1 },
-  );
+  await expireAt('/groups');
   await button(page, 'Create group').click();
   await expect(shown(page, /^Your session has ended/)).toHaveCount(1);
   await expect(button(page, 'Retry')).toBeHidden();
@@ -136,4 +143,14 @@ test('a session that ends keeps its drafts for the same account, whose device an
   await page.getByRole('tab', { name: 'Menu' }).click();
   await page.goto('/app/new-group');
   await expect(field(page, 'Name')).toHaveValue('Night Printers');
+});
+
+test("one newcomer's unfinished profile is not shown to the next", async ({ open }) => {
+  const page = await open(null);
+  await register(page, 'unfinished@example.test');
+  await field(page, 'Name').fill('Half Done');
+  await page.evaluate(() => localStorage.removeItem('session-token'));
+  await page.reload();
+  await register(page, 'next@example.test');
+  await expect(field(page, 'Name')).toHaveValue('');
 });

@@ -6,11 +6,20 @@ import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
 
 test('acceptance check 12: an outsider finds a private group, but cannot join or read it', async ({
   server,
+  open,
   person,
 }) => {
   const admin = await server.person();
   const group = await makeGroup(admin, { name: 'Darkroom Circle', privacy: 'private' });
   await publish(admin, { text: 'Members-only contact sheet', groupId: group.id });
+
+  const own = await open(admin, `/groups/${group.id}`, {
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await own.getByRole('button', { name: 'Group options' }).click();
+  await own.getByRole('button', { name: 'Share link' }).click();
+  await expect(shown(own, 'Link copied')).toBeVisible();
+  const link = await own.evaluate(() => navigator.clipboard.readText());
 
   const { page } = await person({}, '/groups');
   await page.getByLabel('Search groups').fill('darkroom');
@@ -18,6 +27,7 @@ test('acceptance check 12: an outsider finds a private group, but cannot join or
   await expect(shown(page, 'This group is private')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Join', exact: true })).toHaveCount(0);
   await expect(page.getByText('Members-only contact sheet')).toHaveCount(0);
+  await expect(page).toHaveURL(link);
 });
 
 test('a group is created, an invited member chats and posts, and the admin removes them', async ({

@@ -181,3 +181,39 @@ test('the exported list opens as UTF-8, with a name such as =1+1 as text', async
   expect(download.suggestedFilename()).toBe('Colourist applicants.csv');
   expect(await readFile(await download.path(), 'utf8')).toMatch(/^\uFEFF"Name",.*\r\n"'=1\+1",.*"Olá"/);
 });
+
+test("a studio's applicants are reached from its owner's profile, and a filter outlasts a reload", async ({
+  server,
+  open,
+}) => {
+  const owner = await server.person();
+  const job = await postJob(await owner.studio(), { questions: [{ kind: 'yes_no', text: QUESTION }] });
+  for (const [displayName, value] of [
+    ['Ana Free', true],
+    ['Bo Busy', false],
+    ['Cy Free', true],
+  ] as const)
+    await apply(await server.person({ displayName }), job, {
+      answers: [{ questionId: job.questions[0].id, value }],
+    });
+
+  const page = await open(owner, `/jobs/${job.id}/applicants`);
+  await expect(shown(page, 'These applicants are not available')).toBeVisible();
+  await button(page, 'View the job').click();
+  await button(page, /^Manage as/).click();
+  await button(page, /^Applicants \(3\)/).click();
+  await tab(page, 'To review 3').click();
+  await button(page, 'Filter applicants').click();
+  await page.getByRole('dialog').getByText(/^Yes/).click();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await page.getByLabel('Search applicants').fill('ana');
+  await expect(page.getByRole('article')).toHaveCount(1);
+
+  await page.reload();
+  await expect(page.getByRole('article')).toHaveText([/Ana Free/]);
+  await expect(tab(page, 'To review 3')).toHaveAttribute('aria-selected', 'true');
+  await expect(shown(page, `Yes: ${QUESTION}`)).toBeVisible();
+  await page.goto(`/app/jobs/${job.id}/applicants?status=mangled`);
+  await expect(page.getByRole('article')).toHaveCount(3);
+});

@@ -235,3 +235,12 @@ test('a draft that outlived its cover asks for it again, and can be published wi
   await button(page, 'Publish').click();
   await expect(shown(page, '1 open role')).toBeVisible();
 });
+
+test('a draft project is deleted with all of its roles', async ({ server, open }) => {
+  const poster = await server.person();
+  const project = await postProject(poster, [{}, {}], { status: 'draft' });
+  const page = await open(poster, `/projects/${project.id}`);
+  await button(page, 'Delete').click();
+  await button(sheet(page), 'Delete').click();
+  await expect(shown(page, 'Nothing posted yet')).toBeVisible();
+});

@@ -33,6 +33,10 @@ test('requests are accepted, declined and withdrawn, and a connection is removed
   await button(page, 'Remove').click();
   await expect(shown(page, 'No connections yet')).toBeVisible();
 
+  await button(page, 'Find people').click();
+  await expect(page.getByRole('tab', { name: 'People' })).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByLabel('Search work and people')).toBeFocused();
+
   const declined = await open(bo, `/profiles/${me.id}`);
   await button(declined, 'Connect with Me').click();
   await expect(shown(declined, 'You can send another request in 30 days')).toBeVisible();

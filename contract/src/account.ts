@@ -25,6 +25,8 @@ export const session = z.object({
   isNew: z.boolean(),
   /** This sign-in called off the account's deletion. */
   restored: z.boolean(),
+  /** The same at each sign-in of one account, so that a device knows it even before it has a profile. */
+  accountKey: z.string(),
 });
 export type Session = z.infer<typeof session>;
 

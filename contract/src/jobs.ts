@@ -201,6 +201,11 @@ export const jobEndpoints = endpoints('jobs', {
     body: projectEdit,
     reply: project,
   },
+  deleteDraftProject: {
+    method: 'DELETE',
+    path: '/projects/:id',
+    summary: 'Delete your draft project with its roles',
+  },
   addRole: {
     method: 'POST',
     path: '/projects/:id/roles',

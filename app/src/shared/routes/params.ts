@@ -44,7 +44,8 @@ export type StackParams = {
   Project: { projectId: string };
   MyJobs: { tab?: 'applied' | 'posted' } | undefined;
   SavedJobs: undefined;
-  Applicants: { jobId: string };
+  /** `yes` and `no` are question ids, joined with commas. */
+  Applicants: { jobId: string; q?: string; status?: string; unseen?: string; yes?: string; no?: string };
   Application: { applicationId: string };
 
   Groups: undefined;

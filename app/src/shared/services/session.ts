@@ -25,8 +25,12 @@ async function wipeDevice(): Promise<void> {
 export async function signIn(idToken: string): Promise<Session> {
   const session = await call(api.signIn, { body: { idToken } });
   const { profiles } = await call(api.getMe, {}, { token: session.token });
-  const isSameAccount = !session.isNew && profiles[0]?.id === useIdentity.getState().profiles[0]?.id;
+  const last = useIdentity.getState();
+  const isSameAccount = session.isNew
+    ? session.accountKey === last.accountKey
+    : profiles[0]?.id === last.profiles[0]?.id;
   if (!isSameAccount) await wipeDevice();
+  useIdentity.setState({ accountKey: session.accountKey });
   setProfiles(profiles);
   await keepToken(session.token);
   useSessionToken.setState({ token: session.token });

@@ -7,6 +7,8 @@ interface Identity {
   /** The personal profile comes first, and its id stands for the account. */
   profiles: ProfileCard[];
   activeProfileId: string | null;
+  /** Stands for an account that has no profile yet. */
+  accountKey?: string;
 }
 
 export const useIdentity = createAccountStore<Identity>('identity', { profiles: [], activeProfileId: null });

@@ -72,7 +72,7 @@ export function startSession(ctx: Context, identity: Identity): Promise<Session>
       .select('id')
       .where('account_id', '=', account.id)
       .executeTakeFirst();
-    return { token, isNew: !profile, restored };
+    return { token, isNew: !profile, restored, accountKey: hashToken(account.id).toString('base64url') };
   });
 }
 

@@ -86,6 +86,19 @@ describe('posting', () => {
     expect((await poster.attempt(api.deleteDraftJob, at(draft))).status).toBe(409);
   });
 
+  test('a draft project is deleted with its roles, by its poster only, and never once published', async () => {
+    const [poster, other] = [await server.person(), await server.person()];
+    const draft = await postProject(poster, [{}, {}], { status: 'draft' });
+    const published = await postProject(poster, [{}, {}]);
+    expect((await other.attempt(api.deleteDraftProject, at(draft))).status).toBe(404);
+    expect((await other.attempt(api.deleteDraftProject, at(published))).status).toBe(403);
+    expect((await poster.attempt(api.deleteDraftProject, at(published))).status).toBe(409);
+
+    await poster.call(api.deleteDraftProject, at(draft));
+    expect((await poster.attempt(api.getProject, at(draft))).status).toBe(404);
+    expect(await poster.all(api.listPostedJobs)).toMatchObject([{ status: 'open' }, { status: 'open' }]);
+  });
+
   test("only the posting profile can change a job, not even its account's others", async () => {
     const owner = await server.person();
     const job = await postJob(await owner.studio());

@@ -159,3 +159,14 @@ export async function editProject(
   });
   return getProject(ctx, actor, id);
 }
+
+export function deleteDraftProject(ctx: Context, actor: Actor, id: string): Promise<void> {
+  return inTransaction(ctx, async (tx) => {
+    await lockOwn(tx, actor, 'projects', id);
+    // The roles are judged as they are deleted, so one that was published meanwhile undoes it all.
+    const roles = await tx.db.deleteFrom('jobs').where('project_id', '=', id).returning('status').execute();
+    if (roles.some((role) => role.status !== 'draft'))
+      throw new Refusal('conflict', 'A published project cannot be deleted. Close its roles instead');
+    await tx.db.deleteFrom('projects').where('id', '=', id).execute();
+  });
+}

@@ -5,7 +5,7 @@ import { getJob } from './detail.ts';
 import { editJob } from './editing.ts';
 import { listPostedJobs, listProfileJobs, listSavedJobs } from './lists.ts';
 import { getProject, listProfileProjects } from './project-views.ts';
-import { addRole, createProject, editProject } from './projects.ts';
+import { addRole, createProject, deleteDraftProject, editProject } from './projects.ts';
 import { saveJob, unsaveJob } from './saved-jobs.ts';
 import { createSavedSearch, deleteSavedSearch, listSavedSearches } from './saved-searches.ts';
 import { countJobs, searchJobs } from './search.ts';
@@ -30,6 +30,7 @@ export function jobRoutes(route: Route, ctx: Context): void {
   route(api.createProject, ({ actor, body }) => createProject(ctx, actor, body));
   route(api.getProject, ({ actor, params }) => getProject(ctx, actor, params.id));
   route(api.editProject, ({ actor, params, body }) => editProject(ctx, actor, params.id, body));
+  route(api.deleteDraftProject, ({ actor, params }) => deleteDraftProject(ctx, actor, params.id));
   route(api.addRole, ({ actor, params, body }) => addRole(ctx, actor, params.id, body));
   route(api.listProfileProjects, ({ actor, params, query }) =>
     listProfileProjects(ctx, actor, params.id, query),

@@ -73,5 +73,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.brandSoft,
   },
-  words: { flexGrow: 1, flexBasis: 120, gap: 2 },
+  words: { flexGrow: 1, flexBasis: 140, gap: 2 },
 }));

@@ -40,8 +40,9 @@ function ToastCard({ text, isError, action }: ToastMessage): ReactElement {
   );
 }
 
+// The library draws its `success` card, unseen, until the first toast: a tab stop wider than a small phone.
 const CARDS: ToastConfig = {
-  message: ({ isVisible, props }) => (isVisible ? <ToastCard {...(props as ToastMessage)} /> : null),
+  success: ({ isVisible, props }) => (isVisible ? <ToastCard {...(props as ToastMessage)} /> : null),
 };
 
 /** The message lives in a store, so a toast outlasts the sheet that raised it. */
@@ -53,7 +54,6 @@ export function ToastHost(): ReactElement {
     if (!message) return Toast.hide();
     AccessibilityInfo.announceForAccessibility(message.text);
     Toast.show({
-      type: 'message',
       props: message,
       visibilityTime: message.durationMs ?? (message.action ? ACTING_MS : READING_MS),
       onHide: hideToast,

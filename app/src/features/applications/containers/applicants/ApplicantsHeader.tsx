@@ -12,7 +12,7 @@ import { space } from '@/styles';
 import { AnswerFilterSheet } from '../../components/AnswerFilterSheet';
 import { progressOf, RoleRail } from '../../components/RoleRail';
 import { applicantCount } from '../../services/wording';
-import type { ApplicantView } from './useApplicants';
+import type { ApplicantView } from './applicantView';
 
 interface ApplicantsHeaderProps {
   overview: HiringOverview;

@@ -13,14 +13,15 @@ import { applicantCount, chooseMany, chooseOne, isFinished } from '../../service
 import { DecisionSheet } from '../decide/DecisionSheet';
 import { FinishHiringSheet } from '../decide/FinishHiringSheet';
 import { ApplicantsHeader } from './ApplicantsHeader';
-import { EVERYONE, useApplicants } from './useApplicants';
+import { EVERYONE } from './applicantView';
+import { useApplicants } from './useApplicants';
 
 /** From this scale on, the next step scrolls with the list, because it would leave the list no room. */
 const LARGE_TEXT = 1.4;
 
 export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'>): ReactElement {
   const { jobId } = route.params;
-  const applicants = useApplicants(jobId);
+  const applicants = useApplicants({ route, navigation });
   const { overview, list, view, filter, changeView, selection } = applicants;
   const decisions = useDecisions({ onDecided: applicants.deselect });
   const [isFinishing, setIsFinishing] = useState(false);

@@ -4,10 +4,10 @@ import {
   isUndecided,
   type ApplicantFilter,
   type Application,
-  type ApplicationStatus,
   type HiringOverview,
 } from '@creative-network/contract';
 import { useState } from 'react';
+import type { ScreenProps } from '@/shared/routes';
 import {
   call,
   shareFile,
@@ -18,31 +18,10 @@ import {
   type ApiQuery,
   type PagedQuery,
 } from '@/shared/services';
-import { NO_ANSWER_FILTER, type AnswerFilter } from '../../components/AnswerFilterSheet';
-
-export interface ApplicantView extends AnswerFilter {
-  q: string;
-  status: ApplicationStatus | 'all';
-}
-
-export const EVERYONE: ApplicantView = { ...NO_ANSWER_FILTER, q: '', status: 'all' };
+import { fromParams, toFilter, toParams, type ApplicantView } from './applicantView';
 
 /** What "Select all" takes from a mixed list, so that rejecting the rest cannot take back a hire. */
 const UNDECIDED = APPLICATION_STATUSES.filter(isUndecided);
-
-function toFilter({ q, status, unseen, answers }: ApplicantView): ApplicantFilter {
-  const answered = (wanted: boolean): string[] | undefined => {
-    const ids = Object.keys(answers).filter((id) => answers[id] === wanted);
-    return ids.length > 0 ? ids : undefined;
-  };
-  return {
-    q: q || undefined,
-    status: status === 'all' ? undefined : [status],
-    unseen: unseen || undefined,
-    yes: answered(true),
-    no: answered(false),
-  };
-}
 
 interface Applicants {
   overview: ApiQuery<HiringOverview>;
@@ -61,9 +40,9 @@ interface Applicants {
   exportList: (title: string) => void;
 }
 
-export function useApplicants(jobId: string): Applicants {
-  const params = { id: jobId };
-  const [view, setView] = useState(EVERYONE);
+export function useApplicants({ route, navigation }: ScreenProps<'Applicants'>): Applicants {
+  const params = { id: route.params.jobId };
+  const view = fromParams(route.params);
   const [selection, setSelection] = useState<ReadonlySet<string>>(new Set());
   const [isSelectingAll, setIsSelectingAll] = useState(false);
   const filter = toFilter(view);
@@ -94,7 +73,7 @@ export function useApplicants(jobId: string): Applicants {
     view,
     filter,
     changeView(change) {
-      setView((current) => ({ ...current, ...change }));
+      navigation.setParams(toParams({ ...view, ...change }));
       setSelection(new Set());
     },
     selection,

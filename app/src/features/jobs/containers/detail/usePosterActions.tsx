@@ -4,6 +4,7 @@ import { FinishHiringSheet } from '@/features/applications';
 import { Button, confirm, type MenuAction } from '@/shared/components';
 import { goBack, openScreen } from '@/shared/routes';
 import { useApiMutation } from '@/shared/services';
+import { confirmDeletion } from '../../services/confirmDeletion';
 import { DeadlineSheet } from './DeadlineSheet';
 
 interface PosterActions {
@@ -29,13 +30,7 @@ export function usePosterActions(job: Job): PosterActions {
   }
 
   async function deleteAfterAsking(): Promise<void> {
-    const question = {
-      title: 'Delete this draft?',
-      message: "This can't be undone.",
-      confirmLabel: 'Delete',
-      destructive: true,
-    };
-    if (await confirm(question)) remove.mutate({ params });
+    if (await confirmDeletion('Delete this draft?')) remove.mutate({ params });
   }
 
   const buttons =

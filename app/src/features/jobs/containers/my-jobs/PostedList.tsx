@@ -1,11 +1,12 @@
 import { api, type JobStatus } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow, confirm, EmptyState, IconButton, PagedList, Row } from '@/shared/components';
+import { Chip, ChipRow, EmptyState, IconButton, PagedList, Row } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { joinFacts, plural, usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
 import { JobsSkeleton } from '../../components/JobsSkeleton';
+import { confirmDeletion } from '../../services/confirmDeletion';
 import { usePostingDrafts, type PostingDraft } from '../../services/postingDrafts';
 import { JobCard } from '../card/JobCard';
 
@@ -18,13 +19,7 @@ const VIEWS: { status?: JobStatus; label: string; empty: string }[] = [
 
 function DraftRow({ draft }: { draft: PostingDraft }): ReactElement {
   async function discard(): Promise<void> {
-    const question = {
-      title: 'Discard this draft?',
-      message: "This can't be undone.",
-      confirmLabel: 'Discard',
-      destructive: true,
-    };
-    if (await confirm(question)) draft.discard();
+    if (await confirmDeletion('Discard this draft?', 'Discard')) draft.discard();
   }
   return (
     <Row

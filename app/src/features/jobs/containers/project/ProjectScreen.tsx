@@ -1,9 +1,10 @@
 import { api, type Project } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { Button, IconButton, PersonRow, QueryView, Screen, ScrollBody, Section } from '@/shared/components';
-import { linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { linkTo, openScreen, replaceScreen, type ScreenProps } from '@/shared/routes';
 import { plural, shareLink, useActiveProfile, useApiMutation, useApiQuery } from '@/shared/services';
 import { ProjectBody } from '../../components/ProjectBody';
+import { confirmDeletion } from '../../services/confirmDeletion';
 import { JobCard } from '../card/JobCard';
 
 function draftRoleOf(project: Project | undefined): string | undefined {
@@ -17,6 +18,11 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
     refresh: ['applications'],
     successMessage: 'Project published',
   });
+  const remove = useApiMutation(api.deleteDraftProject, {
+    successMessage: 'Draft deleted',
+    // Back could lead to one of its roles.
+    onSuccess: () => replaceScreen('MyJobs', { tab: 'posted' }),
+  });
   const title = query.data?.title;
   const isPoster = useActiveProfile().id === query.data?.posterId;
   const draftId = draftRoleOf(query.data);
@@ -29,6 +35,11 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
       onPress={() => openScreen('JobForm', { projectId })}
     />
   );
+
+  async function deleteAfterAsking(): Promise<void> {
+    if (await confirmDeletion('Delete this project and its roles?'))
+      remove.mutate({ params: { id: projectId } });
+  }
 
   return (
     <Screen
@@ -53,12 +64,15 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
       }
       footer={
         draftId && (
-          <Button
-            grow
-            label="Publish project"
-            loading={publish.isPending}
-            onPress={() => publish.mutate({ params: { id: draftId } })}
-          />
+          <>
+            <Button variant="outline" label="Delete" loading={remove.isPending} onPress={deleteAfterAsking} />
+            <Button
+              grow
+              label="Publish project"
+              loading={publish.isPending}
+              onPress={() => publish.mutate({ params: { id: draftId } })}
+            />
+          </>
         )
       }
     >

@@ -8,7 +8,7 @@ export function CreateBusinessProfileScreen(): ReactElement {
   const form = useNewProfileForm('business', goBack);
   return (
     <FormScreen
-      title="New business profile"
+      title="New business"
       footer={<Button grow label="Create and switch" loading={form.isBusy} onPress={form.submit} />}
     >
       <Text variant="small" color="secondary">
