@@ -19,6 +19,7 @@ import { Button } from '../basics/Button';
 import { Text } from '../basics/Text';
 import { Box } from '../elements/Box';
 import { ErrorState, OfflineState } from '../states/EmptyState';
+import { Later } from '../states/Later';
 import { Skeleton } from '../states/Skeleton';
 import { useBottomClearance, useIsInTab } from './clearance';
 import { ListView } from './ListView';
@@ -144,7 +145,7 @@ function Placeholder({
 }: Pick<PagedListProps<unknown>, 'query' | 'empty' | 'skeleton'>): ReactElement {
   if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
   if (!query.isPending) return empty;
-  return query.isPaused ? <OfflineState /> : (skeleton ?? <Skeleton />);
+  return query.isPaused ? <OfflineState /> : <Later>{skeleton ?? <Skeleton />}</Later>;
 }
 
 /** Apart from the list, because the hook throws outside a screen, as in a sheet that a `Background` holds. */

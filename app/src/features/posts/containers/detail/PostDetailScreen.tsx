@@ -4,6 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import {
   Box,
   Button,
+  Later,
   PagedList,
   QueryView,
   Screen,
@@ -91,8 +92,10 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
             header={
               <>
                 <PostCard post={post} detail={detail} />
-                <MoreFromCreator post={post} />
-                <CommentsHeading post={post} />
+                <Later>
+                  <MoreFromCreator post={post} />
+                  <CommentsHeading post={post} />
+                </Later>
               </>
             }
             renderItem={(comment) => (
