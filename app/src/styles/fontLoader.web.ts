@@ -13,8 +13,8 @@ const INTER = [
 /** Further Latin letters, Greek, Cyrillic and the rarer currency signs. */
 const BEYOND_LATIN = 'U+100-52F, U+1E00-1FFF, U+20A0-20C0';
 
-function addFace(family: string, file: unknown, descriptors: FontFaceDescriptors): FontFace {
-  const face = new FontFace(family, `url("${String(file)}")`, descriptors);
+function addFace(family: string, file: string | number, descriptors: FontFaceDescriptors): FontFace {
+  const face = new FontFace(family, `url("${file}")`, descriptors);
   document.fonts.add(face);
   return face;
 }
