@@ -22,6 +22,11 @@ export class ApiError extends Error {
   }
 }
 
+/** The app is back at Welcome, which says why, so there is nothing to show or to retry. */
+export function hasEndedSession(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : 'Something went wrong';
 }

@@ -3,11 +3,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { person } from '../../../test/app';
+import { call } from './apiClient';
 import { useFormDraft } from './drafts';
 import { formatAgo, formatCount, formatDate, isolate, toDate, toDay } from './format';
 import { withinCaps } from './offlineCache';
 import { keyOf, queryClient } from './queryCache';
 import { setProfiles, switchProfile, useSessionToken } from './sessionState';
+import { hideToast, useToast, withRetry } from './toast';
 import { usePagedQuery } from './useApiQuery';
 
 const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
@@ -41,6 +43,21 @@ test("a reply that was asked for before a switch never shows as the new profile'
   act(() => switchProfile(owner.id));
   expect(result.current.items).toEqual([]);
   await waitFor(() => expect(result.current.items).toMatchObject([{ text: 'Mine' }]));
+});
+
+test('a failed write offers Retry, unless it has ended the session', async () => {
+  const { owner } = await ownerWithStudio();
+  async function actionAfterFailing() {
+    hideToast();
+    const saving = call(api.saveJob, { params: { id: owner.id } });
+    withRetry(() => saving);
+    await saving.catch(() => undefined);
+    return useToast.getState().current?.action?.label;
+  }
+  expect(await actionAfterFailing()).toBe('Retry');
+  await owner.call(api.signOut);
+  expect(await actionAfterFailing()).toBeUndefined();
+  expect(useSessionToken.getState().token).toBeNull();
 });
 
 describe('a form draft', () => {

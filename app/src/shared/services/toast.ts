@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { messageOf } from './apiError';
+import { hasEndedSession, messageOf } from './apiError';
 
 export interface ToastMessage {
   text: string;
@@ -41,5 +41,7 @@ export function hideToastWithAction(): void {
 
 /** For a write that outlives the card that started it, and so cannot be that component's mutation. */
 export function withRetry(work: () => Promise<void>): void {
-  work().catch((error: unknown) => showError(error, () => withRetry(work)));
+  work().catch((error: unknown) => {
+    if (!hasEndedSession(error)) showError(error, () => withRetry(work));
+  });
 }

@@ -2,7 +2,7 @@ import type { Endpoint, Reply, Topic } from '@creative-network/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { send, type AnyArgs, type Args } from './apiClient';
-import { ApiError } from './apiError';
+import { ApiError, hasEndedSession } from './apiError';
 import { showErrorFor } from './formRetry';
 import { refreshTopics } from './queryCache';
 import { activeProfileId } from './sessionState';
@@ -56,8 +56,7 @@ export function useApiMutation<E extends Endpoint, Values extends FieldValues = 
   const refreshAll = (): void => void refreshTopics(endpoint.topic, ...refresh);
 
   function isExplained(error: ApiError, args: Args<E>): boolean {
-    // The app is back at Welcome, which says why.
-    if (error.status === 401) return true;
+    if (hasEndedSession(error)) return true;
     if (error.existingId && error.code === 'already_created' && onAlreadyCreated) {
       refreshAll();
       onAlreadyCreated(error.existingId, args);

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { dropFromLists, useSafety } from '@/features/safety';
 import { confirm, showMenu, type MenuAction } from '@/shared/components';
 import { linkTo, openScreen } from '@/shared/routes';
-import { call, refreshTopics, shareLink, showToast, withRetry } from '@/shared/services';
+import { activeProfileId, call, refreshTopics, shareLink, showToast, withRetry } from '@/shared/services';
 import { titleOf } from '../services/wording';
 
 interface PostMenu {
@@ -13,6 +13,7 @@ interface PostMenu {
 }
 
 async function deleteAfterAsking({ id }: Post, onGone?: () => void): Promise<void> {
+  const profileId = activeProfileId();
   const isSure = await confirm({
     title: 'Delete this post?',
     message: "Its likes and comments go with it. This can't be undone.",
@@ -21,7 +22,7 @@ async function deleteAfterAsking({ id }: Post, onGone?: () => void): Promise<voi
   });
   if (!isSure) return;
   withRetry(async () => {
-    await call(api.deletePost, { params: { id } });
+    await call(api.deletePost, { params: { id } }, { profileId });
     onGone?.();
     dropFromLists(id);
     showToast('Post deleted');

@@ -3,19 +3,30 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { AttachmentsField, useFormUploads, type SavedUpload } from '@/features/media';
 import { DraftNotice, FormScreen, SubmitButton } from '@/shared/components';
-import { ApiError, call, refreshTopics, showErrorFor } from '@/shared/services';
+import {
+  activeProfileId,
+  ApiError,
+  call,
+  refreshTopics,
+  showErrorFor,
+  useActiveProfile,
+} from '@/shared/services';
 import { showSaved } from '../../../services/sectionEdits';
 import { useKeptForm } from './useKeptForm';
 
 const AT_ONCE = 20;
 
 /** The upload's id is also the client id, so a retry adds only the pieces that are missing. */
-async function addPiece({ id: mediaId, alt: caption }: Media): Promise<GalleryItem> {
+async function addPiece({ id: mediaId, alt: caption }: Media, profileId: string): Promise<GalleryItem> {
   try {
-    return await call(api.addGalleryItem, { body: { mediaId, caption, clientId: mediaId } });
+    return await call(api.addGalleryItem, { body: { mediaId, caption, clientId: mediaId } }, { profileId });
   } catch (error) {
     if (!(error instanceof ApiError && error.existingId)) throw error;
-    return call(api.editGalleryItem, { params: { id: error.existingId }, body: { mediaId, caption } });
+    return call(
+      api.editGalleryItem,
+      { params: { id: error.existingId }, body: { mediaId, caption } },
+      { profileId },
+    );
   }
 }
 
@@ -26,10 +37,15 @@ export function GalleryUploadForm({ present }: { present: number }): ReactElemen
     max: Math.min(AT_ONCE, SECTION_LIMITS.gallery - present),
     kinds: ['image', 'video'],
   });
+  const profileId = useActiveProfile().id;
   const [isSaving, setIsSaving] = useState(false);
 
   async function addAll(): Promise<void> {
-    for (const media of uploads.media) showSaved('gallery', await addPiece(media));
+    for (const media of uploads.media) {
+      const piece = await addPiece(media, profileId);
+      // An alert can switch profile while the pieces go in.
+      if (profileId === activeProfileId()) showSaved('gallery', piece);
+    }
     void refreshTopics('profiles');
     leaveSaved();
   }
