@@ -205,6 +205,13 @@ test('open tile 57, then its creator, and go back twice: the same tiles in the s
   await expect(study(page, 57)).toBeInViewport();
   await page.getByRole('tab', { name: 'Discovery' }).click();
   await expect(study(page, 1)).toBeInViewport();
+
+  // The keys go on scrolling after the tile that had the focus has left the page.
+  await study(page, 1).focus();
+  await expect(async () => {
+    await page.keyboard.press('PageDown');
+    await expect(study(page, 80)).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0], timeout: 15_000 });
 });
 
 test('1,000 tiles: one request a page, no recycled heart, and no more tiles mounted at the end', async ({

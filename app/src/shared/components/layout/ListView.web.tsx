@@ -17,12 +17,12 @@ interface RowProps<Item> extends Pick<ListViewProps<Item>, 'renderItem'> {
   item: Item;
   index: number;
   style: StyleProp<ViewStyle>;
-  observe: RowWindow['observe'];
+  watch: RowWindow['watchRow'];
 }
 
-const Row = memo(function Row<Item>({ item, index, renderItem, style, observe }: RowProps<Item>) {
+const Row = memo(function Row<Item>({ item, index, renderItem, style, watch }: RowProps<Item>) {
   return (
-    <div ref={(row) => (row ? observe(row) : undefined)} data-row={index} {...domStyle('box', style)}>
+    <div ref={watch} data-row={index} {...domStyle('box', style)}>
       {renderItem(item, index)}
     </div>
   );
@@ -56,11 +56,14 @@ export function ListView<Item>(props: ListViewProps<Item>): ReactElement {
   return (
     <div
       ref={scroller}
+      tabIndex={-1}
       onScroll={({ currentTarget: { scrollTop } }) => {
         rowWindow.scrolledTo(scrollTop);
         onScroll?.(scrollTop);
       }}
       {...domStyle('box', styles.scroller)}
+      // A control that takes the focus is scrolled clear of the tab bar.
+      style={{ scrollPaddingBottom: contentStyle.paddingBottom as number }}
     >
       <Box style={contentStyle}>
         <div ref={head} className="box">
@@ -74,7 +77,7 @@ export function ListView<Item>(props: ListViewProps<Item>): ReactElement {
               index={drawn.first + turn}
               renderItem={renderItem}
               style={rowStyle}
-              observe={rowWindow.observe}
+              watch={rowWindow.watchRow}
             />
           ))}
         </div>
@@ -90,6 +93,7 @@ const styles = StyleSheet.create({
     overflowX: 'hidden',
     overflowY: 'auto',
     overflowAnchor: 'none',
+    outlineOffset: -2,
     willChange: 'scroll-position',
   } as ViewStyle,
   row: { position: 'absolute', contain: 'layout style' } as ViewStyle,

@@ -7,6 +7,7 @@ import { covers, placeRows, rowsBetween, type Place, type Span } from './masonry
 const AHEAD = 700;
 const BEHIND = 250;
 const FIRST_GUESS = 220;
+const WHOLE_BOX = { box: 'border-box' } as const;
 
 export const NO_ROWS: Span = { first: 0, end: 0 };
 
@@ -49,13 +50,18 @@ export class RowWindow {
 
   attach(parts: ListParts): () => void {
     this.parts = parts;
-    const stops = [parts.scroller, parts.header].map(this.observe);
-    return () => stops.forEach((stop) => stop());
+    for (const part of [parts.scroller, parts.header]) this.observer.observe(part, WHOLE_BOX);
+    return () => this.observer.disconnect();
   }
 
-  readonly observe = (element: HTMLElement): (() => void) => {
-    this.observer.observe(element, { box: 'border-box' });
-    return () => this.observer.unobserve(element);
+  /** A row's `ref`. */
+  readonly watchRow = (row: HTMLDivElement): (() => void) => {
+    this.observer.observe(row, WHOLE_BOX);
+    return () => {
+      this.observer.unobserve(row);
+      // Otherwise the focus would leave with the row, and the keys would stop scrolling.
+      if (row.contains(document.activeElement)) this.parts?.scroller.focus({ preventScroll: true });
+    };
   };
 
   /** Call it after each render. */
@@ -146,12 +152,22 @@ export class RowWindow {
     return rowsBetween(this.places, top - above, top + this.screenHeight + below);
   }
 
+  private ask(span: Span): void {
+    this.asked = span;
+    this.draw(span);
+  }
+
   private chooseRows(): void {
     const { keys, drawn, onEndReached } = this.contents;
     const onScreen = this.rowsNear(0, 0);
     const near = this.isGoingUp ? this.rowsNear(AHEAD, BEHIND) : this.rowsNear(BEHIND, AHEAD);
-    if (!covers(drawn, onScreen)) this.draw((this.asked = onScreen));
-    else if (!covers(this.asked, near)) startTransition(() => this.draw((this.asked = near)));
+    if (!covers(drawn, onScreen)) {
+      // What is on the screen cannot wait. Drawn rows that are still near it stay.
+      const first = Math.min(onScreen.first, Math.max(drawn.first, near.first));
+      this.ask({ first, end: Math.max(onScreen.end, Math.min(drawn.end, near.end)) });
+    } else if (!covers(this.asked, near)) {
+      startTransition(() => this.ask(near));
+    }
 
     const left = this.rowsTop + this.height - this.offset - this.screenHeight;
     // Until the reader scrolls, a second page would only compete with the first one's pictures.
