@@ -43,6 +43,10 @@ test('after a cold start with no network, the last feed, profile and conversatio
     await expect(shown(page, text).first()).toBeVisible();
   }
 
+  await page.goto('/app/discovery');
+  await expect(shown(page, 'No connection')).toBeVisible();
+  await expect(shown(page, 'Rising creators')).toBeHidden();
+
   const kept = await page.evaluate(async () => {
     const names = await caches.keys();
     const requests = await Promise.all(names.map(async (name) => (await caches.open(name)).keys()));
@@ -70,7 +74,9 @@ test('a save that fails offline keeps the form, and Retry completes it', async (
   expect((await owner.call(api.getMe)).profiles).toMatchObject([{}, { displayName: 'Patchy Signal' }]);
 });
 
-test('after an upgrade an open tab keeps its own files, and a reload gets the new version', async ({ browser }) => {
+test('after an upgrade an open tab keeps its own files, and a reload gets the new version', async ({
+  browser,
+}) => {
   const webApp = test.info().outputPath('web');
   const inApp = (file: string) => path.join(webApp, file);
   await cp(WEB_APP, webApp, { recursive: true, filter: (file) => !/\.(br|gz)$/.test(file) });
@@ -99,7 +105,9 @@ test('after an upgrade an open tab keeps its own files, and a reload gets the ne
     expect(await start(second)).toContain('/js/next/');
     const hasNewWorker = async () => Boolean((await (await navigator.serviceWorker.ready).update()).waiting);
     await expect.poll(() => second.evaluate(hasNewWorker)).toBe(true);
-    expect(await page.evaluate(async (url) => (await fetch(url, { cache: 'no-store' })).status, oldScript)).toBe(200);
+    expect(
+      await page.evaluate(async (url) => (await fetch(url, { cache: 'no-store' })).status, oldScript),
+    ).toBe(200);
 
     await Promise.all([page.close(), second.close()]);
     await context.setOffline(true);

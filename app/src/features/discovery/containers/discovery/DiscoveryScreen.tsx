@@ -48,7 +48,7 @@ export function DiscoveryScreen(): ReactElement {
           <Box style={styles.header}>
             <RisingRail
               creators={creators.items}
-              isPending={creators.isPending}
+              isPending={creators.isPending && !creators.isPaused}
               onOpen={({ id }) => openScreen('Profile', { profileId: id })}
             />
             <Box style={styles.lanes}>
