@@ -101,7 +101,9 @@ export function Navigation({ stage }: { stage: SessionStage }): ReactElement | n
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-      <Later>{stage === 'signedIn' && backgrounds.map((Background, index) => <Background key={index} />)}</Later>
+      <Later>
+        {stage === 'signedIn' && backgrounds.map((Background, index) => <Background key={index} />)}
+      </Later>
       <FirstScreenWatch />
       <Preloader />
     </NavigationContainer>

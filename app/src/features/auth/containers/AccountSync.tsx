@@ -13,7 +13,8 @@ export function AccountSync(): null {
 
   useEffect(() => {
     // Nobody asked for this call, so a failure is not shown. It is made again at the next start or reconnection.
-    if (canWorkAhead) call(api.reportTimeZone, { body: { timeZone: deviceTimeZone() } }).catch(() => undefined);
+    if (canWorkAhead)
+      call(api.reportTimeZone, { body: { timeZone: deviceTimeZone() } }).catch(() => undefined);
   }, [canWorkAhead]);
 
   return null;

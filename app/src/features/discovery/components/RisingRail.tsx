@@ -37,24 +37,24 @@ export function RisingRail({ creators, isPending, onOpen }: RisingRailProps): Re
   const inView = Math.ceil(useWindowDimensions().width / CREATOR_WIDTH);
   if (!isPending && creators.length === 0) return null;
   const faces = creators.map((creator) => (
-            <Tappable
-              key={creator.id}
-              label={`${creator.displayName}, rising creator`}
-              onPress={() => onOpen(creator)}
-              style={styles.creator}
-            >
-              <Avatar profile={creator} size="rail" ring />
-              <Text
-                variant="tiny"
-                color="brand"
-                numberOfLines={1}
-                maxFontSizeMultiplier={NAME_SCALE}
-                style={styles.name}
-              >
-                {creator.displayName}
-              </Text>
-            </Tappable>
-));
+    <Tappable
+      key={creator.id}
+      label={`${creator.displayName}, rising creator`}
+      onPress={() => onOpen(creator)}
+      style={styles.creator}
+    >
+      <Avatar profile={creator} size="rail" ring />
+      <Text
+        variant="tiny"
+        color="brand"
+        numberOfLines={1}
+        maxFontSizeMultiplier={NAME_SCALE}
+        style={styles.name}
+      >
+        {creator.displayName}
+      </Text>
+    </Tappable>
+  ));
   return (
     <Box style={styles.rail}>
       <Section title="Rising creators" style={styles.title} />

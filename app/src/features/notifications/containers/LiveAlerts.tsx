@@ -1,7 +1,14 @@
 import type { Notification, ProfileCard } from '@creative-network/contract';
 import { useEffect } from 'react';
 import { isOnScreen, navigationRef } from '@/shared/routes';
-import { activeProfileId, isolate, offerToast, showToast, useCanWorkAhead, useProfiles } from '@/shared/services';
+import {
+  activeProfileId,
+  isolate,
+  offerToast,
+  showToast,
+  useCanWorkAhead,
+  useProfiles,
+} from '@/shared/services';
 import { openNotification } from '../services/openNotification';
 import { pushService } from '../services/pushService';
 import { sentenceOf } from '../services/wording';
