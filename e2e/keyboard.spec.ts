@@ -64,7 +64,7 @@ test('Escape closes only the top sheet, and no sheet or question outlives its sc
   await tabTo(details);
   await page.keyboard.type('Half a thought');
   await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog', { name: 'Discard changes?' })).toBeVisible();
+  await expect(button(page.getByRole('dialog', { name: 'Discard changes?' }), 'Close')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(dialogs).toHaveCount(1);
   await expect(details).toBeFocused();

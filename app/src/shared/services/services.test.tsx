@@ -7,7 +7,7 @@ import { call } from './apiClient';
 import { useFormDraft } from './drafts';
 import { formatAgo, formatCount, formatDate, isolate, toDate, toDay } from './format';
 import { withinCaps } from './offlineCache';
-import { keyOf, queryClient } from './queryCache';
+import { keyOf, queryClient, refreshTopics } from './queryCache';
 import { setProfiles, switchProfile, useSessionToken } from './sessionState';
 import { hideToast, useToast, withRetry } from './toast';
 import { usePagedQuery } from './useApiQuery';
@@ -43,6 +43,21 @@ test("a reply that was asked for before a switch never shows as the new profile'
   act(() => switchProfile(owner.id));
   expect(result.current.items).toEqual([]);
   await waitFor(() => expect(result.current.items).toMatchObject([{ text: 'Mine' }]));
+});
+
+test.each(['before', 'after'])('the next page arrives when a refresh starts just %s it', async (when) => {
+  const { owner } = await ownerWithStudio();
+  for (const text of ['One', 'Two', 'Three']) await owner.call(api.createPost, { body: { text } });
+  const { result } = renderHook(() => usePagedQuery(api.getFeed, { query: { limit: 1 } }), { wrapper });
+  await waitFor(() => expect(result.current.items).toHaveLength(1));
+
+  act(() => {
+    if (when === 'before') void refreshTopics(api.getFeed.topic);
+    result.current.loadMore();
+    if (when === 'after') void refreshTopics(api.getFeed.topic);
+  });
+  await waitFor(() => expect(result.current.items).toMatchObject([{ text: 'Three' }, { text: 'Two' }]));
+  expect(queryClient.isFetching()).toBe(0);
 });
 
 test('a failed write offers Retry, unless it has ended the session', async () => {

@@ -4,6 +4,7 @@ import {
   useQuery,
   type InfiniteData,
   type QueryFunctionContext,
+  type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -92,6 +93,13 @@ function startOver(queryKey: ApiKey): Promise<void> {
   return queryClient.invalidateQueries({ queryKey, exact: true });
 }
 
+/** A refresh takes the place of the request for a page, whichever began first, so it is then made again. */
+async function addPage(list: UseInfiniteQueryResult<Pages, ApiError>): Promise<void> {
+  const after = await list.fetchNextPage({ cancelRefetch: false });
+  if (after.isSuccess && after.hasNextPage && after.data.pages.length === list.data?.pages.length)
+    await addPage(after);
+}
+
 function pagingOf(endpoint: Endpoint, args: AnyArgs, profileId: string | null, ask: typeof send) {
   return {
     initialPageParam: undefined as string | undefined,
@@ -146,10 +154,8 @@ export function usePagedQuery<E extends Endpoint>(
     hasMore: list.hasNextPage,
     isLoadingMore: list.isFetchingNextPage,
     loadMore: () => {
-      // Asking during a refresh waits for it, where the library's default would cancel it.
-      if (!list.hasNextPage || list.isError || list.isPlaceholderData || list.isFetchingNextPage) return;
-      const settled = list.isFetching ? list.refetch({ cancelRefetch: false }) : Promise.resolve();
-      void settled.then(() => list.fetchNextPage({ cancelRefetch: false }));
+      if (list.hasNextPage && !list.isError && !list.isPlaceholderData && !list.isFetchingNextPage)
+        void addPage(list);
     },
     refresh: () => startOver(queryKey),
     retry: () => void (list.isFetchNextPageError ? list.fetchNextPage() : list.refetch()),
