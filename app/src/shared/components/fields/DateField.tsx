@@ -10,19 +10,29 @@ import { Text } from '../basics/Text';
 import type { DateFieldProps } from './DateField.types';
 import { Field, useInputStyles } from './Field';
 
+function nearestAllowed(day: string, min = day, max?: string): string {
+  if (day < min) return min;
+  return max && day > max ? max : day;
+}
+
 export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactElement {
   const look = useInputStyles();
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const shown = value ? formatDate(value) : 'Choose a date';
-  const day = value || toDay();
+  const day = nearestAllowed(value || toDay(), min, max);
   const isCalendar = Platform.OS === 'ios';
 
   function toggle(): void {
     Keyboard.dismiss();
     // The iOS calendar says nothing when the day that it opens on is tapped.
-    if (isCalendar && !value) onChange(day);
+    if (isCalendar && !isOpen && day !== value) onChange(day);
     setIsOpen(!isOpen);
+  }
+
+  function clear(): void {
+    setIsOpen(false);
+    onChange(null);
   }
 
   return (
@@ -41,12 +51,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
           <Icon name="calendar-outline" size={20} color="secondary" style={look.endIcon} />
         </Tappable>
         {value && field.optional ? (
-          <IconButton
-            icon="close-circle"
-            label={`Clear ${field.label}`}
-            color="secondary"
-            onPress={() => onChange(null)}
-          />
+          <IconButton icon="close-circle" label={`Clear ${field.label}`} color="secondary" onPress={clear} />
         ) : null}
       </View>
       {isOpen && (

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { makeStyles, radius, size, space } from '@/styles';
+import { useKeyboardHeight } from '../../device';
 import { hideToast, useToast, type ToastMessage } from '../../services/toast';
 import { Icon } from '../basics/Icon';
 import { IconButton } from '../basics/IconButton';
@@ -14,8 +15,13 @@ const ACTING_MS = 8_000;
 
 function ToastCard({ text, isError, action }: ToastMessage): ReactElement {
   const styles = useStyles();
+  // The library avoids only the iOS keyboard, and only one that opened after this host was mounted.
+  const marginBottom = useKeyboardHeight();
   return (
-    <View role={isError ? 'alert' : 'status'} style={[styles.card, !action && styles.untouchable]}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[styles.card, { marginBottom }, !action && styles.untouchable]}
+    >
       {isError && <Icon name="alert-circle" color="page" />}
       <Text variant="small" color="page" style={styles.text}>
         {text}
@@ -60,7 +66,15 @@ export function ToastHost(): ReactElement {
     });
   }, [message]);
 
-  return <Toast config={CARDS} position="bottom" bottomOffset={bottomOffset} swipeable={false} />;
+  return (
+    <Toast
+      config={CARDS}
+      position="bottom"
+      bottomOffset={bottomOffset}
+      avoidKeyboard={false}
+      swipeable={false}
+    />
+  );
 }
 
 const useStyles = makeStyles(({ colors, shadow }) => ({
