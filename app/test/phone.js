@@ -37,6 +37,11 @@ jest.mock('expo-crypto', () => ({
     require('node:crypto').createHash(algorithm).update(text).digest(encoding),
 }));
 
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => undefined,
+}));
+
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
