@@ -1,5 +1,5 @@
 import { api } from '@creative-network/contract';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { apply } from '../server/test/applications.ts';
 import { postProject } from '../server/test/jobs.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
@@ -21,7 +21,10 @@ async function fillProject(page: Page, roles: string[]) {
   await field(page, 'Brief').fill('A short film on the coast.');
   await field(page, 'Location').fill('Faro');
   for (const [index, title] of roles.entries()) {
-    if (index > 0) await button(page, 'Add role').click();
+    if (index > 0) {
+      await button(page, 'Add role').click();
+      await expect(field(page, 'Role title')).toBeFocused();
+    }
     await fillJob(page, title, 'Role title');
     await field(page, 'Minimum').fill(String(100 * (index + 1)));
   }
@@ -74,6 +77,7 @@ test('a five-role project survives a restart for its profile only, and a lost re
   await button(page, 'Add role').click();
   await button(page, 'Publish').click();
   await expect(shown(page, 'Title is required, and 1 more to fix')).toBeVisible();
+  await expect(field(page, 'Role title')).toBeFocused();
   await fillJob(page, 'Stylist', 'Role title');
   await button(page, /^Place and dates/).click();
   await page.getByRole('switch', { name: 'Differs from the project' }).click();
@@ -81,7 +85,9 @@ test('a five-role project survives a restart for its profile only, and a lost re
   await field(page, 'Role location').fill('Porto');
   await field(page, 'First day').fill('2031-05-10');
   await field(page, 'Last day').fill('2031-05-01');
+  await button(page, /^Editor/).click();
   await button(page, 'Publish').click();
+  await expect(field(page, 'Last day')).toBeInViewport();
   await expect(page.getByRole('alert').filter({ hasText: 'cannot end before it starts' })).toHaveCount(2);
   await field(page, 'Last day').fill('2031-05-20');
   await loseNextReply(page, '/projects');
@@ -112,6 +118,30 @@ test('an edit made after a lost reply changes the job that was saved', async ({ 
   await button(page, 'Publish').click();
   await expect(button(page, 'Applicants (0)')).toBeVisible();
   expect(await poster.all(api.listPostedJobs)).toMatchObject([{ title: 'Puppeteer' }]);
+});
+
+test('a refused deadline is brought into view, and leaving during a slow save keeps the tabs', async ({
+  person,
+}) => {
+  const { page } = await person({}, '/jobs');
+  await button(page, 'Post job').click();
+  await field(page, 'Deadline').fill('2020-01-01');
+  await fillJob(page, 'Mask maker');
+  await field(page, 'Title').scrollIntoViewIfNeeded();
+  await button(page, 'Publish').click();
+  await expect(field(page, 'Deadline')).toBeInViewport();
+  await field(page, 'Deadline').fill('');
+
+  const held = new Promise<Route>(
+    (hold) => void page.route((url) => url.pathname === '/jobs', hold, { times: 1 }),
+  );
+  await button(page, 'Publish').click();
+  await button(page, 'Back').click();
+  await (await held).continue();
+  await button(page, 'View').click();
+  await expect(button(page, 'Applicants (0)')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Jobs' })).toHaveAttribute('aria-selected', 'true');
 });
 
 test('a job with every part is typed on a German device in Tokyo, previewed, kept as a draft and published', async ({

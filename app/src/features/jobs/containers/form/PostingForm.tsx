@@ -5,6 +5,7 @@ import { ActingAsRow } from '@/features/switcher';
 import { Button, Screen, ScrollBody, SegmentSwitch, Text } from '@/shared/components';
 import { space } from '@/styles';
 import type { FormParams } from '../../services/postingDrafts';
+import { FaultScroller } from './FaultTarget';
 import { PreviewSheet } from './PreviewSheet';
 import { ProjectFields } from './ProjectFields';
 import { RoleFields } from './RoleFields';
@@ -40,8 +41,8 @@ export function PostingForm({ form, params, actions, notice }: PostingFormProps)
   const isWaiting = kind === 'project' && isCoverUploading;
   const words = wordsFor(params);
 
-  function scrollTo(card: View): void {
-    if (content.current) card.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
+  function scrollTo(view: View): void {
+    if (content.current) view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y }));
   }
 
   return (
@@ -64,30 +65,32 @@ export function PostingForm({ form, params, actions, notice }: PostingFormProps)
         }
       >
         <ScrollBody ref={scroller}>
-          <View ref={content} style={styles.content}>
-            <View style={styles.opening}>
-              <ActingAsRow label="Posting as" locked={!isNew} />
-              {notice}
-              {isNew && (
-                <SegmentSwitch tabs={KINDS} value={kind} onChange={(next) => form.setValue('kind', next)} />
-              )}
-              {kind === 'job' && roles.fields.length > 1 && (
-                <Text variant="small" color="warning">
-                  Only the first role will be posted. Choose A project to post them all.
-                </Text>
+          <FaultScroller value={{ fault: actions.fault, scrollTo }}>
+            <View ref={content} style={styles.content}>
+              <View style={styles.opening}>
+                <ActingAsRow label="Posting as" locked={!isNew} />
+                {notice}
+                {isNew && (
+                  <SegmentSwitch tabs={KINDS} value={kind} onChange={(next) => form.setValue('kind', next)} />
+                )}
+                {kind === 'job' && roles.fields.length > 1 && (
+                  <Text variant="small" color="warning">
+                    Only the first role will be posted. Choose A project to post them all.
+                  </Text>
+                )}
+              </View>
+              {kind === 'job' && <RoleFields key={roles.fields[0]?.id} index={0} standalone />}
+              {kind === 'project' && <ProjectFields onCoverBusy={setIsCoverUploading} />}
+              {kind === 'project' && isNew && (
+                <RoleList
+                  roles={roles}
+                  openRole={actions.openRole}
+                  onOpen={actions.setOpenRole}
+                  onShown={actions.fault ? undefined : scrollTo}
+                />
               )}
             </View>
-            {kind === 'job' && <RoleFields key={roles.fields[0]?.id} index={0} standalone />}
-            {kind === 'project' && <ProjectFields onCoverBusy={setIsCoverUploading} />}
-            {kind === 'project' && isNew && (
-              <RoleList
-                roles={roles}
-                openRole={actions.openRole}
-                onOpen={actions.setOpenRole}
-                onShown={scrollTo}
-              />
-            )}
-          </View>
+          </FaultScroller>
         </ScrollBody>
         <PreviewSheet actions={actions} submitLabel={words.submit} canKeepAsDraft={isNew} />
       </Screen>

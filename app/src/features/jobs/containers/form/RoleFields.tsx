@@ -8,6 +8,7 @@ import { joinFacts, plural, toDay } from '@/shared/services';
 import { Fold } from '../../components/Fold';
 import { PayFields } from '../../components/PayFields';
 import { ART_TYPE_CHOICES, JOB_TYPE_CHOICES, TEST_TERM_LABELS } from '../../services/wording';
+import { FaultTarget } from './FaultTarget';
 import type { PostingValues } from './postingValues';
 import { QuestionFields } from './QuestionFields';
 import { PlaceFields, RoleSettingFold, WorkDatesFold } from './SettingFields';
@@ -48,13 +49,16 @@ function Extras({ index, uploads, uploadsError }: ExtrasProps): ReactElement {
         summary={joinFacts(...skills) || 'Help the right people find it'}
         fields={[`${role}.skills`]}
       >
-        <FormTags
-          control={control}
-          name={`${role}.skills`}
-          label="Skills"
-          hideLabel
-          placeholder="Add a skill"
-        />
+        <FaultTarget fields={[`${role}.skills`]}>
+          {' '}
+          <FormTags
+            control={control}
+            name={`${role}.skills`}
+            label="Skills"
+            hideLabel
+            placeholder="Add a skill"
+          />
+        </FaultTarget>
       </Fold>
       <Fold
         icon="images-outline"
@@ -62,7 +66,9 @@ function Extras({ index, uploads, uploadsError }: ExtrasProps): ReactElement {
         summary={files > 0 ? plural(files, 'file') : 'Pictures or a PDF brief'}
         fields={[`${role}.references`]}
       >
-        <AttachmentsField uploads={uploads} error={uploadsError} />
+        <FaultTarget fields={[`${role}.references`]}>
+          <AttachmentsField uploads={uploads} error={uploadsError} />
+        </FaultTarget>
       </Fold>
       <Fold
         icon="help-circle-outline"
@@ -138,10 +144,22 @@ export function RoleFields({
         lines={4}
         max={LIMITS.jobDescription}
       />
-      <FieldPair>
-        <FormSelect control={control} name={`${role}.artType`} label="Art type" choices={ART_TYPE_CHOICES} />
-        <FormSelect control={control} name={`${role}.jobType`} label="Job type" choices={JOB_TYPE_CHOICES} />
-      </FieldPair>
+      <FaultTarget fields={[`${role}.artType`, `${role}.jobType`]}>
+        <FieldPair>
+          <FormSelect
+            control={control}
+            name={`${role}.artType`}
+            label="Art type"
+            choices={ART_TYPE_CHOICES}
+          />
+          <FormSelect
+            control={control}
+            name={`${role}.jobType`}
+            label="Job type"
+            choices={JOB_TYPE_CHOICES}
+          />
+        </FieldPair>
+      </FaultTarget>
       <Section
         title="Pay"
         hint="Optional. For an exact amount, enter it in both. For unpaid work, enter a maximum of 0."
@@ -150,14 +168,17 @@ export function RoleFields({
       </Section>
       {standalone && <PlaceFields />}
       <Section title="Applications">
-        <FormDate
-          control={control}
-          name={`${role}.deadline`}
-          label="Deadline"
-          optional
-          min={toDay()}
-          hint="Closes at the end of that day, your time"
-        />
+        <FaultTarget fields={[`${role}.deadline`]}>
+          {' '}
+          <FormDate
+            control={control}
+            name={`${role}.deadline`}
+            label="Deadline"
+            optional
+            min={toDay()}
+            hint="Closes at the end of that day, your time"
+          />
+        </FaultTarget>
         <FormText
           control={control}
           name={`${role}.openings`}

@@ -15,7 +15,7 @@ interface RoleCardProps {
   onToggle: () => void;
   onRemove: (() => void) | undefined;
   /** Called with the card once it has unfolded, to bring it into view. */
-  onShown: (card: View) => void;
+  onShown: ((card: View) => void) | undefined;
 }
 
 function RoleCard({ index, isOpen, onToggle, onRemove, onShown }: RoleCardProps): ReactElement {
@@ -28,7 +28,7 @@ function RoleCard({ index, isOpen, onToggle, onRemove, onShown }: RoleCardProps)
   const wasOpen = useRef(index === 0 && isOpen);
 
   useEffect(() => {
-    if (isOpen && !wasOpen.current && card.current) onShown(card.current);
+    if (isOpen && !wasOpen.current && card.current) onShown?.(card.current);
     wasOpen.current = isOpen;
   }, [isOpen, onShown]);
 
@@ -78,7 +78,7 @@ export function RoleList({ roles, openRole, onOpen, onShown }: RoleListProps): R
   const count = roles.fields.length;
 
   function add(): void {
-    roles.append(blankRole(getValues('roles').at(-1)), { shouldFocus: false });
+    roles.append(blankRole(getValues('roles').at(-1)), { focusName: `roles.${count}.title` });
     onOpen(count);
   }
 

@@ -5,6 +5,7 @@ import { FormDate, FormSwitch, FormText, Section, SwitchField } from '@/shared/c
 import { joinFacts } from '@/shared/services';
 import { Fold } from '../../components/Fold';
 import { describePlace, describeWorkDates } from '../../services/wording';
+import { FaultTarget } from './FaultTarget';
 import { settingOf, type PostingValues } from './postingValues';
 
 /** Goes before each field's name: nothing for the job or project itself. */
@@ -40,13 +41,16 @@ function DateInputs({ prefix = '' }: Prefixed): ReactElement {
   return (
     <>
       <FormDate control={control} name={`${prefix}startsOn`} label="First day" optional />
-      <FormDate
-        control={control}
-        name={`${prefix}endsOn`}
-        label="Last day"
-        optional
-        min={startsOn ?? undefined}
-      />
+      <FaultTarget fields={[`${prefix}endsOn`]}>
+        {' '}
+        <FormDate
+          control={control}
+          name={`${prefix}endsOn`}
+          label="Last day"
+          optional
+          min={startsOn ?? undefined}
+        />
+      </FaultTarget>
     </>
   );
 }

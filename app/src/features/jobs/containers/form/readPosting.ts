@@ -49,7 +49,7 @@ function readRole(
     testTerms: role.testTerms || null,
     timeZone: deviceTimeZone(),
   });
-  return { input: data, problems: [...problems, ...problemsIn(error)] };
+  return { input: data, problems: [...problemsIn(error), ...problems] };
 }
 
 /** Reads what was typed, and checks it by the server's own rules. */

@@ -11,7 +11,7 @@ function draftRoleOf(project: Project | undefined): string | undefined {
   return project?.roles.find((role) => role.status === 'draft')?.id;
 }
 
-export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
+export function ProjectScreen({ route, navigation }: ScreenProps<'Project'>): ReactElement {
   const { projectId } = route.params;
   const query = useApiQuery(api.getProject, { params: { id: projectId } });
   const publish = useApiMutation(api.publishJob, {
@@ -21,7 +21,7 @@ export function ProjectScreen({ route }: ScreenProps<'Project'>): ReactElement {
   const remove = useApiMutation(api.deleteDraftProject, {
     successMessage: 'Draft deleted',
     // Back could lead to one of its roles.
-    onSuccess: () => replaceScreen('MyJobs', { tab: 'posted' }),
+    onSuccess: () => navigation.isFocused() && replaceScreen('MyJobs', { tab: 'posted' }),
   });
   const title = query.data?.title;
   const isPoster = useActiveProfile().id === query.data?.posterId;

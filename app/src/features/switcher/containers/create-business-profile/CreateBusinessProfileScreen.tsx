@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { Button, FormScreen, Text } from '@/shared/components';
-import { goBack } from '@/shared/routes';
+import { goBack, type ScreenProps } from '@/shared/routes';
 import { NewProfileFields } from '../../components/NewProfileFields';
 import { useNewProfileForm } from '../../services/useNewProfileForm';
 
-export function CreateBusinessProfileScreen(): ReactElement {
-  const form = useNewProfileForm('business', goBack);
+export function CreateBusinessProfileScreen({
+  navigation,
+}: ScreenProps<'CreateBusinessProfile'>): ReactElement {
+  const form = useNewProfileForm('business', () => navigation.isFocused() && goBack());
   return (
     <FormScreen
       title="New business"
