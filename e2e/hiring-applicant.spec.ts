@@ -35,6 +35,7 @@ test('acceptance check 10: the button reads "Applied", and no second application
 
 test('a solo musician hires a cover artist by invitation', async ({ server, person }) => {
   const artist = await person({ displayName: 'June Park' }, '/my-jobs');
+  const reel = 'https://june.example/sleeves';
   const painting = await artist.upload();
   await artist.call(api.addPortfolioProject, { body: { title: 'Sleeves', mediaIds: [painting.id] } });
   const musician = await person({ displayName: 'Theo Lind' }, `/profiles/${artist.id}`);
@@ -63,7 +64,7 @@ test('a solo musician hires a cover artist by invitation', async ({ server, pers
     await button(page, 'Choose from my work').click();
     await page.getByRole('checkbox', { name: painting.name }).click();
     await button(page, 'Done (1 of 6)').click();
-    await page.getByLabel('Cover note').fill('I paint sleeves by hand.');
+    await page.getByLabel('Cover note').fill(`I paint sleeves by hand: ${reel}.`);
     await page.getByLabel('Your quote').fill('1,250.50');
     await expect(shown(page, 'You ask EUR 1,250.50 fixed fee')).toBeVisible();
     await attachResume(page);
@@ -81,6 +82,9 @@ test('a solo musician hires a cover artist by invitation', async ({ server, pers
     await expect(page.getByRole('article', { name: 'June Park' })).toContainText(/Invited.*EUR 1,250.50/);
     await button(page, 'See the work of June Park').click();
     await expect(button(page, 'Open resume.pdf')).toBeVisible();
+    await page.evaluate(() => (window.open = (url) => void sessionStorage.setItem('opened', String(url))));
+    await page.getByRole('link', { name: reel }).click();
+    expect(await page.evaluate(() => sessionStorage.getItem('opened'))).toBe(reel);
     await page.getByRole('tab', { name: 'Timeline' }).click();
     await page.getByLabel('Write a message').fill('Could you do 900?');
     await button(page, 'Send').click();

@@ -100,7 +100,7 @@ test('a producer fills five roles from 200 applicants, and every one of them lea
   await test.step('hire, finish, and go on to the next role', async () => {
     await button(page, 'Hire Cinematographer 40').click();
     await confirmSheet(page, 'Hire', 'Welcome aboard!');
-    await tab(page, 'All 40').click();
+    await expect(tab(page, 'Shortlisted 1')).toHaveAttribute('aria-selected', 'true');
     for (const role of ROLES) {
       if (role !== ROLES[0]) {
         await button(page, 'Next role').click();
@@ -114,6 +114,12 @@ test('a producer fills five roles from 200 applicants, and every one of them lea
       await confirmSheet(page, 'Finish hiring', 'Thank you for applying.');
     }
     await expect(shown(page, 'Hiring is finished')).toBeVisible();
+    await page.goto(`/app/jobs/${project.roles[0].id}`);
+    await expect(shown(page, /^Posted /).first()).toBeVisible();
+    await button(page, 'More').click();
+    await expect(page.getByRole('dialog').getByRole('button', { name: /Duplicate|Finish/ })).toHaveText([
+      /Duplicate/,
+    ]);
   });
 
   const hired = [];

@@ -17,6 +17,7 @@ test('acceptance check 9: a budget of 400–900 lists the 100–500 job and not 
   await button(page, 'Filters').click();
   await field(page, 'Minimum').fill('400');
   await field(page, 'Maximum').fill('$900');
+  await expect(shown(page, 'This hides 1 job paid in another currency or period.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Show 1 job').click();
   await expect(shown(page, / mural$/)).toHaveText(['Small mural']);

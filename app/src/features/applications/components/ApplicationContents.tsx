@@ -5,6 +5,7 @@ import { DocumentCard, MediaCarousel } from '@/features/media';
 import { FactRow, Section, Text, useColumnWidth } from '@/shared/components';
 import { space } from '@/styles';
 import { formatAnswer } from '../services/wording';
+import { LinkedText } from './LinkedText';
 
 export function ApplicationContents({ application }: { application: Application }): ReactElement {
   const { side, status, samples, profileWork, coverNote, quote, answers, document } = application;
@@ -39,7 +40,7 @@ export function ApplicationContents({ application }: { application: Application 
       {quote && <FactRow icon="cash-outline" label="Quote" value={formatRate(quote)} />}
       {coverNote ? (
         <Section title="Cover note">
-          <Text selectable>{coverNote}</Text>
+          <LinkedText text={coverNote} />
         </Section>
       ) : null}
       {answers.length > 0 && (
@@ -49,7 +50,7 @@ export function ApplicationContents({ application }: { application: Application 
               <Text variant="small" color="secondary">
                 {answer.question}
               </Text>
-              <Text selectable>{formatAnswer(answer)}</Text>
+              <LinkedText text={formatAnswer(answer)} />
             </View>
           ))}
         </Section>

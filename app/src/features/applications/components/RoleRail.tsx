@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Badge, Icon, Tappable, Text } from '@/shared/components';
 import { makeStyles, radius, space } from '@/styles';
-import { isFinished, undecidedCount } from '../services/wording';
+import { isFinished, progressOf } from '../services/wording';
 
 /** How much of the role before the current one stays in view. */
 const PEEK = 60;
@@ -12,11 +12,6 @@ interface RoleRailProps {
   roles: RoleProgress[];
   currentId: string;
   onChoose: (jobId: string) => void;
-}
-
-export function progressOf(role: RoleProgress): string {
-  const hired = `${role.counts.hired}/${role.openings} hired`;
-  return isFinished(role) ? `${hired} · Finished` : `${hired} · ${undecidedCount(role)} waiting`;
 }
 
 /** A project's roles side by side, each with how far its hiring has come. */

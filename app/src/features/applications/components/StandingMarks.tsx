@@ -1,8 +1,7 @@
 import type { Application } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StatusPill, Text } from '@/shared/components';
-import { formatAgo } from '@/shared/services';
-import { standingOf } from '../services/wording';
+import { describeAge, standingOf } from '../services/wording';
 
 /** The pills that say where an application stands, for a row that wraps. */
 export function StandingMarks({ application }: { application: Application }): ReactElement {
@@ -12,7 +11,7 @@ export function StandingMarks({ application }: { application: Application }): Re
       {application.hasNewMessage && <StatusPill label="New message" tone="brand" icon="chatbubble" />}
       {application.invited && <StatusPill label="Invited" />}
       <Text variant="detail" color="secondary">
-        {formatAgo(application.createdAt)}
+        {describeAge('Applied', application.createdAt)}
       </Text>
     </>
   );

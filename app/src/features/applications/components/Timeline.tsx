@@ -5,6 +5,7 @@ import { Icon, Text, type IconName } from '@/shared/components';
 import { formatDate, formatTime, joinFacts } from '@/shared/services';
 import { makeStyles, radius, space, type ColorName } from '@/styles';
 import { LAPSED_LABEL } from '../services/wording';
+import { LinkedText } from './LinkedText';
 
 const DISC = 32;
 
@@ -82,7 +83,7 @@ export function Timeline({
             </Text>
             {text ? (
               <View style={[styles.bubble, isMine && styles.mine]}>
-                <Text selectable>{text}</Text>
+                <LinkedText text={text} />
               </View>
             ) : null}
           </View>

@@ -7,7 +7,7 @@ import {
   type RoleProgress,
 } from '@creative-network/contract';
 import type { IconName, Tone } from '@/shared/components';
-import { isolate, plural } from '@/shared/services';
+import { formatAgo, isolate, plural } from '@/shared/services';
 
 interface Standing {
   label: string;
@@ -58,6 +58,11 @@ export function chooseMany(jobId: string, applicationIds: string[]): Chosen {
   return { jobId, applicationIds, name: plural(applicationIds.length, 'applicant') };
 }
 
+/** "Applied 2d ago". Beside a status, a bare time would read as the time of that status. */
+export function describeAge(verb: string, moment: string): string {
+  return `${verb} ${formatAgo(moment).replace('Just now', 'just now')}`;
+}
+
 export function formatAnswer({ value }: Answer): string {
   if (typeof value === 'string') return value;
   return value ? 'Yes' : 'No';
@@ -74,4 +79,9 @@ export function undecidedCount({ counts }: RoleProgress): number {
 /** Closed, and nobody is waiting for an answer. */
 export function isFinished(role: RoleProgress): boolean {
   return !role.isOpen && undecidedCount(role) === 0;
+}
+
+export function progressOf(role: RoleProgress): string {
+  const hired = `${role.counts.hired}/${role.openings} hired`;
+  return isFinished(role) ? `${hired} · Finished` : `${hired} · ${undecidedCount(role)} waiting`;
 }

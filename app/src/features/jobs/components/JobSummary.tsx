@@ -9,8 +9,9 @@ import {
 } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { describeAge } from '@/features/applications';
 import { Avatar, Box, StatusPill, Text } from '@/shared/components';
-import { formatAgo, joinFacts, plural } from '@/shared/services';
+import { joinFacts, plural } from '@/shared/services';
 import { size, space, type ColorName } from '@/styles';
 import { describeClosing, describePlace } from '../services/wording';
 
@@ -26,6 +27,7 @@ const APPLIED_MARKS = {
 
 export function StateMarks({ job, note }: { job: JobCard; note?: string | false }): ReactElement {
   const closing = job.status === 'open' && job.closesAt ? describeClosing(job.closesAt) : null;
+  const age = describeAge(job.status === 'draft' ? 'Started' : 'Posted', job.createdAt);
   const applied = job.myApplication && APPLIED_MARKS[job.myApplication.status];
   return (
     <Box style={styles.marks}>
@@ -34,7 +36,7 @@ export function StateMarks({ job, note }: { job: JobCard; note?: string | false 
       {job.status === 'draft' && <StatusPill tone="warning" icon="create-outline" label="Draft" />}
       {closing?.isSoon && <StatusPill tone="warning" icon="time-outline" label={closing.label} />}
       <Text variant="detail" color="secondary" style={styles.shrink}>
-        {joinFacts(note, formatAgo(job.createdAt), closing && !closing.isSoon && closing.label)}
+        {joinFacts(note, age, closing && !closing.isSoon && closing.label)}
       </Text>
     </Box>
   );

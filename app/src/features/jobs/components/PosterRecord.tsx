@@ -14,12 +14,10 @@ export function PosterRecord({ record }: { record: Record }): ReactElement {
   const facts = [
     ['Member since', formatMonth(memberSince)],
     ['Hires made', String(hires)],
-    // Rounded down, so that 100% means everyone.
-    [
-      'Applicants answered',
-      answeredShare === null ? 'None due' : `${Math.floor(answeredShare * 100 + 1e-9)}%`,
-    ],
   ];
+  // Rounded down, so that 100% means everyone.
+  if (answeredShare !== null)
+    facts.push(['Applicants answered', `${Math.floor(answeredShare * 100 + 1e-9)}%`]);
   return (
     <Section title="Hiring record">
       <View style={styles.record}>

@@ -1,7 +1,8 @@
 import type { ProjectInput } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PageCover, Section, Text } from '@/shared/components';
+import { LinkedText } from '@/features/applications';
+import { PageCover, Section } from '@/shared/components';
 import { space } from '@/styles';
 import { SettingFacts } from './JobBody';
 
@@ -24,7 +25,7 @@ export function ProjectBody({ project, coverUrl, subtitle, byline }: ProjectBody
         <SettingFacts setting={project} />
       </View>
       <Section title="Brief">
-        <Text selectable>{project.brief}</Text>
+        <LinkedText text={project.brief} />
       </Section>
     </>
   );

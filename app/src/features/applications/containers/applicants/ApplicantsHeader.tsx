@@ -10,8 +10,8 @@ import { Chip, ChipRow, IconButton, SearchPill, Tabs, Text, type Choice } from '
 import { isolate, joinFacts, plural } from '@/shared/services';
 import { space } from '@/styles';
 import { AnswerFilterSheet } from '../../components/AnswerFilterSheet';
-import { progressOf, RoleRail } from '../../components/RoleRail';
-import { applicantCount } from '../../services/wording';
+import { RoleRail } from '../../components/RoleRail';
+import { applicantCount, progressOf } from '../../services/wording';
 import type { ApplicantView } from './applicantView';
 
 interface ApplicantsHeaderProps {

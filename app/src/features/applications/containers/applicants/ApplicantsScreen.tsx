@@ -2,14 +2,14 @@ import type { Application } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState, IconButton, PagedList, QueryView, Screen, showMenu } from '@/shared/components';
-import { linkTo, openScreen, replaceScreen, type ScreenProps } from '@/shared/routes';
-import { shareLink } from '@/shared/services';
+import { openScreen, replaceScreen, type ScreenProps } from '@/shared/routes';
 import { ApplicantCard } from '../../components/ApplicantCard';
 import { NextStepCard } from '../../components/NextStepCard';
+import { NoApplicants } from '../../components/NoApplicants';
 import { SelectionBar } from '../../components/SelectionBar';
 import { openFromList } from '../../services/reviewQueue';
 import { useDecisions } from '../../services/useDecisions';
-import { applicantCount, chooseMany, chooseOne, isFinished } from '../../services/wording';
+import { chooseMany, chooseOne, isFinished } from '../../services/wording';
 import { DecisionSheet } from '../decide/DecisionSheet';
 import { FinishHiringSheet } from '../decide/FinishHiringSheet';
 import { ApplicantsHeader } from './ApplicantsHeader';
@@ -29,7 +29,9 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
   const role = overview.data?.roles.find(({ id }) => id === jobId);
 
   function chooseRole(id: string): void {
-    changeView({ ...EVERYONE, status: view.status });
+    // The status is kept for comparing shortlists, unless it would hide all of that role's applicants.
+    const counts = overview.data?.roles.find((other) => other.id === id)?.counts;
+    changeView({ ...EVERYONE, status: view.status !== 'all' && counts?.[view.status] ? view.status : 'all' });
     navigation.setParams({ jobId: id });
   }
 
@@ -71,26 +73,6 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
       />
     );
   }
-
-  const empty =
-    role && applicantCount(role) > 0 ? (
-      <EmptyState
-        icon="funnel-outline"
-        title="Nobody here"
-        message="No applicant matches this status, search or filter."
-        action={{ label: 'Show everyone', onPress: () => changeView(EVERYONE) }}
-      />
-    ) : (
-      <EmptyState
-        icon="people-outline"
-        title="No applicants yet"
-        message="Share the job, or open a creator's profile and invite them to apply."
-        action={{
-          label: 'Share the job',
-          onPress: () => shareLink(linkTo('JobDetail', { jobId }), role?.title ?? ''),
-        }}
-      />
-    );
 
   const nextStep = role && (
     <NextStepCard
@@ -148,7 +130,13 @@ export function ApplicantsScreen({ route, navigation }: ScreenProps<'Applicants'
                   </>
                 }
                 renderItem={renderApplicant}
-                empty={empty}
+                empty={
+                  <NoApplicants
+                    role={role}
+                    status={view.status}
+                    onShowEveryone={() => changeView(EVERYONE)}
+                  />
+                }
                 onRefresh={overview.refetch}
               />
             </>

@@ -71,12 +71,7 @@ export function ApplicationBody({ application, actions, onWithdraw }: Applicatio
 
   return (
     <>
-      <ScrollBody
-        ref={scroller}
-
-        stickyHeaderIndices={TABS_INDEX}
-        style={styles.page}
-      >
+      <ScrollBody ref={scroller} stickyHeaderIndices={TABS_INDEX} style={styles.page}>
         <View style={styles.party}>
           <OtherParty application={application} />
         </View>

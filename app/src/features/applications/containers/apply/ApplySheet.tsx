@@ -2,7 +2,7 @@ import { formatPay, HIRING_LIMITS, LIMITS, type Job, type Media } from '@creativ
 import { useState, type ReactElement } from 'react';
 import { AttachmentsField } from '@/features/media';
 import { ActingAsRow } from '@/features/switcher';
-import { Button, FormRate, FormText, Section, Sheet } from '@/shared/components';
+import { Button, FormRate, FormText, Section, Sheet, SubmitButton } from '@/shared/components';
 import { isolate, showError } from '@/shared/services';
 import { draftUploads } from './applyForm';
 import { QuestionField } from './QuestionField';
@@ -50,17 +50,15 @@ export function ApplySheet({ job, visible, onClose }: ApplySheetProps): ReactEle
     );
   }
 
-  const isUploading = samples.busy || document.busy;
   return (
     <Sheet
       visible={visible}
       title={`Apply: ${isolate(job.title)}`}
       onClose={onClose}
       footer={
-        <Button
-          grow
-          label={isUploading ? 'Uploading…' : 'Submit application'}
-          disabled={isUploading}
+        <SubmitButton
+          label="Submit application"
+          obstacle={samples.obstacle ?? document.obstacle}
           loading={isSending}
           onPress={submit}
         />
@@ -69,7 +67,7 @@ export function ApplySheet({ job, visible, onClose }: ApplySheetProps): ReactEle
       <ActingAsRow label="Applying as" />
       <Section
         title="Work samples"
-        hint={`Up to ${HIRING_LIMITS.samples}. They are the first thing that the poster sees.`}
+        hint={`Optional, up to ${HIRING_LIMITS.samples}. The poster sees them first.`}
       >
         <Button
           variant="outline"

@@ -74,13 +74,14 @@ type Written = Pick<BodyInput<typeof api.applyToJob>, 'coverNote' | 'answers' | 
 /** Turns the form into a request, by the server's own rules. Answers to questions no longer asked are left out. */
 export function readApplication(job: Job, values: ApplyValues): { written: Written; problems: Problem[] } {
   const problems: Problem[] = [];
-  function note(field: ApplyField, label: string, message: string | null | undefined): void {
-    if (message) problems.push({ field, message, summary: `${message}: ${isolate(label)}` });
+  function note(field: ApplyField, label: string | null, message: string | null | undefined): void {
+    if (message)
+      problems.push({ field, message, summary: label ? `${message}: ${isolate(label)}` : message });
   }
 
   note(
     'coverNote',
-    'Cover note',
+    null,
     newApplication.shape.coverNote.safeParse(values.coverNote).error?.issues[0]?.message,
   );
   const answers = job.questions.map((question) => {

@@ -75,7 +75,6 @@ export function useApply(job: Job, onDone: () => void): Applying {
   });
 
   function send(values: ApplyValues): void {
-    if (!samples.ready || !document.ready) return showError('A file did not upload. Retry it, or remove it.');
     application.mutate({
       params: { id: job.id },
       body: {

@@ -25,7 +25,7 @@ function Consequences({ role }: { role: RoleProgress }): ReactElement {
       <Text>
         {role.isOpen ? 'This closes the job. ' : ''}
         {waiting > 0
-          ? `${plural(waiting, 'undecided applicant')}${including} will be told right away that they were not selected.`
+          ? `${plural(waiting, 'undecided applicant')}${including} will be told right away that they were not selected. This can't be undone.`
           : 'Every applicant already has an answer.'}
       </Text>
     </>
@@ -51,7 +51,7 @@ export function FinishHiringSheet({ jobId, visible, onClose }: FinishHiringSheet
       visible={visible}
       title="Finish hiring"
       draftName={role && undecidedCount(role) > 0 ? `${jobId}/finish` : null}
-      placeholder="Thank you for applying. We have now filled this role."
+      placeholder="Thank them for applying. Each of them gets this."
       confirmLabel="Finish hiring"
       isSending={finish.isPending}
       disabled={!role}

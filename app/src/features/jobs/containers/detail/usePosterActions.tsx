@@ -1,4 +1,5 @@
 import { api, type Job } from '@creative-network/contract';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FinishHiringSheet } from '@/features/applications';
 import { Button, confirm, type MenuAction } from '@/shared/components';
@@ -15,12 +16,17 @@ interface PosterActions {
 
 /** What the posting profile can do with its job. */
 export function usePosterActions(job: Job): PosterActions {
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState<'deadline' | 'finish' | null>(null);
   const close = useApiMutation(api.closeJob, { refresh: ['applications'], successMessage: 'Job closed' });
   const publish = useApiMutation(api.publishJob, { refresh: ['applications'], successMessage: 'Published' });
-  const remove = useApiMutation(api.deleteDraftJob, { successMessage: 'Draft deleted', onSuccess: goBack });
+  const remove = useApiMutation(api.deleteDraftJob, {
+    successMessage: 'Draft deleted',
+    onSuccess: () => navigation.isFocused() && goBack(),
+  });
   const params = { id: job.id };
   const { status } = job;
+  const canFinish = status === 'open' || (job.applicants?.undecided ?? 0) > 0;
   const edit = (): void => openScreen('JobForm', { jobId: job.id });
 
   async function closeAfterAsking(): Promise<void> {
@@ -75,9 +81,13 @@ export function usePosterActions(job: Job): PosterActions {
         icon: 'copy-outline',
         onPress: () => openScreen('JobForm', { copyJobId: job.id }),
       },
-      status === 'draft'
-        ? { label: 'Delete draft', icon: 'trash-outline', destructive: true, onPress: deleteAfterAsking }
-        : { label: 'Finish hiring', icon: 'flag-outline', onPress: () => setSheet('finish') },
+      canFinish && { label: 'Finish hiring', icon: 'flag-outline', onPress: () => setSheet('finish') },
+      status === 'draft' && {
+        label: 'Delete draft',
+        icon: 'trash-outline',
+        destructive: true,
+        onPress: deleteAfterAsking,
+      },
     ],
     sheets: (
       <>

@@ -10,7 +10,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button, FormChips, FormSwitch, FormText, Section, Sheet } from '@/shared/components';
+import { Button, FormChips, FormSwitch, FormText, Section, Sheet, Text } from '@/shared/components';
 import { useApiQuery } from '@/shared/services';
 import { PayFields } from '../../components/PayFields';
 import { blankPay, readPay, toTypedPay, type TypedPay } from '../../services/typedPay';
@@ -59,7 +59,7 @@ export function FilterSheet({ visible, filter, onApply, onClose }: FilterSheetPr
   const matches = useApiQuery(api.countJobs, visible && chosen ? { query: chosen } : null, {
     keepPrevious: true,
   });
-  const total = chosen && matches.data?.total;
+  const { total, otherPay } = (chosen && matches.data) ?? {};
 
   const startFromList = useEffectEvent(() => form.reset(valuesOf(filter)));
   useEffect(() => {
@@ -95,6 +95,11 @@ export function FilterSheet({ visible, filter, onApply, onClose }: FilterSheetPr
         />
         <Section title="Budget">
           <PayFields forFilter />
+          {otherPay && otherPay.count > 0 && (
+            <Text variant="small" color="secondary">
+              {`This hides ${describeCount(otherPay)} paid in another currency or period.`}
+            </Text>
+          )}
           <FormSwitch
             control={control}
             name="paidOnly"
