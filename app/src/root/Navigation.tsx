@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator, TransitionPresets } from '@react-navigation/stack';
 import { startTransition, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { Later } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import {
@@ -16,7 +16,7 @@ import {
 import { FirstScreenWatch, type SessionStage } from '@/shared/services';
 import { useTheme } from '@/styles';
 import { backgrounds, screensNamed } from './features';
-import { holdLink, linkingFor, takeHeldLink } from './links';
+import { linkingFor, takeHeldLink } from './links';
 import { Preloader } from './Preloader';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
@@ -55,13 +55,9 @@ function Tabs(): ReactElement {
 function useOpening(stage: SessionStage): { state?: InitialState } | undefined {
   const [opening, setOpening] = useState(stage === 'signedIn' ? undefined : {});
   useEffect(() => {
-    if (stage === 'signedIn') {
-      // A transition lets prefetched replies in as it renders, so the first screen is drawn once, with them.
+    // A transition lets prefetched replies in as it renders, so the first screen is drawn once, with them.
+    if (stage === 'signedIn')
       void takeHeldLink().then((state) => startTransition(() => setOpening({ state })));
-      return undefined;
-    }
-    const listener = Linking.addEventListener('url', ({ url }) => void holdLink(url));
-    return () => listener.remove();
   }, [stage]);
   return opening;
 }

@@ -8,7 +8,14 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, Platform } from 'react-native';
 import { deviceKey } from '@/shared/device';
-import { STACK_PATHS, TAB_PATHS, WEB_ROOT, type RootParams, type ScreenName } from '@/shared/routes';
+import {
+  openScreen,
+  STACK_PATHS,
+  TAB_PATHS,
+  WEB_ROOT,
+  type RootParams,
+  type ScreenName,
+} from '@/shared/routes';
 import type { SessionStage } from '@/shared/services';
 
 const WAITING_LINK_KEY = deviceKey('waiting-link');
@@ -27,15 +34,32 @@ const CONFIGS: Record<SessionStage, LinkConfig> = {
 export function linkingFor(stage: SessionStage): LinkingOptions<RootParams> {
   // A phone's opening link is held instead. The navigator would give up on it after 150 ms on a slow start,
   // and would open it again at each later sign-in. A browser does not use `getInitialURL`.
-  return { prefixes: [`${APP_SCHEME}://`], config: CONFIGS[stage], getInitialURL: () => null };
+  return {
+    prefixes: [`${APP_SCHEME}://`],
+    config: CONFIGS[stage],
+    getInitialURL: () => null,
+    // The navigator's own listener would give the link's parameters to the screen in front, with its state kept.
+    subscribe() {
+      const listener = Linking.addEventListener('url', ({ url }) =>
+        stage === 'signedIn' ? openLink(url) : void holdLink(url),
+      );
+      return () => listener.remove();
+    },
+  };
 }
 
 function stateOf(url: string): InitialState | undefined {
   return getStateFromPath<RootParams>(url.replace(/^(https?:\/\/[^/]+|[\w.]+:\/\/)/, ''), CONFIGS.signedIn);
 }
 
+function openLink(url: string): void {
+  const state = stateOf(url);
+  const route = state && findFocusedRoute(state);
+  if (route) openScreen(...([route.name, route.params] as Parameters<typeof openScreen>));
+}
+
 /** Keeps a link that needs a sign-in first. It goes to the device, since a browser leaves the page to sign in. */
-export async function holdLink(url: string | null): Promise<void> {
+async function holdLink(url: string | null): Promise<void> {
   if (url && stateOf(url)) await AsyncStorage.setItem(WAITING_LINK_KEY, url);
 }
 

@@ -124,3 +124,24 @@ test("a link in the app's own scheme opens its screen, with the tabs under it", 
   act(() => navigationRef.goBack());
   await expectScreen('Home', /Harbour at dawn/);
 });
+
+test('a link that arrives while the app is open lies over the screen in front, even one of its own kind', async () => {
+  const other = await world.mira.call(api.createPost, { body: { text: 'Fog on the pier' } });
+  await openApp(world.mira, 'PostDetail', { postId: other.id });
+  await expectScreen('PostDetail', /Fog on the pier/);
+  const [, receive] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  for (const path of ['sign-in?code=1', 'posts/%E0', `posts/${world.postId}`, `posts/${world.postId}`])
+    await act(async () => receive({ url: `${APP_SCHEME}://${path}` }));
+  await expectScreen('PostDetail', /Harbour at dawn/);
+  act(() => navigationRef.goBack());
+  await expectScreen('PostDetail', /Fog on the pier/);
+});
+
+test('a link that arrives at Welcome opens after signing in', async () => {
+  await startApp();
+  const [, receive] = jest.mocked(Linking.addEventListener).mock.lastCall;
+  await act(async () => receive({ url: `${APP_SCHEME}://jobs/${world.jobId}` }));
+  screen.unmount();
+  await openApp(world.mira);
+  await expectScreen('JobDetail', 'Light the deck.');
+});
