@@ -50,6 +50,8 @@ export function TextField(props: TextFieldProps): ReactElement {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = lines > 1 || input.multiline === true;
+  // iOS lifts a field clear of the keyboard only if the field does not scroll by itself.
+  const growsWithForm = Platform.OS === 'ios' && lines > 1;
   const isCounted =
     max !== undefined && ((isMultiline && !hideLabel) || input.value.length >= max * COUNTER_FROM);
 
@@ -68,6 +70,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           aria-label={label}
           aria-invalid={Boolean(error)}
           multiline={isMultiline}
+          scrollEnabled={!growsWithForm}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.brand}
           maxFontSizeMultiplier={2}
@@ -84,6 +87,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             look.input,
             prefix ? styles.afterPrefix : null,
             isMultiline && [styles.multiline, { minHeight: (lines + 1) * typography.body.lineHeight }],
+            isMultiline && !growsWithForm && styles.capped,
           ]}
         />
         {trailing}
@@ -95,8 +99,8 @@ export function TextField(props: TextFieldProps): ReactElement {
 const styles = StyleSheet.create({
   prefix: { paddingLeft: 12 },
   afterPrefix: { paddingLeft: 3 },
+  capped: { maxHeight: 240 },
   multiline: {
-    maxHeight: 240,
     paddingTop: 12,
     paddingBottom: 12,
     lineHeight: typography.body.lineHeight,
