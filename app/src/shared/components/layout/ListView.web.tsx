@@ -96,5 +96,6 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
     willChange: 'scroll-position',
   } as ViewStyle,
-  row: { position: 'absolute', contain: 'layout style' } as ViewStyle,
+  // `RowWindow` shows it.
+  row: { display: 'none', position: 'absolute', contain: 'layout style' } as ViewStyle,
 });

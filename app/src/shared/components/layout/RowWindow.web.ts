@@ -1,11 +1,13 @@
 import { startTransition } from 'react';
 import { Dimensions } from 'react-native';
 import { SCREENS_BEFORE_END } from './ListView.types';
-import { covers, placeRows, rowsBetween, type Place, type Span } from './masonry';
+import { covers, joined, overlap, placeRows, rowsBetween, type Place, type Span } from './masonry';
 
-/** Rows are drawn this far beyond the screen: more in the direction of travel. */
+/** Rows are shown this far beyond the screen: more in the direction of travel. */
 const AHEAD = 700;
 const BEHIND = 250;
+/** Beyond those, rows are drawn hidden and later shown together, since one layout and paint then serves them all. */
+const IN_RESERVE = 1_700;
 const FIRST_GUESS = 220;
 const WHOLE_BOX = { box: 'border-box' } as const;
 
@@ -30,7 +32,10 @@ export interface ListContents {
  * transition, which gives way to each frame.
  */
 export class RowWindow {
-  private readonly observer = new ResizeObserver(() => this.measure());
+  private readonly observer = new ResizeObserver((changes) => {
+    // It also reports each hidden row, as having no width.
+    if (changes.some(({ contentRect }) => contentRect.width > 0)) this.measure();
+  });
   /** A row that was never drawn has a guess. */
   private readonly heights = new Map<string, number>();
   private guess = FIRST_GUESS;
@@ -40,6 +45,7 @@ export class RowWindow {
   private height = 0;
   private shownHeight = 0;
   private asked = NO_ROWS;
+  private shown = NO_ROWS;
   private endReachedOf?: string[];
   private screenHeight = Dimensions.get('window').height;
   private offset = 0;
@@ -59,8 +65,7 @@ export class RowWindow {
     this.observer.observe(row, WHOLE_BOX);
     return () => {
       this.observer.unobserve(row);
-      // Otherwise the focus would leave with the row, and the keys would stop scrolling.
-      if (row.contains(document.activeElement)) this.parts?.scroller.focus({ preventScroll: true });
+      this.takeFocusFrom(row);
     };
   };
 
@@ -68,11 +73,10 @@ export class RowWindow {
   update(contents: ListContents): void {
     const last = this.contents;
     this.contents = contents;
-    const hasOtherRows = contents.keys !== last.keys || contents.columns !== last.columns;
-    if (hasOtherRows || contents.drawn !== last.drawn) {
-      if (hasOtherRows) this.rearrange(last.keys);
-      else this.position();
-      // The observer reports too late to keep a new row from counting as a layout shift.
+    const inPage = overlap(contents.drawn, { first: 0, end: contents.keys.length });
+    this.shown = overlap(this.shown, inPage);
+    if (contents.keys !== last.keys || contents.columns !== last.columns) {
+      this.rearrange(last.keys);
       if (this.parts?.rows.firstChild) this.measure();
     }
     this.chooseRows();
@@ -91,6 +95,11 @@ export class RowWindow {
     this.chooseRows();
   }
 
+  /** Otherwise the focus would leave with the row, and the keys would stop scrolling. */
+  private takeFocusFrom(row: HTMLElement): void {
+    if (row.contains(document.activeElement)) this.parts?.scroller.focus({ preventScroll: true });
+  }
+
   private measure(): void {
     // Everything in a screen that is put away measures nothing.
     if (!this.parts?.scroller.clientHeight) return;
@@ -101,8 +110,8 @@ export class RowWindow {
     this.offset = scroller.scrollTop;
 
     let hasChanged = false;
-    keys.slice(drawn.first, drawn.end).forEach((key, turn) => {
-      this.guess = (rows.children[turn] as HTMLElement).offsetHeight;
+    keys.slice(this.shown.first, this.shown.end).forEach((key, turn) => {
+      this.guess = (rows.children[this.shown.first - drawn.first + turn] as HTMLElement).offsetHeight;
       hasChanged ||= this.guess !== this.heights.get(key);
       this.heights.set(key, this.guess);
     });
@@ -137,13 +146,18 @@ export class RowWindow {
     // A new height costs a second layout, so in the middle of the list it may be out by a screen.
     const isExact =
       Math.abs(this.height - this.shownHeight) > this.screenHeight ||
-      drawn.first === 0 ||
-      drawn.end >= this.places.length;
+      this.shown.first === 0 ||
+      this.shown.end >= this.places.length;
     if (isExact) rows.style.height = `${(this.shownHeight = this.height)}px`;
     this.places.slice(drawn.first, drawn.end).forEach(({ top, column }, turn) => {
-      const { style } = rows.children[turn] as HTMLElement;
-      style.top = `${top}px`;
-      style.left = `${(100 * column) / columns}%`;
+      const row = rows.children[turn] as HTMLElement;
+      const isShown = this.shown.first <= drawn.first + turn && drawn.first + turn < this.shown.end;
+      if (!isShown) this.takeFocusFrom(row);
+      Object.assign(row.style, {
+        display: isShown ? 'flex' : '',
+        top: `${top}px`,
+        left: `${(100 * column) / columns}%`,
+      });
     });
   }
 
@@ -152,27 +166,55 @@ export class RowWindow {
     return rowsBetween(this.places, top - above, top + this.screenHeight + below);
   }
 
+  private rowsOnTheWay(ahead: number): Span {
+    return this.isGoingUp ? this.rowsNear(ahead, BEHIND) : this.rowsNear(BEHIND, ahead);
+  }
+
+  /** It grows as the reader leaves the top, so that a list that is only glanced at has none. */
+  private get reserve(): number {
+    return Math.max(0, Math.min(this.offset, IN_RESERVE));
+  }
+
+  private chooseRows(): void {
+    this.showRows();
+    this.drawRows();
+    this.watchForEnd();
+  }
+
+  private showRows(): void {
+    const { drawn } = this.contents;
+    if (covers(this.shown, overlap(drawn, this.rowsOnTheWay(AHEAD)))) return;
+    this.shown = overlap(drawn, this.rowsOnTheWay(AHEAD + this.reserve));
+    this.position();
+    // The observer reports too late to keep a new row from counting as a layout shift.
+    this.measure();
+  }
+
   private ask(span: Span): void {
     this.asked = span;
     this.draw(span);
   }
 
-  private chooseRows(): void {
-    const { keys, drawn, onEndReached } = this.contents;
+  private drawRows(): void {
+    const { drawn } = this.contents;
     const onScreen = this.rowsNear(0, 0);
-    const near = this.isGoingUp ? this.rowsNear(AHEAD, BEHIND) : this.rowsNear(BEHIND, AHEAD);
+    const wanted = this.rowsOnTheWay(AHEAD + this.reserve);
     if (!covers(drawn, onScreen)) {
       // What is on the screen cannot wait. Drawn rows that are still near it stay.
-      const first = Math.min(onScreen.first, Math.max(drawn.first, near.first));
-      this.ask({ first, end: Math.max(onScreen.end, Math.min(drawn.end, near.end)) });
-    } else if (!covers(this.asked, near)) {
-      startTransition(() => this.ask(near));
+      this.ask(overlap(this.rowsOnTheWay(AHEAD), joined(onScreen, drawn)));
+    } else if (!covers(this.asked, wanted)) {
+      // Shown rows stay until the next are shown, since taking one away also costs a layout and a paint.
+      const most = this.rowsNear(AHEAD + IN_RESERVE, AHEAD + IN_RESERVE);
+      startTransition(() => this.ask(overlap(most, joined(wanted, this.shown))));
     }
+  }
 
+  private watchForEnd(): void {
+    const { keys, onEndReached } = this.contents;
     const left = this.rowsTop + this.height - this.offset - this.screenHeight;
     // Until the reader scrolls, a second page would only compete with the first one's pictures.
     const screens = this.offset > 0 ? SCREENS_BEFORE_END : 0;
-    if (left > screens * this.screenHeight || this.endReachedOf === keys) return;
+    if (left > screens * this.screenHeight + this.reserve || this.endReachedOf === keys) return;
     this.endReachedOf = keys;
     onEndReached();
   }

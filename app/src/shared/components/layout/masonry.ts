@@ -29,6 +29,16 @@ export function rowsBetween(places: Place[], from: number, to: number): Span {
   return { first: first < 0 ? end : Math.min(first, end), end };
 }
 
+export function overlap(a: Span, b: Span): Span {
+  const first = Math.max(a.first, b.first);
+  return { first, end: Math.max(first, Math.min(a.end, b.end)) };
+}
+
+/** Both spans, and every row between them. */
+export function joined(a: Span, b: Span): Span {
+  return { first: Math.min(a.first, b.first), end: Math.max(a.end, b.end) };
+}
+
 export function covers(outer: Span, inner: Span): boolean {
   return inner.first === inner.end || (outer.first <= inner.first && inner.end <= outer.end);
 }
