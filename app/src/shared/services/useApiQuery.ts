@@ -1,4 +1,4 @@
-import type { Endpoint, Page, Reply } from '@creative-network/contract';
+import { LIMITS, type Endpoint, type Page, type Reply } from '@creative-network/contract';
 import {
   useInfiniteQuery,
   useQuery,
@@ -104,10 +104,11 @@ function pagingOf(endpoint: Endpoint, args: AnyArgs, profileId: string | null, a
   return {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page: Page<unknown>) => page.nextCursor,
-    queryFn: ({ pageParam: cursor, signal }: QueryFunctionContext<ApiKey, string | undefined>) =>
-      ask(endpoint, { ...args, query: { ...args.query, cursor } }, { profileId, signal }) as Promise<
-        Page<unknown>
-      >,
+    queryFn({ pageParam: cursor, signal }: QueryFunctionContext<ApiKey, string | undefined>) {
+      // A short first page shows soonest. After it, long pages interrupt a scroll less often.
+      const query = { ...(cursor && { limit: LIMITS.pageSizeMax }), ...args.query, cursor };
+      return ask(endpoint, { ...args, query }, { profileId, signal }) as Promise<Page<unknown>>;
+    },
   };
 }
 

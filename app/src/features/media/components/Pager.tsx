@@ -47,8 +47,9 @@ export function Pager({
   useImperativeHandle(ref, () => ({
     turnBy: (pages) => scroller.current?.scrollTo({ x: within(index + pages) * width, animated }),
   }));
-  const keepPlaceNow = useEffectEvent(keepPlace);
-  useEffect(() => keepPlaceNow(), [width]);
+  // The first page is in place at any width, and in a browser even a scroll to nowhere forces a layout.
+  const followWidth = useEffectEvent(() => index > 0 && keepPlace());
+  useEffect(() => void followWidth(), [width]);
 
   return (
     <ScrollView

@@ -22,7 +22,8 @@ export function Still({ source, placeholder, alt, fit = 'cover', style }: StillP
   return (
     <img
       key={identityOf(source)}
-      src={source}
+      // Given `src`, React sets it twice, and the browser then loads the picture twice.
+      ref={(image) => image?.setAttribute('src', source)}
       alt={alt ?? ''}
       decoding="async"
       draggable={false}

@@ -4,7 +4,7 @@ import { InviteToApplySheet } from '@/features/applications';
 import { ProfileSwitcherSheet } from '@/features/switcher';
 import { QueryView, Screen } from '@/shared/components';
 import type { ScreenProps } from '@/shared/routes';
-import { call, useActiveProfile, useIsOwnProfile } from '@/shared/services';
+import { afterDrawing, call, useActiveProfile, useIsOwnProfile } from '@/shared/services';
 import { findLoadedCard, useProfile, useSections } from '../../services/queries';
 import { ProfileActions } from './ProfileActions';
 import { ProfilePage } from './ProfilePage';
@@ -13,8 +13,11 @@ import { ProfilePage } from './ProfilePage';
 function useRecordedView(id: string): void {
   const isOwn = useIsOwnProfile(id);
   useEffect(() => {
-    // A view that cannot be recorded is not worth interrupting the visitor for.
-    if (!isOwn) call(api.recordProfileView, { params: { id } }).catch(() => undefined);
+    if (isOwn) return;
+    afterDrawing()
+      .then(() => call(api.recordProfileView, { params: { id } }))
+      // A view that cannot be recorded is not worth interrupting the visitor for.
+      .catch(() => undefined);
   }, [id, isOwn]);
 }
 
