@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { placeRows, rowsBetween } from './masonry';
+import { covers, joined, overlap, placeRows, rowsBetween } from './masonry';
 
 const heights = fc.array(fc.integer({ min: 1, max: 600 }), { maxLength: 60 });
 const columns = fc.integer({ min: 1, max: 5 });
@@ -36,6 +36,18 @@ test('a span runs from the first row on the screen to the last', () => {
       );
       const { first, end } = rowsBetween(places, from, from + 800);
       expect(first === end ? [] : [first, end - 1]).toEqual(shown.length ? [shown[0], shown.at(-1)] : []);
+    }),
+    SEEDED,
+  );
+});
+
+test('an overlap has just the rows of both spans, and a join has those of either', () => {
+  const span = fc.tuple(fc.nat(20), fc.nat(20)).map(([first, count]) => ({ first, end: first + count }));
+  const rowsOf = ({ first, end }) => Array.from({ length: end - first }, (_, turn) => first + turn);
+  fc.assert(
+    fc.property(span, span, (a, b) => {
+      expect(rowsOf(overlap(a, b))).toEqual(rowsOf(a).filter((row) => rowsOf(b).includes(row)));
+      expect(covers(joined(a, b), a) && covers(joined(a, b), b)).toBe(true);
     }),
     SEEDED,
   );
