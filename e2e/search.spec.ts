@@ -20,6 +20,7 @@ test('search finds work and people, narrows them, and follows a tag', async ({ s
   await page.getByRole('searchbox').pressSequentially('CYANO');
   await expect(button(page, /^(Post|Project) by /)).toHaveCount(2);
   await expect(button(page, 'Project by Ana Cyanotype: Cyanotype gardens')).toBeVisible();
+  await expect(button(page, /Ana Cyanotype.*Open to freelance/)).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'People' }).click();

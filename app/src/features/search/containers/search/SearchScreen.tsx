@@ -14,9 +14,9 @@ import {
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { isolate } from '@/shared/services';
 import { space } from '@/styles';
-import { PeopleInstead } from '../../components/PeopleInstead';
+import { MatchingPeople } from '../../components/MatchingPeople';
 import { PersonResult } from '../../components/PersonResult';
-import { ProjectTile } from '../../components/ProjectTile';
+import { ProjectResult } from '../../components/ProjectResult';
 import { SearchFilters, type Filters } from '../../components/SearchFilters';
 import { useSearch, type SearchTab } from './useSearch';
 
@@ -38,7 +38,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
   };
   const setFilters = ({ discipline, location, available }: Filters): void =>
     navigation.setParams({ discipline, location, available: available && 'true' });
-  const { work, people } = useSearch(typed, tab, filters);
+  const { work, people, peopleBesideWork } = useSearch(typed, tab, filters);
   const showTab = (next: SearchTab): void => navigation.setParams({ tab: next });
 
   const workList = useRef<ListHandle>(null);
@@ -66,6 +66,15 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
     <EmptyState icon="search-outline" title={title} message={LOOKS_IN[tab]} action={nextStep()} />
   );
 
+  const hasNoWork = !work.isPending && !work.error && work.items.length === 0;
+  const matchingPeople = peopleBesideWork.length > 0 && (
+    <MatchingPeople
+      notice={hasNoWork ? `${title}.` : undefined}
+      people={peopleBesideWork}
+      onSeeAll={() => showTab('people')}
+    />
+  );
+
   return (
     <Screen
       wide
@@ -85,19 +94,18 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         <TileGrid
           ref={workList}
           query={work}
-          header={header}
-          empty={
-            typed && people.items.length > 0 ? (
-              <PeopleInstead notice={`${title}.`} people={people.items} onSeeAll={() => showTab('people')} />
-            ) : (
-              empty
-            )
+          header={
+            <>
+              {header}
+              {matchingPeople}
+            </>
           }
+          empty={matchingPeople ? <></> : empty}
           renderTile={(found, width) =>
             found.type === 'post' ? (
               <PostTile post={found} width={width} />
             ) : (
-              <ProjectTile project={found} width={width} />
+              <ProjectResult project={found} width={width} />
             )
           }
         />

@@ -8,6 +8,8 @@ export type SearchTab = 'work' | 'people';
 interface Search {
   work: PagedQuery<FoundWork>;
   people: PagedQuery<FoundPerson>;
+  /** Those to show on the Work tab. */
+  peopleBesideWork: FoundPerson[];
 }
 
 function isOneTag(text: string): boolean {
@@ -25,11 +27,11 @@ export function useSearch(typed: string, tab: SearchTab, filters: Filters): Sear
     { query: { ...workWords, ...filters } },
     { enabled: tab === 'work', keepPrevious: true },
   );
-  const foundNoWork = typed !== '' && !work.isPending && work.items.length === 0;
+  const mayMeanPeople = typed !== '' && !isOneTag(typed);
   const people = usePagedQuery(
     api.searchPeople,
     { query: { q: typed, ...filters } },
-    { enabled: tab === 'people' || foundNoWork, keepPrevious: true },
+    { enabled: tab === 'people' || mayMeanPeople, keepPrevious: true },
   );
-  return { work, people };
+  return { work, people, peopleBesideWork: mayMeanPeople ? people.items : [] };
 }

@@ -5,25 +5,27 @@ import { Button, Section } from '@/shared/components';
 import { space } from '@/styles';
 import { PersonResult } from './PersonResult';
 
-const SHOWN = 5;
+const SHOWN_ALONE = 5;
+const SHOWN_ABOVE_WORK = 1;
 
-interface PeopleInsteadProps {
-  /** What was not found. */
-  notice: string;
+interface MatchingPeopleProps {
+  /** Says that no work was found, which leaves room for more people. */
+  notice: string | undefined;
   people: FoundPerson[];
   onSeeAll: () => void;
 }
 
-/** A word such as "illustrator" names people and no work, so they show in its place. */
-export function PeopleInstead({ notice, people, onSeeAll }: PeopleInsteadProps): ReactElement {
+/** A name, or a word such as "illustrator", means people even in a search for work. */
+export function MatchingPeople({ notice, people, onSeeAll }: MatchingPeopleProps): ReactElement {
+  const shown = notice ? SHOWN_ALONE : SHOWN_ABOVE_WORK;
   return (
     <Section
       title="People who match"
       hint={notice}
-      action={people.length > SHOWN && <Button small variant="text" label="See all" onPress={onSeeAll} />}
+      action={people.length > shown && <Button small variant="text" label="See all" onPress={onSeeAll} />}
       style={styles.section}
     >
-      {people.slice(0, SHOWN).map((person) => (
+      {people.slice(0, shown).map((person) => (
         <PersonResult key={person.id} person={person} />
       ))}
     </Section>
