@@ -45,6 +45,15 @@ test('acceptance check 4: an accepted request connects both, and they can chat',
   await expect(shown(a.page, 'Hello Ada!')).toHaveCount(1);
   await b.page.getByRole('button', { name: 'Back' }).click();
   await expect(b.page.getByRole('button', { name: 'Ada Okafor, You: Hello Ada!' })).toBeVisible();
+
+  const address = `${b.url}/app/profiles/${b.id}`;
+  await say(a.page, `Is this you, ${address}?`);
+  const opening = a.page.context().waitForEvent('page');
+  await a.page.getByRole('link', { name: address, exact: true }).click();
+  await expect((await opening).getByRole('heading', { name: 'Jun Park' })).toBeVisible();
+  await (await opening).close();
+  await a.page.getByRole('button', { name: "Jun Park's profile" }).click();
+  await expect(a.page.getByRole('tab', { name: 'Portfolio' })).toBeVisible();
 });
 
 test('acceptance check 11: a message sent offline fails after 30 seconds, and Retry delivers it once', async ({

@@ -96,6 +96,8 @@ test('acceptance check 8: a like, a comment and a save raise the counts and list
   await button(page, 'Back').click();
   await button(page, 'Unsave').click();
   await expect(shown(page, 'Nothing saved yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, 'Unsave')).toBeVisible();
 });
 
 test('a like queued offline stays with its profile through a switch, and counts once', async ({

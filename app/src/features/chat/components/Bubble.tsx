@@ -2,8 +2,10 @@ import type { Media, ProfileCard } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { MediaThumbnail, openViewer, tileRatio } from '@/features/media';
+import { LinkedText } from '@/features/posts';
 import { Avatar, Tappable, Text } from '@/shared/components';
-import { avatarSize, makeStyles, radius, space } from '@/styles';
+import { openScreen } from '@/shared/routes';
+import { makeStyles, radius, size, space } from '@/styles';
 
 const PICTURE_WIDTH = 220;
 
@@ -23,7 +25,18 @@ export function Bubble({ text, media, sender, startsRun, showsName, children }: 
   const styles = useStyles();
   return (
     <View style={[styles.row, !sender && styles.ownRow, startsRun && styles.firstOfRun]}>
-      {sender && <View style={styles.avatar}>{startsRun && <Avatar profile={sender} size="chat" />}</View>}
+      {sender &&
+        (startsRun ? (
+          <Tappable
+            label={`${sender.displayName}'s profile`}
+            onPress={() => openScreen('Profile', { profileId: sender.id })}
+            style={styles.avatar}
+          >
+            <Avatar profile={sender} size="chat" />
+          </Tappable>
+        ) : (
+          <View style={styles.indent} />
+        ))}
       <View style={[styles.column, !sender && styles.ownColumn]}>
         {sender && startsRun && showsName && (
           <Text variant="detail" color="secondary" numberOfLines={1}>
@@ -41,9 +54,7 @@ export function Bubble({ text, media, sender, startsRun, showsName, children }: 
         )}
         {text !== null && (
           <View style={[styles.bubble, sender ? styles.theirs : styles.own]}>
-            <Text selectable color={sender ? 'text' : 'onBrand'}>
-              {text}
-            </Text>
+            <LinkedText text={text} variant="body" selectable color={sender ? 'text' : 'onBrand'} />
           </View>
         )}
         {children}
@@ -53,10 +64,11 @@ export function Bubble({ text, media, sender, startsRun, showsName, children }: 
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.sm, paddingTop: 3 },
+  row: { flexDirection: 'row', gap: 3, paddingLeft: 3, paddingRight: space.sm, paddingTop: 3 },
   ownRow: { justifyContent: 'flex-end' },
   firstOfRun: { paddingTop: space.sm },
-  avatar: { width: avatarSize.chat },
+  avatar: { alignItems: 'center', width: size.target, height: size.target },
+  indent: { width: size.target },
   column: { maxWidth: '78%', alignItems: 'flex-start', gap: 2 },
   ownColumn: { alignItems: 'flex-end' },
   picture: { borderRadius: radius.card, overflow: 'hidden' },

@@ -4,7 +4,7 @@ import { Avatar, Box, IconButton, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
-import { PostText } from './PostText';
+import { LinkedText } from './LinkedText';
 
 export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: () => void }): ReactElement {
   const styles = useStyles();
@@ -27,7 +27,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
             color="secondary"
           >{`  ${formatAgo(comment.createdAt)}`}</Text>
         </Text>
-        <PostText text={comment.text} selectable />
+        <LinkedText text={comment.text} selectable />
       </Box>
       {comment.isOwn && (
         <IconButton

@@ -8,7 +8,7 @@ import { makeStyles, radius, space } from '@/styles';
 import { ORIGINAL_REMOVED } from '../services/wording';
 import { Byline } from './Byline';
 import { GoneNotice } from './GoneNotice';
-import { PostText } from './PostText';
+import { LinkedText } from './LinkedText';
 
 const BORDER = 1;
 
@@ -30,7 +30,7 @@ export function SharedPostCard({ post, width }: { post: SharedPost | null; width
           onPress={open}
         />
       </Box>
-      {post.text !== '' && <PostText text={post.text} numberOfLines={4} style={styles.text} />}
+      {post.text !== '' && <LinkedText text={post.text} numberOfLines={4} style={styles.text} />}
       {post.media.length > 0 && (
         <MediaCarousel media={post.media} width={width - 2 * BORDER} onPress={open} />
       )}
@@ -42,5 +42,6 @@ const useStyles = makeStyles(({ colors }) => ({
   card: { overflow: 'hidden', borderWidth: BORDER, borderColor: colors.divider, borderRadius: radius.card },
   padded: { paddingBottom: space.sm },
   head: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.sm, paddingVertical: space.xs },
-  text: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  // In padding, a browser would show the top of the line that it cut.
+  text: { marginHorizontal: space.sm, marginBottom: space.sm },
 }));

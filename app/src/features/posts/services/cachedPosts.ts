@@ -34,7 +34,7 @@ function changed(cached: Cached, postId: string, changes: Partial<Post>): Cached
   return cached.id === postId ? { ...cached, ...changes } : cached;
 }
 
-function findCachedPost(profileId: string, postId: string): Post | undefined {
+export function findCachedPost(profileId: string, postId: string): Post | undefined {
   return queriesWithPosts()
     .filter(({ queryKey }) => queryKey[2] === profileId)
     .map(({ state }) => postIn(state.data as Cached | undefined, postId))

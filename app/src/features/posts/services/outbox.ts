@@ -1,6 +1,7 @@
 import { api, type Endpoint, type Post } from '@creative-network/contract';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { navigationRef } from '@/shared/routes';
 import {
   afterDrawing,
   ApiError,
@@ -12,8 +13,9 @@ import {
   queryClient,
   sessionToken,
   showError,
+  showToast,
 } from '@/shared/services';
-import { changeCachedPost, pendingPostReplies } from './cachedPosts';
+import { changeCachedPost, findCachedPost, pendingPostReplies } from './cachedPosts';
 
 export type Mark = 'liked' | 'saved';
 
@@ -32,6 +34,7 @@ const LISTS: Record<Mark, Endpoint[]> = {
   liked: [api.listLiked, api.listLikers, api.getProfile],
   saved: [api.listSaved],
 };
+const COLLECTIONS = { liked: 'Liked', saved: 'Saved' } as const;
 const VERBS: Record<Mark, string> = { liked: 'like', saved: 'save' };
 
 const useUnsent = createAccountStore<Wishes>(
@@ -69,11 +72,24 @@ async function request({ profileId, postId, mark, value }: Wish): Promise<Partia
   return { saved: value };
 }
 
+/** A post that leaves Liked or Saved under a stray tap may be hard to find again. */
+function offerUndo(wish: Wish): void {
+  const collection = COLLECTIONS[wish.mark];
+  const isLeavingView =
+    !wish.value && navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === collection;
+  if (!isLeavingView || !findCachedPost(wish.profileId, wish.postId)) return;
+  showToast(`Removed from ${collection}`, {
+    label: 'Undo',
+    onPress: () => makeWish({ ...wish, value: true }),
+  });
+}
+
 async function grant(wish: Wish, changes: Partial<Post>): Promise<void> {
   const { profileId, postId, mark } = wish;
   useGranted.setState({ [wishKey(wish)]: wish });
   changeCachedPost(profileId, postId, changes);
   forget(useUnsent, wish);
+  offerUndo(wish);
   for (const { topic, path } of LISTS[mark]) void queryClient.invalidateQueries({ queryKey: [topic, path] });
 
   await pendingPostReplies();

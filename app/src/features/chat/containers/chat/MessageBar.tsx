@@ -28,6 +28,7 @@ export function MessageBar({ profileId, conversationId, onSent }: MessageBarProp
   const typed = newMessage.shape.text.safeParse(draft.value.text);
   const media = uploads.media[0] ?? null;
   const text = typed.data ?? null;
+  const hasPicture = uploads.items.length > 0;
 
   function send(): void {
     sendMessage({ clientId: draft.clientId, profileId, conversationId, text, media });
@@ -39,14 +40,16 @@ export function MessageBar({ profileId, conversationId, onSent }: MessageBarProp
 
   return (
     <View style={styles.bar}>
-      {(isAddingPicture || uploads.items.length > 0) && <AttachmentsField uploads={uploads} />}
+      {(isAddingPicture || hasPicture) && <AttachmentsField uploads={uploads} />}
       <View style={styles.row}>
-        <IconButton
-          icon={isAddingPicture ? 'close' : 'camera-outline'}
-          label={isAddingPicture ? 'Close photo choices' : 'Add a photo'}
-          color="brand"
-          onPress={() => setIsAddingPicture(!isAddingPicture)}
-        />
+        {!hasPicture && (
+          <IconButton
+            icon={isAddingPicture ? 'close' : 'camera-outline'}
+            label={isAddingPicture ? 'Close photo choices' : 'Add a photo'}
+            color="brand"
+            onPress={() => setIsAddingPicture(!isAddingPicture)}
+          />
+        )}
         <SendField
           label="Message"
           max={LIMITS.message}

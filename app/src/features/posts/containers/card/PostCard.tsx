@@ -6,7 +6,7 @@ import { openScreen } from '@/shared/routes';
 import { formatAgo, joinFacts } from '@/shared/services';
 import { makeStyles, size, space } from '@/styles';
 import { Byline } from '../../components/Byline';
-import { PostText } from '../../components/PostText';
+import { LinkedText } from '../../components/LinkedText';
 import { SharedPostCard } from '../../components/SharedPostCard';
 import { useLike } from '../../services/useMarks';
 import { excerptOf } from '../../services/wording';
@@ -34,7 +34,14 @@ function GroupLink({ group }: { group: NonNullable<Post['group']> }): ReactEleme
         size={15}
         color="brand"
       />
-      <Text variant="detail" weight="semibold" color="brand" numberOfLines={2} style={styles.shrinks}>
+      <Text
+        variant="detail"
+        weight="semibold"
+        color="brand"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.shrinks}
+      >
         {group.name}
       </Text>
     </Tappable>
@@ -54,7 +61,7 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
   const shownText = detail ? post.text : excerptOf(post.text);
   const words = post.text !== '' && (
     <Box style={styles.inset}>
-      <PostText
+      <LinkedText
         text={shownText}
         variant={isCaption || isShare ? 'small' : 'body'}
         selectable={detail !== undefined}
@@ -110,7 +117,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.target,
     paddingLeft: space.sm,
   },
-  shrinks: { flexShrink: 1 },
+  shrinks: { flexShrink: 1, minWidth: 0 },
   body: { gap: space.sm, paddingBottom: 2 },
   inset: { paddingHorizontal: space.sm },
   more: {

@@ -1,8 +1,8 @@
 import { api, LIMITS } from '@creative-network/contract';
 import { useEffect, type ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { FormSelect } from '@/shared/components';
-import { usePagedQuery } from '@/shared/services';
+import { useApiQuery, usePagedQuery } from '@/shared/services';
 import type { ComposerValues } from './useComposer';
 
 /** The feed, or one of the active profile's groups. */
@@ -14,7 +14,12 @@ export function TargetField({ control }: { control: Control<ComposerValues> }): 
     if (hasMore) loadMore();
   }, [hasMore, loadMore]);
 
-  const groups = items.map(({ id, name, privacy }) => ({
+  // Offline the list may never load, but the group whose page opened this form is known.
+  const chosenId = useWatch({ control, name: 'groupId' });
+  const isUnlisted = chosenId !== '' && !items.some(({ id }) => id === chosenId);
+  const unlisted = useApiQuery(api.getGroup, isUnlisted ? { params: { id: chosenId } } : null).data;
+
+  const groups = (unlisted ? [unlisted, ...items] : items).map(({ id, name, privacy }) => ({
     value: id,
     label: privacy === 'private' ? `${name} (private)` : name,
   }));
