@@ -16,6 +16,9 @@ test('requests are accepted, declined and withdrawn, and a connection is removed
   await expect(button(page, 'Withdraw request to Cy')).toBeVisible();
   await expectAccessible(page);
 
+  await shown(page, /^Ana$/).click();
+  await expect(shown(page, 'Wants to connect with you')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Accept Ana').click();
   await expect(button(page, 'Accept Ana')).toBeHidden();
   await button(page, 'Decline Bo').click();

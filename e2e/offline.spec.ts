@@ -6,7 +6,7 @@ import { connect } from '../server/test/network.ts';
 import { publish } from '../server/test/posts.ts';
 import { startTestServer } from '../server/test/server.ts';
 import { openSocket } from '../server/test/socket.ts';
-import { expect, shown, test, WEB_APP } from './support/fixtures.ts';
+import { button, expect, shown, test, WEB_APP } from './support/fixtures.ts';
 import { signedInState } from './support/signed-in.ts';
 
 test('after a cold start with no network, the last feed, profile and conversations still show', async ({
@@ -17,6 +17,7 @@ test('after a cold start with no network, the last feed, profile and conversatio
   const tomas = await server.person({ displayName: 'Tomas Reyes' });
   await connect(mira, tomas);
   await publish(tomas, { text: 'Model for act two' });
+  await mira.call(api.addPortfolioProject, { body: { title: 'Tides', description: 'Ink on paper' } });
   const chat = await mira.call(api.openConversation, { body: { profileId: tomas.id } });
   await (await openSocket(tomas)).say(chat.id, 'See you at six');
   const visits = [
@@ -42,6 +43,10 @@ test('after a cold start with no network, the last feed, profile and conversatio
     await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
     await expect(shown(page, text).first()).toBeVisible();
   }
+
+  await page.goto(`/app/profiles/${mira.id}`);
+  await button(page, 'Tides').click();
+  await expect(shown(page, 'Ink on paper')).toBeVisible();
 
   await page.goto('/app/discovery');
   await expect(shown(page, 'No connection')).toBeVisible();

@@ -134,8 +134,8 @@ test('an artist adds a project and gallery pieces, and posts the project', async
   await button(page, 'Piece 2 of 2').click();
   await button(page, 'Close viewer').click();
 
-  await button(page, 'Edit profile').click();
-  await button(page, 'Gallery').click();
+  await expect(button(page, 'Add piece')).toBeVisible();
+  await button(page, 'Edit gallery').click();
   await button(page, /^Edit animated/).click();
   await field(page, 'Caption').fill('A loop');
   await button(page, 'Save').click();
@@ -144,6 +144,13 @@ test('an artist adds a project and gallery pieces, and posts the project', async
   await expect
     .poll(async () => (await sectionsOf(me)).gallery.map(({ caption }) => caption))
     .toEqual(['A loop', 'A still']);
+
+  await page.goto(`/app/profiles/${me.id}`);
+  await button(page, 'Tides').click();
+  await button(page, 'Delete project').click();
+  await button(page, 'Delete').click();
+  await expect(tab(page, 'Gallery')).toHaveAttribute('aria-selected', 'true');
+  expect((await sectionsOf(me)).portfolio).toEqual([]);
 });
 
 test('an artist adds, edits, reorders and deletes experience, education and skills', async ({ person }) => {

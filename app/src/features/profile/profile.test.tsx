@@ -44,7 +44,7 @@ test('the owner edits the header, and reorders by button and by drag', async () 
     (await me.call(api.getProfileSections, { params })).skills.map(({ name }) => name);
   await openApp(me, 'EditProfile');
 
-  await press('Header');
+  await press('Details');
   fireEvent.changeText(await screen.findByLabelText('Rate'), '25.50');
   await press('Save');
   await press('Skills');

@@ -62,6 +62,7 @@ export function MediaThumbnail({
               color="brand"
               align="center"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.4}
               style={styles.name}
             >
               {media.name}

@@ -1,7 +1,7 @@
 import { MEDIA_KINDS, type Media, type MediaKind } from '@creative-network/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
-import { plural, showError } from '@/shared/services';
+import { plural, showError, useIsOnline } from '@/shared/services';
 import type { PickSource } from '../device/localFile';
 import { chooseFiles } from './choose';
 import {
@@ -51,6 +51,7 @@ export function useUploads({ max, kinds = MEDIA_KINDS, initial = [], onChange }:
   const [queue] = useState(() => createUploadQueue(kinds, initial));
   const { store, run: _run, add, ...actions } = queue;
   const items = useStore(store);
+  const isOnline = useIsOnline();
 
   const announce = useEffectEvent((now: Upload[], before: Upload[]) => {
     if (!areSame(now, before)) onChange?.(now.map(toSaved));
@@ -68,7 +69,10 @@ export function useUploads({ max, kinds = MEDIA_KINDS, initial = [], onChange }:
   const media = items.flatMap((item) => shownMedia(item) ?? []);
   const busy = items.some(({ status }) => status === 'uploading');
   const ready = items.every(({ status }) => status === 'done');
-  const holdUp = busy ? 'Uploading…' : 'Fix or remove the file marked in red.';
+  const trouble = isOnline
+    ? 'Fix or remove the file marked in red.'
+    : "Uploads go on when you're back online.";
+  const holdUp = busy ? 'Uploading…' : trouble;
   return {
     ...actions,
     max,

@@ -1,9 +1,8 @@
 import { linkLabel } from '@creative-network/contract';
-import { openURL } from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openLink } from '@/features/posts';
 import { Icon, Tappable, Text } from '@/shared/components';
-import { showError } from '@/shared/services';
 import { size, space } from '@/styles';
 
 const SHORT_LINES = 3;
@@ -21,7 +20,12 @@ function Bio({ bio, align }: { bio: string; align: BiographyProps['align'] }): R
   const [isOpen, setIsOpen] = useState(false);
   const isLong = bio.length > SHORT_LENGTH || bio.split('\n').length > SHORT_LINES;
   const text = (
-    <Text variant="small" align={align} numberOfLines={isLong && !isOpen ? SHORT_LINES - 1 : undefined}>
+    <Text
+      variant="small"
+      align={align}
+      numberOfLines={isLong && !isOpen ? SHORT_LINES - 1 : undefined}
+      style={align === 'center' && styles.roomForEllipsis}
+    >
       {bio}
     </Text>
   );
@@ -36,10 +40,6 @@ function Bio({ bio, align }: { bio: string; align: BiographyProps['align'] }): R
   );
 }
 
-function follow(link: string): void {
-  openURL(link).catch(() => showError("Couldn't open this link"));
-}
-
 export function Biography({ bio, links, align }: BiographyProps): ReactElement | null {
   if (!bio && links.length === 0) return null;
   return (
@@ -47,7 +47,7 @@ export function Biography({ bio, links, align }: BiographyProps): ReactElement |
       {bio ? <Bio bio={bio} align={align} /> : null}
       <View style={[styles.links, align === 'center' && styles.centred]}>
         {links.map((link) => (
-          <Tappable key={link} role="link" onPress={() => follow(link)} style={styles.link}>
+          <Tappable key={link} role="link" onPress={() => openLink(link)} style={styles.link}>
             <Icon name="link-outline" size={16} color="brand" />
             <Text variant="small" weight="semibold" color="brand" numberOfLines={1} style={styles.address}>
               {linkLabel(link)}
@@ -60,6 +60,8 @@ export function Biography({ bio, links, align }: BiographyProps): ReactElement |
 }
 
 const styles = StyleSheet.create({
+  // A browser centres the last line first, and then adds the ellipsis to it.
+  roomForEllipsis: { paddingHorizontal: space.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   centred: { justifyContent: 'center' },
   link: {

@@ -1,10 +1,12 @@
-import type { PortfolioProject } from '@creative-network/contract';
+import { api, type PortfolioProject } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MediaThumbnail } from '@/features/media';
 import { Icon, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
+import { primeCached } from '@/shared/services';
 import { makeStyles, radius, space } from '@/styles';
+import { findLoadedCard } from '../services/queries';
 import { projectFacts } from '../services/wording';
 
 interface ProjectTileProps {
@@ -13,17 +15,20 @@ interface ProjectTileProps {
   height: number;
 }
 
+/** The profile's page has all of the project already, so it opens offline too. */
+function open(project: PortfolioProject): void {
+  const profile = findLoadedCard(project.profileId);
+  if (profile) primeCached(api.getPortfolioProject, { params: { id: project.id } }, { ...project, profile });
+  openScreen('PortfolioProject', { projectId: project.id });
+}
+
 /** The caption lies under the cover, so nothing tints the work. */
 export function ProjectTile({ project, width, height }: ProjectTileProps): ReactElement {
   const styles = useStyles();
   const [cover] = project.media;
   const facts = projectFacts(project);
   return (
-    <Tappable
-      label={project.title}
-      onPress={() => openScreen('PortfolioProject', { projectId: project.id })}
-      style={{ width }}
-    >
+    <Tappable label={project.title} onPress={() => open(project)} style={{ width }}>
       <View style={[styles.frame, { height }]}>
         {cover ? (
           <MediaThumbnail media={cover} width={width} height={height} />

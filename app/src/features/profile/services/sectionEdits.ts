@@ -36,11 +36,16 @@ export function showSaved(section: ProfileSection, saved: Item): void {
 }
 
 /** Returns a function that asks, then deletes. */
-export function useDeleteItem(section: ProfileSection): (id: string, title: string) => Promise<void> {
+export function useDeleteItem(
+  section: ProfileSection,
+  onDeleted?: () => void,
+): (id: string, title: string) => Promise<void> {
   const remove = useApiMutation(SECTION_ENDPOINTS[section].remove, {
     successMessage: 'Deleted',
-    onSuccess: (_reply, { params }) =>
-      updateSection(section, (items) => items.filter(({ id }) => id !== params.id)),
+    onSuccess(_reply, { params }) {
+      updateSection(section, (items) => items.filter(({ id }) => id !== params.id));
+      onDeleted?.();
+    },
   });
   return async (id, title) => {
     const isSure = await confirm({

@@ -1,5 +1,4 @@
 import {
-  PROFILE_SECTIONS,
   type Profile,
   type ProfileKind,
   type ProfileSection,
@@ -9,6 +8,16 @@ import type { Choice } from '@/shared/components';
 import { SECTIONS } from './wording';
 
 export type ProfileTab = ProfileSection | 'posts' | 'jobs';
+
+const PERSONAL_TABS: ProfileTab[] = [
+  'portfolio',
+  'jobs',
+  'gallery',
+  'experience',
+  'education',
+  'skills',
+  'posts',
+];
 
 const STUDIO_TABS: ProfileTab[] = [
   'portfolio',
@@ -25,9 +34,9 @@ function labelOf(tab: ProfileTab): string {
   return tab === 'jobs' ? 'Jobs' : SECTIONS[tab].label;
 }
 
-/** A studio leads with its work and jobs. A person has a Jobs tab while they are hiring. */
+/** Jobs come second, where a phone shows them without scrolling. A person has that tab only while hiring. */
 export function tabsOf(kind: ProfileKind, isHiring: boolean): Choice<ProfileTab>[] {
-  const personal: ProfileTab[] = [...PROFILE_SECTIONS, 'posts', ...(isHiring ? (['jobs'] as const) : [])];
+  const personal = PERSONAL_TABS.filter((tab) => tab !== 'jobs' || isHiring);
   return (kind === 'business' ? STUDIO_TABS : personal).map((value) => ({ value, label: labelOf(value) }));
 }
 

@@ -1,9 +1,17 @@
 import type { Media } from '@creative-network/contract';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Button, Field, Icon, showMenu, Tappable, type FieldProps } from '@/shared/components';
-import { avatarSize, makeStyles, radius, size, space, useTheme } from '@/styles';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import {
+  Button,
+  Field,
+  Icon,
+  showMenu,
+  Tappable,
+  useColumnWidth,
+  type FieldProps,
+} from '@/shared/components';
+import { avatarSize, makeStyles, radius, space, useTheme } from '@/styles';
 import { Picture } from '../../components/Picture';
 import { usesMouse } from '../../device/pointer';
 import { useUploads } from '../../services/useUploads';
@@ -25,7 +33,7 @@ export function PictureField({
 }: PictureFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const columnWidth = Math.min(useWindowDimensions().width, size.column);
+  const columnWidth = useColumnWidth(0);
   const { items, media, busy, pick, retryAll, reset } = useUploads({ max: 1, kinds: ['image'] });
   const pending = items[0];
   const noun = field.label.toLowerCase();

@@ -15,9 +15,9 @@ export function EditOverview({
   return (
     <FormScreen title="Edit profile">
       <Row
-        label="Header"
-        title={profile.displayName}
-        subtitle="Pictures, name, headline, bio, links and availability"
+        label="Details"
+        title="Details"
+        subtitle="Name, pictures, bio, links and availability"
         leading={<Avatar profile={profile} size="rail" ring />}
         chevron
         onPress={() => editSection('header')}

@@ -1,7 +1,8 @@
 import type { Profile } from '@creative-network/contract';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ConnectButton } from '@/features/network';
-import { Button } from '@/shared/components';
+import { Button, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { switchProfile } from '@/shared/services';
 
@@ -42,8 +43,15 @@ export function ProfileActions({ profile, onInvite, onSwitch }: ProfileActionsPr
   }
   return (
     <>
+      {state === 'incoming' && (
+        <Text variant="small" weight="semibold" color="brand" align="center" style={styles.ownLine}>
+          Wants to connect with you
+        </Text>
+      )}
       <ConnectButton {...PILL} profile={profile} relationship={profile.relationship} />
       <Button {...PILL} variant="outline" label="Invite to apply" onPress={onInvite} />
     </>
   );
 }
+
+const styles = StyleSheet.create({ ownLine: { width: '100%' } });

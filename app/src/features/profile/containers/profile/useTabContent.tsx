@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { JobCard } from '@/features/jobs';
 import { PostCard } from '@/features/posts';
 import { useColumnWidth, type PagedListProps } from '@/shared/components';
-import { usePagedQuery, type ApiQuery } from '@/shared/services';
+import { useActiveProfile, usePagedQuery, type ApiQuery } from '@/shared/services';
 import { space } from '@/styles';
 import type { ProfileTab } from '../../services/tabs';
+import { SectionActions } from './SectionActions';
 import { sectionRows, type ProfileRow } from './sectionRows';
 
 type Rows = PagedListProps<ProfileRow>['query'];
@@ -17,6 +18,7 @@ export function useTabContent(
   sections: ApiQuery<ProfileSections>,
 ): Rows {
   const width = useColumnWidth(0);
+  const isSelf = useActiveProfile().id === id;
   const posts = usePagedQuery(
     api.listProfilePosts,
     { params: { id } },
@@ -46,8 +48,14 @@ export function useTabContent(
     }));
     return { ...jobs, items };
   }
+  const items = tab && sections.data ? sectionRows(tab, sections.data, width) : [];
+  const count = tab && sections.data ? sections.data[tab].length : 0;
+  const actions =
+    tab && isSelf && count > 0
+      ? [{ id: 'actions', content: <SectionActions section={tab} count={count} /> }]
+      : [];
   return {
-    items: tab && sections.data ? sectionRows(tab, sections.data, width) : [],
+    items: [...actions, ...items],
     isPending: !tab || sections.isPending,
     isPaused: sections.isPaused,
     error: sections.data ? null : sections.error,

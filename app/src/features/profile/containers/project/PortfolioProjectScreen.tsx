@@ -1,9 +1,10 @@
 import { api, type PortfolioPage } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { Bone, Button, IconButton, QueryView, Screen, Skeleton } from '@/shared/components';
-import { linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { Bone, Button, EmptyState, IconButton, QueryView, Screen, Skeleton } from '@/shared/components';
+import { goBack, linkTo, openScreen, type ScreenProps } from '@/shared/routes';
 import { shareLink, updateCached, useActiveProfile, useApiMutation, useApiQuery } from '@/shared/services';
 import { radius } from '@/styles';
+import { useDeleteItem } from '../../services/sectionEdits';
 import { editItem } from '../edit/destinations';
 import { ProjectStory } from './ProjectStory';
 
@@ -31,29 +32,47 @@ function OwnerActions({ project: { id, postId } }: { project: PortfolioPage }): 
   );
 }
 
-export function PortfolioProjectScreen({ route }: ScreenProps<'PortfolioProject'>): ReactElement {
+export function PortfolioProjectScreen({ route, navigation }: ScreenProps<'PortfolioProject'>): ReactElement {
   const { projectId } = route.params;
   const me = useActiveProfile();
   // Whether its post still exists can change on another screen.
   const query = useApiQuery(api.getPortfolioProject, { params: { id: projectId } }, { staleTime: 0 });
   const project = query.error?.code === 'not_found' ? undefined : query.data;
+  const isOwn = project?.profileId === me.id;
+  const deleteProject = useDeleteItem('portfolio', () => navigation.isFocused() && goBack());
 
   return (
     <Screen
       title="Portfolio"
       actions={
         project && (
-          <IconButton
-            icon="md:ios-share"
-            label="Share project"
-            onPress={() => shareLink(linkTo('PortfolioProject', { projectId }), project.title)}
-          />
+          <>
+            {isOwn && (
+              <IconButton
+                icon="md:delete-outline"
+                label="Delete project"
+                onPress={() => deleteProject(projectId, project.title)}
+              />
+            )}
+            <IconButton
+              icon="md:ios-share"
+              label="Share project"
+              onPress={() => shareLink(linkTo('PortfolioProject', { projectId }), project.title)}
+            />
+          </>
         )
       }
-      footer={project?.profileId === me.id && <OwnerActions project={project} />}
+      footer={isOwn && <OwnerActions project={project} />}
     >
       <QueryView
         query={query}
+        missing={
+          <EmptyState
+            icon="eye-off-outline"
+            title="This project is not available"
+            action={{ label: 'Open Discovery', onPress: () => openScreen('Discovery') }}
+          />
+        }
         skeleton={
           <Skeleton>
             <Bone height={260} borderRadius={radius.tile} />

@@ -2,6 +2,7 @@ import type { Media, PortfolioPage } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DocumentCard, MediaThumbnail, openViewer, tileRatio } from '@/features/media';
+import { LinkedText } from '@/features/posts';
 import { PersonRow, ScrollBody, Section, Tappable, Text, useColumnWidth } from '@/shared/components';
 import { space } from '@/styles';
 import { ProjectTile } from '../../components/ProjectTile';
@@ -60,7 +61,7 @@ export function ProjectStory({ project }: { project: PortfolioPage }): ReactElem
             </Text>
           ) : null}
         </View>
-        {project.description ? <Text selectable>{project.description}</Text> : null}
+        {project.description ? <LinkedText text={project.description} variant="body" selectable /> : null}
         <PersonRow profile={project.profile} chevron />
       </View>
       {rest.map((media) => (

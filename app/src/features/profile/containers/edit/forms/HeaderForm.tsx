@@ -9,8 +9,8 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { FormPicture } from '@/features/media';
 import {
-  Button,
   choicesOf,
   DraftNotice,
   FormChips,
@@ -19,10 +19,10 @@ import {
   FormSelect,
   FormText,
   Section,
+  SubmitButton,
 } from '@/shared/components';
 import { showError, updateCached, useApiMutation } from '@/shared/services';
 import { headerValuesOf, typedHeader } from '../../../services/headerForm';
-import { HeaderPicture } from './HeaderPicture';
 import { LinkFields } from './LinkFields';
 import { useKeptForm } from './useKeptForm';
 
@@ -54,8 +54,9 @@ export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
 
   function pictureField(shape: 'avatar' | 'cover', label: string): ReactElement {
     return (
-      <HeaderPicture
+      <FormPicture
         {...{ form, label, shape }}
+        name={`${shape}MediaId`}
         savedUrl={profile[`${shape}Url`]}
         onBusyChange={(isBusy) => setUploading((busy) => ({ ...busy, [shape]: isBusy }))}
       />
@@ -64,8 +65,15 @@ export function HeaderForm({ profile }: { profile: Profile }): ReactElement {
 
   return (
     <FormScreen
-      title="Header"
-      footer={<Button grow label="Save" disabled={isUploading} loading={update.isPending} onPress={save} />}
+      title="Details"
+      footer={
+        <SubmitButton
+          label="Save"
+          obstacle={isUploading ? 'Uploading…' : undefined}
+          loading={update.isPending}
+          onPress={save}
+        />
+      }
     >
       <DraftNotice draft={draft} />
       {pictureField('cover', 'Cover')}

@@ -1,0 +1,54 @@
+import { api, type Media } from '@creative-network/contract';
+import { useState, type ReactElement } from 'react';
+import {
+  get,
+  useFormState,
+  useWatch,
+  type FieldError,
+  type FieldPathByValue,
+  type FieldValues,
+  type PathValue,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useApiQuery } from '@/shared/services';
+import { PictureField, type PictureFieldProps } from './PictureField';
+
+type MediaId = string | null | undefined;
+
+interface FormPictureProps<Values extends FieldValues, Output> extends Omit<
+  PictureFieldProps,
+  'url' | 'onChange' | 'error'
+> {
+  form: UseFormReturn<Values, unknown, Output>;
+  name: FieldPathByValue<Values, MediaId>;
+  /** The picture that is saved now. It shows while the value is undefined. */
+  savedUrl?: string | null;
+}
+
+/** A picture whose upload's id is one of a form's values. */
+export function FormPicture<Values extends FieldValues, Output>({
+  form,
+  name,
+  savedUrl = null,
+  ...field
+}: FormPictureProps<Values, Output>): ReactElement {
+  const { control } = form;
+  const id: MediaId = useWatch({ control, name });
+  const error: FieldError | undefined = get(useFormState({ control, name }).errors, name);
+  const [uploaded, setUploaded] = useState<Media | null>(null);
+  // A draft keeps only the id, since the address of an upload that is not yet in use lasts an hour.
+  const restored = useApiQuery(api.getMedia, id && id !== uploaded?.id ? { params: { id } } : null);
+  const chosen = [uploaded, restored.data].find((media) => media?.id === id);
+
+  return (
+    <PictureField
+      {...field}
+      url={id === undefined ? savedUrl : (chosen?.url ?? null)}
+      error={error?.message}
+      onChange={(media) => {
+        setUploaded(media);
+        form.setValue(name, (media?.id ?? null) as PathValue<Values, typeof name>, { shouldDirty: true });
+      }}
+    />
+  );
+}
