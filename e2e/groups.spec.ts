@@ -3,6 +3,7 @@ import { makeGroup } from '../server/test/groups.ts';
 import { connect } from '../server/test/network.ts';
 import { publish } from '../server/test/posts.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { attach, button } from './support/screen.ts';
 
 test('acceptance check 12: an outsider finds a private group, but cannot join or read it', async ({
   server,
@@ -21,6 +22,10 @@ test('acceptance check 12: an outsider finds a private group, but cannot join or
   await expect(shown(own, 'Link copied')).toBeVisible();
   const link = await own.evaluate(() => navigator.clipboard.readText());
 
+  await own.route(/\/groups\?/, (route) => route.abort());
+  await button(own, 'Post').click();
+  await expect(own.getByLabel('Post to')).toHaveValue(group.id);
+
   const { page } = await person({}, '/groups');
   await page.getByLabel('Search groups').fill('darkroom');
   await page.getByRole('button', { name: /Darkroom Circle/ }).click();
@@ -34,12 +39,17 @@ test('a group is created, an invited member chats and posts, and the admin remov
   person,
 }) => {
   const admin = await person({ displayName: 'Lena Fischer' }, '/groups');
-  const guest = await person({ displayName: 'Omar Haddad' }, '/notifications');
+  const guest = await person({ displayName: 'Omar Haddad' }, '/groups');
   await connect(admin, guest);
 
   await admin.page.getByRole('button', { name: 'Create group' }).click();
   await admin.page.getByLabel('Name', { exact: true }).fill('Stage Design Crit');
   await admin.page.getByLabel('Privacy').selectOption('private');
+  await attach(admin.page, 'Add cover', 'adobe-rgb.jpg');
+  await expect(button(admin.page, 'Change cover')).toBeVisible();
+  await admin.page.reload();
+  await expect(shown(admin.page, 'Your draft was kept.')).toBeVisible();
+  await expect(button(admin.page, 'Change cover')).toBeVisible();
   await expectAccessible(admin.page);
   await admin.page.getByRole('button', { name: 'Create group' }).click();
   await admin.page.getByRole('button', { name: 'Invite', exact: true }).click();
@@ -47,6 +57,7 @@ test('a group is created, an invited member chats and posts, and the admin remov
   await expect(shown(admin.page, /^Invited$/).last()).toBeVisible();
   await admin.page.keyboard.press('Escape');
 
+  await button(guest.page, /1 invitation/).click();
   await guest.page
     .getByRole('button', { name: /Stage Design Crit/ })
     .first()
@@ -56,6 +67,7 @@ test('a group is created, an invited member chats and posts, and the admin remov
   await guest.page.getByRole('textbox', { name: 'Message' }).fill('Thanks for having me');
   await guest.page.getByRole('button', { name: 'Send' }).click();
   const [group] = await guest.all(api.listGroups, { query: { show: 'joined' } });
+  expect(group.coverUrl).not.toBeNull();
   await publish(guest, { text: 'Model box, act two', groupId: group.id });
 
   await admin.page.reload();

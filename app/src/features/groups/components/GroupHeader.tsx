@@ -1,15 +1,15 @@
 import { disciplineLabel, type Group } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Picture } from '@/features/media';
-import { Text } from '@/shared/components';
+import { Text, useColumnWidth } from '@/shared/components';
 import { joinFacts } from '@/shared/services';
-import { radius, size, space } from '@/styles';
+import { radius, space } from '@/styles';
 import { groupFacts } from './GroupRow';
 
 /** `children` are the buttons under it. */
 export function GroupHeader({ group, children }: { group: Group; children: ReactNode }): ReactElement {
-  const width = Math.min(useWindowDimensions().width, size.column);
+  const width = useColumnWidth(space.sm);
   return (
     <View style={styles.header}>
       {group.coverUrl && <Picture url={group.coverUrl} width={width} style={styles.cover} />}

@@ -2,32 +2,37 @@ import { api, ART_TYPE_LABELS, LIMITS, newGroup } from '@creative-network/contra
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { PictureField } from '@/features/media';
-import { Button, choicesOf, FormChips, FormScreen, FormSelect, FormText } from '@/shared/components';
+import { FormPicture } from '@/features/media';
+import {
+  choicesOf,
+  DraftNotice,
+  FormChips,
+  FormScreen,
+  FormSelect,
+  FormText,
+  SubmitButton,
+} from '@/shared/components';
 import { replaceScreen } from '@/shared/routes';
 import { showToast, useApiMutation, useFormDraft } from '@/shared/services';
 
-const groupForm = newGroup.extend({ coverUrl: z.string().nullable() });
 const DISCIPLINES = choicesOf(ART_TYPE_LABELS);
 const PRIVACIES = choicesOf({ public: 'Public', private: 'Private' });
 const PRIVACY_HINTS = { public: 'Anyone can read and join.', private: 'Only invited members can read.' };
 
 export function CreateGroupScreen(): ReactElement {
   const form = useForm({
-    resolver: zodResolver(groupForm),
+    resolver: zodResolver(newGroup),
     defaultValues: {
       name: '',
       description: '',
       tags: [],
       privacy: 'public',
       coverMediaId: null,
-      coverUrl: null,
     },
   });
   const { control } = form;
   const draft = useFormDraft('group', form);
-  const [coverUrl, privacy = 'public'] = useWatch({ control, name: ['coverUrl', 'privacy'] });
+  const privacy = useWatch({ control, name: 'privacy' }) ?? 'public';
   const [isUploading, setIsUploading] = useState(false);
 
   const create = useApiMutation(api.createGroup, {
@@ -46,22 +51,22 @@ export function CreateGroupScreen(): ReactElement {
       }),
   });
   const submit = form.handleSubmit((values) =>
-    create.mutate({ body: newGroup.parse({ ...values, clientId: draft.clientId }) }),
+    create.mutate({ body: { ...values, clientId: draft.clientId } }),
   );
 
   return (
     <FormScreen
       title="Create group"
       footer={
-        <Button
-          grow
+        <SubmitButton
           label="Create group"
           loading={create.isPending}
-          disabled={isUploading}
+          obstacle={isUploading ? 'Uploading…' : undefined}
           onPress={submit}
         />
       }
     >
+      <DraftNotice draft={draft} />
       <FormText control={control} name="name" label="Name" max={LIMITS.name} />
       <FormText
         control={control}
@@ -79,17 +84,14 @@ export function CreateGroupScreen(): ReactElement {
         hint={`${PRIVACY_HINTS[privacy]} This cannot be changed later.`}
         choices={PRIVACIES}
       />
-      <PictureField
+      <FormPicture
+        form={form}
+        name="coverMediaId"
         label="Cover"
         optional
         shape="cover"
-        url={coverUrl}
-        error={form.formState.errors.coverMediaId?.message}
+
         onBusyChange={setIsUploading}
-        onChange={(cover) => {
-          form.setValue('coverMediaId', cover?.id ?? null);
-          form.setValue('coverUrl', cover?.url ?? null);
-        }}
       />
     </FormScreen>
   );

@@ -1,9 +1,9 @@
 import { api, type GroupQuery } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, IconTabs, PagedList, Screen, SearchPill } from '@/shared/components';
+import { EmptyState, IconButton, IconTabs, PagedList, Row, Screen, SearchPill } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
-import { usePagedQuery } from '@/shared/services';
+import { plural, usePagedQuery } from '@/shared/services';
 import { space } from '@/styles';
 import { GroupRow } from '../../components/GroupRow';
 
@@ -22,6 +22,7 @@ export function GroupsScreen(): ReactElement {
   const show = q ? 'all' : tab;
   const groups = usePagedQuery(api.listGroups, { query: { show, q } }, { keepPrevious: q !== '' });
 
+  const invitations = usePagedQuery(api.listGroups, { query: { show: 'invited', q: '' } }).items;
   const explore = { label: 'Explore groups', onPress: () => setTab('all') };
   const empty = {
     joined: {
@@ -48,6 +49,15 @@ export function GroupsScreen(): ReactElement {
             setTab(next);
           }}
         />
+        {show === 'joined' && invitations.length > 0 && (
+          <Row
+            selected
+            chevron
+            icon="mail-outline"
+            title={plural(invitations.length, 'invitation')}
+            onPress={() => setTab('invited')}
+          />
+        )}
       </View>
       <PagedList
         query={groups}
