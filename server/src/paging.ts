@@ -2,6 +2,7 @@ import { id, type Page, type PageQuery } from '@creative-network/contract';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import { fieldRefusal } from './errors.ts';
+import { opaque } from './platform/database/opaque.ts';
 
 /** Where a page ended: the last row's sort keys. Dates travel as milliseconds. */
 type CursorKeys = readonly (string | number | Date | null)[];
@@ -63,8 +64,9 @@ export function keysetAfter(
   const [time, key] = [sql.ref(timeColumn), sql.ref(idColumn)];
   const beyond = sql.raw(direction === 'desc' ? '<' : '>');
   return {
+    // Shown how near the list's end a cursor is, the planner would plan each late page anew.
     after: position
-      ? sql`(${time}, ${key}) ${beyond} (${position[0]}::timestamptz, ${position[1]}::uuid)`
+      ? sql`(${time}, ${key}) ${beyond} (${opaque(position[0], 'timestamptz')}, ${opaque(position[1], 'uuid')})`
       : sql`true`,
     order: sql`${time} ${sql.raw(direction)}, ${key} ${sql.raw(direction)}`,
     limit: sql.lit(limit + 1),
