@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { api, pictureUrl } from '@creative-network/contract';
@@ -26,6 +26,11 @@ async function posted(groupId?: string, author?) {
   const post = await author.call(api.createPost, { body: { mediaIds: [upload.id], groupId } });
   return { author, upload, post };
 }
+
+test("stored files are closed to the machine's other users", async () => {
+  await (await server.person()).upload();
+  expect(statSync(path.join(server.ctx.config.dataDir, 'media')).mode & 0o777).toBe(0o700);
+});
 
 describe('links', () => {
   test("a new upload is its owner's alone, for an hour at a time", async () => {

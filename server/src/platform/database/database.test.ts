@@ -105,6 +105,14 @@ describe('the embedded database', () => {
     });
   });
 
+  test('closes its folder to other users, also one that an earlier release left open', async () => {
+    const modeOfFolder = () => fs.statSync(location.directory).mode & 0o777;
+    expect(modeOfFolder()).toBe(0o700);
+    fs.chmodSync(location.directory, 0o755);
+    await (await open()).close();
+    expect(modeOfFolder()).toBe(0o700);
+  });
+
   test('forces each commit to disk', async () => {
     const database = await startPGlite(location);
     await database.exec('insert into things values (1000)');
