@@ -112,7 +112,7 @@ export async function addRole(ctx: Context, actor: Actor, projectId: string, inp
     await insertJob(tx, await posterOf(tx, actor), inProject(input, project), {
       id,
       status: roles.every((role) => role.status === 'draft') ? 'draft' : 'open',
-      project: { ...project, position: Math.max(...roles.map((role) => role.position)) + 1 },
+      project: { ...project, position: Math.max(-1, ...roles.map((role) => role.position)) + 1 },
     });
     await alertSavedSearches(tx, [id]);
   });

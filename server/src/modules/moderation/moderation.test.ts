@@ -1,6 +1,7 @@
 import { api } from '@creative-network/contract';
 import { expect, test } from 'vitest';
 import { useServer } from '../../../test/harness.ts';
+import { jobBody, postProject } from '../../../test/jobs.ts';
 import { report } from '../../../test/network.ts';
 import { publish } from '../../../test/posts.ts';
 import { buildSampleNetwork } from '../../../test/sample-network.ts';
@@ -62,6 +63,14 @@ test("every kind of content can be removed, a suspended author's too", async () 
   expect((await fetch(things.picture.url)).status).toBe(404);
   await expect(operate('remove', commenter.handle)).rejects.toThrow('is not an id');
   await expect(operate('remove', things.job.id)).rejects.toThrow('Nothing that can be removed');
+});
+
+test('a project whose only role was removed can be given another', async () => {
+  const poster = await server.person();
+  const { id, roles } = await postProject(poster);
+  await operate('remove', roles[0].id);
+  const role = await poster.call(api.addRole, { params: { id }, body: jobBody() });
+  expect((await poster.call(api.getProject, { params: { id } })).roles).toMatchObject([{ id: role.id }]);
 });
 
 test('a suspended account is signed out, hidden and kept out until the suspension is undone', async () => {
