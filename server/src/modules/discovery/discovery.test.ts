@@ -74,6 +74,13 @@ describe('Trending', () => {
     expect(third.nextCursor).toBeNull();
   });
 
+  test('goes on from a cursor of release 0.1.0, which has two keys', async () => {
+    const posts = await insertPosts(server, artist, byAge(2));
+    const keys = JSON.parse(Buffer.from((await page({ limit: 1 })).nextCursor, 'base64url').toString());
+    const cursor = Buffer.from(JSON.stringify(keys.slice(0, 2))).toString('base64url');
+    expect(ids((await page({ cursor })).items)).toEqual([posts[1]]);
+  });
+
   test('applies blocks, deletions and new connections in the middle of a scroll', async () => {
     const [blocked, friend] = [await server.person(), await server.person()];
     const [, , deleted, kept] = await insertPosts(server, artist, byAge(4));

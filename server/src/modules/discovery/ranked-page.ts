@@ -10,7 +10,7 @@ import type { Ranker } from './ranker.ts';
 import { rankingSlice, type Ranking, type Slice } from './ranking-store.ts';
 
 /** The last key is 1 in the first turn of Fresh. */
-const rankingAndPlace = z.tuple([id, z.int().min(0), z.literal([0, 1])]);
+const rankingAndPlace = z.tuple([id, z.int().min(0), z.literal([0, 1]).optional()]);
 const WIDEST_SLICE = 20_000;
 
 interface Placed<Row> {
