@@ -6,7 +6,7 @@ import { Refusal } from '../../errors.ts';
 import { MINUTE } from '../../platform/clock.ts';
 import { hashToken } from './sessions.ts';
 
-export interface VerifiedSession extends SignedIn {
+interface VerifiedSession extends SignedIn {
   expiresAt: Date;
   /** The personal profile comes first. */
   profileIds: string[];
