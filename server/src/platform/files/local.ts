@@ -40,7 +40,8 @@ export function localFileStore(dataDir: string): FileStore {
         await (Buffer.isBuffer(content) ? writeFile(draft, content) : copyFile(content.path, draft));
         await flush(draft);
         const folder = path.dirname(pathOf(key));
-        if (await mkdir(folder, { recursive: true, mode: 0o700 })) await Promise.all([flush(root), flush(dataDir)]);
+        if (await mkdir(folder, { recursive: true, mode: 0o700 }))
+          await Promise.all([flush(root), flush(dataDir)]);
         await rename(draft, pathOf(key));
         await flush(folder);
       }),
