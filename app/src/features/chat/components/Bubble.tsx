@@ -54,7 +54,7 @@ export function Bubble({ text, media, sender, startsRun, showsName, children }: 
         )}
         {text !== null && (
           <View style={[styles.bubble, sender ? styles.theirs : styles.own]}>
-            <LinkedText text={text} variant="body" selectable color={sender ? 'text' : 'onBrand'} />
+            <LinkedText text={text} selectable color={sender ? 'text' : 'onBrand'} />
           </View>
         )}
         {children}

@@ -27,7 +27,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
             color="secondary"
           >{`  ${formatAgo(comment.createdAt)}`}</Text>
         </Text>
-        <LinkedText text={comment.text} selectable />
+        <LinkedText variant="small" text={comment.text} selectable />
       </Box>
       {comment.isOwn && (
         <IconButton

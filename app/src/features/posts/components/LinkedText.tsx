@@ -12,20 +12,22 @@ interface LinkedTextProps extends TextProps {
 export function LinkedText({ text, ...look }: LinkedTextProps): ReactElement {
   const color = look.color === 'onBrand' ? 'onBrand' : 'brand';
   return (
-    <Text variant="small" whole={text} {...look}>
-      {splitAtLinks(text).map(({ kind, text: words }, index) =>
-        kind === 'plain' ? (
-          words
+    <Text whole={text} {...look}>
+      {splitAtLinks(text).map((part, index) =>
+        part.kind === 'plain' ? (
+          part.text
         ) : (
           <Text
             key={index}
             role="link"
             weight="semibold"
             color={color}
-            style={kind === 'address' && styles.address}
-            onPress={() => (kind === 'tag' ? openScreen('Search', { q: words }) : openLink(words))}
+            style={part.kind === 'address' && styles.address}
+            onPress={() =>
+              part.kind === 'address' ? openLink(part.url) : openScreen('Search', { q: part.text })
+            }
           >
-            {words}
+            {part.text}
           </Text>
         ),
       )}

@@ -30,7 +30,9 @@ export function SharedPostCard({ post, width }: { post: SharedPost | null; width
           onPress={open}
         />
       </Box>
-      {post.text !== '' && <LinkedText text={post.text} numberOfLines={4} style={styles.text} />}
+      {post.text !== '' && (
+        <LinkedText variant="small" text={post.text} numberOfLines={4} style={styles.text} />
+      )}
       {post.media.length > 0 && (
         <MediaCarousel media={post.media} width={width - 2 * BORDER} onPress={open} />
       )}

@@ -1,26 +1,31 @@
-import { splitAtTags } from '@creative-network/contract';
+import { splitAtTags, webLink } from '@creative-network/contract';
 import { Linking } from 'react-native';
 import { showError } from '@/shared/services';
 
-interface TextPart {
-  kind: 'plain' | 'tag' | 'address';
-  text: string;
-}
+type TextPart = { kind: 'plain' | 'tag'; text: string } | { kind: 'address'; text: string; url: string };
 
-/** It ends before a sentence's punctuation, and at any invisible character, which could disguise where it leads. */
-const ADDRESS =
-  /(https?:\/\/(?:[\p{L}\p{N}\p{M}\-._~:/?#@!$&'*+,;=%]|\([\p{L}\p{N}\-._%]*\))*(?:[\p{L}\p{N}\p{M}\-_/=]|\([\p{L}\p{N}\-._%]*\))(?:[.,:;?#&%]*…)?)/iu;
+/** With no scheme it needs a common ending and a path, so that "Three.js/WebGL" stays text. */
+const START = String.raw`https?://|www\.|[\w.-]{1,60}\.(?:com|net|org)/`;
+const LETTER_OR_BRACKETS = String.raw`[\p{L}\p{N}\p{M}_/=-]|\([\p{L}\p{N}._%-]*\)`;
+/** The sentence keeps these at an address's end. An invisible character, which could disguise it, ends it too. */
+const PUNCTUATION = `[.~:?#@!$&'*+,;%]*`;
+const ADDRESS = new RegExp(
+  String.raw`\b((?:${START})(?:${PUNCTUATION}(?:${LETTER_OR_BRACKETS}))+(?:${PUNCTUATION}…)?)`,
+  'iu',
+);
 
 /** Cuts text into its web addresses, its #tags and what lies between them. */
-export function splitAtLinks(text: string): TextPart[] {
-  return text.split(ADDRESS).flatMap((piece, index): TextPart[] => {
+export function splitAtLinks(whole: string): TextPart[] {
+  return whole.split(ADDRESS).flatMap((text, index): TextPart[] => {
+    if (index % 2 === 0)
+      return splitAtTags(text).map((part) => ({ kind: part.isTag ? 'tag' : 'plain', text: part.text }));
     // An excerpt can end in the middle of an address, and half of one leads nowhere.
-    if (index % 2 === 1) return [{ kind: piece.endsWith('…') ? 'plain' : 'address', text: piece }];
-    return splitAtTags(piece).map((part) => ({ kind: part.isTag ? 'tag' : 'plain', text: part.text }));
+    const url = text.endsWith('…') ? undefined : webLink.safeParse(text).data;
+    return [url ? { kind: 'address', text, url } : { kind: 'plain', text }];
   });
 }
 
 /** A browser opens it in a new tab, where Expo's `openURL` would leave the app. */
-export function openLink(address: string): void {
-  Linking.openURL(address).catch(() => showError("Couldn't open this link"));
+export function openLink(url: string): void {
+  Linking.openURL(url).catch(() => showError("Couldn't open this link"));
 }

@@ -61,7 +61,7 @@ export function ProjectStory({ project }: { project: PortfolioPage }): ReactElem
             </Text>
           ) : null}
         </View>
-        {project.description ? <LinkedText text={project.description} variant="body" selectable /> : null}
+        {project.description ? <LinkedText text={project.description} selectable /> : null}
         <PersonRow profile={project.profile} chevron />
       </View>
       {rest.map((media) => (
