@@ -193,7 +193,7 @@ export const applicationEndpoints = endpoints('applications', {
   writeOnTimeline: {
     method: 'POST',
     path: '/applications/:id/messages',
-    summary: 'Write to an applicant, or reply once the poster has written',
+    summary: 'Write to an applicant, or to the poster once they have written or hired you',
     creates: true,
     body: newTimelineMessage,
     reply: timelineEvent,

@@ -326,6 +326,16 @@ describe('the timeline', () => {
     ]);
   });
 
+  test('someone who is hired without a word can write first', async () => {
+    const mira = await server.person();
+    const sent = await apply(mira, await postJob(studio));
+    await tell(studio, sent, 'shortlisted');
+    expect((await write(mira, sent, 'Any news?')).status).toBe(403);
+    await tell(studio, sent, 'hired');
+    await write(mira, sent, 'When do I start?');
+    expect((await timelineOf(studio, sent)).at(-1)).toBe('When do I start?');
+  });
+
   test('the applicant can reply once the poster has written, until either blocks the other', async () => {
     const [job, mira] = [await postJob(studio), await server.person()];
     const sent = await apply(mira, job);

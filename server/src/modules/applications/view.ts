@@ -110,7 +110,7 @@ function toApplication(ctx: Context, reader: Actor, row: Row): Application {
     ...(isPoster && isWithdrawn ? TAKEN_BACK : contentsOf(ctx, reader, row)),
     invited: row.invited,
     privateNote: row.private_note,
-    canMessage: row.job !== null && !isWithdrawn && (isPoster || row.poster_wrote),
+    canMessage: row.job !== null && !isWithdrawn && (isPoster || row.poster_wrote || status === 'hired'),
     hasNewMessage: isPoster ? row.unread_by_poster : row.unread_by_applicant && row.job !== null,
     viewedAt: row.seen_at?.toISOString() ?? null,
     lapsedAt: lapsedAt?.toISOString() ?? null,

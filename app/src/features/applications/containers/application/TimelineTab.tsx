@@ -6,11 +6,10 @@ import { Timeline } from '../../components/Timeline';
 
 function outlook({ side, status, job, lapsedAt, canMessage }: Application): string | null {
   if (side === 'poster')
-    return canMessage ? 'The applicant sees all of this, and can reply once you have written.' : null;
-  if (!job) return null;
-  if (status === 'hired' && !canMessage)
-    return 'When the poster writes to get you started, you can reply here.';
-  if (!isUndecided(status)) return null;
+    return canMessage
+      ? 'The applicant sees all of this, and can reply once you have written or hired them.'
+      : null;
+  if (!job || !isUndecided(status)) return null;
   if (lapsedAt) return 'The job closed, and the poster did not answer.';
   return `You will be notified of each step.${canMessage ? '' : ' If the poster writes to you, you can reply here.'}`;
 }

@@ -7,7 +7,7 @@ import { MessageSheet } from './MessageSheet';
 
 const PLACEHOLDERS: Record<Decision, string> = {
   shortlisted: 'What happens next, and when?',
-  hired: 'Welcome them, and say how to get started. They can then reply.',
+  hired: 'Welcome them, and say how to get started.',
   rejected: 'A kind word or a reason goes a long way.',
 };
 
