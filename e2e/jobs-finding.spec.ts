@@ -1,5 +1,6 @@
 import { postJob, postProject } from '../server/test/jobs.ts';
 import { expect, expectAccessible, shown, test } from './support/fixtures.ts';
+import { enter } from './support/keyboard.ts';
 import { button, field } from './support/screen.ts';
 
 test('acceptance check 9: a budget of 400–900 lists the 100–500 job and not the 1,000–2,000 one', async ({
@@ -29,6 +30,12 @@ test('acceptance check 9: a budget of 400–900 lists the 100–500 job and not 
   await expect(shown(page, / mural$/)).toHaveCount(2);
   await button(page, /400–900/).click();
   await expect(shown(page, '3 jobs')).toBeVisible();
+
+  const sort = button(page, /Newest|Closing soon/).first();
+  await enter(sort);
+  await page.getByRole('dialog').getByText('Closing soon').click();
+  await expect(sort).toContainText('Closing soon');
+  await expect(sort).toBeFocused();
 
   // Offline, the last results must not pass for those of a new search.
   await page.context().setOffline(true);

@@ -70,10 +70,10 @@
         touch-action: manipulation;
         -webkit-touch-callout: none;
       }
-      :where(button.box:enabled) {
+      :where(button.box:not([aria-disabled])) {
         cursor: pointer;
       }
-      button.box:enabled:active {
+      button.box:not([aria-disabled]):active {
         opacity: 0.6;
       }
       /* The browser's own ring would trace a label that is wider than its tab. */

@@ -30,18 +30,21 @@ function keepBrowserMenuFromTouch(event: MouseEvent): void {
 
 /** A real button: the browser handles its keys, focus and pressed look, with no state to render. */
 export function Tappable(props: TappableProps): ReactElement {
-  const { label, style, onPress, onMenu, accessibilityHint, ...rest } = props;
+  const { label, style, onPress, onMenu, accessibilityHint, disabled, ...rest } = props;
   function press(event: MouseEvent): void {
     event.stopPropagation();
     const isByKey = event.detail === 0;
-    if (isByKey || held !== event.currentTarget) onPress?.();
+    if (!disabled && (isByKey || held !== event.currentTarget)) onPress?.();
   }
   return (
     <button
       type="button"
       aria-label={label}
+      // The browser's own `disabled` would drop the focus of a button that was just pressed.
+      aria-disabled={disabled || undefined}
+      tabIndex={disabled ? -1 : undefined}
       onClick={press}
-      onPointerDown={onMenu && ((event) => watchForLongPress(event, onMenu))}
+      onPointerDown={onMenu && !disabled ? (event) => watchForLongPress(event, onMenu) : undefined}
       onContextMenu={onMenu && keepBrowserMenuFromTouch}
       {...rest}
       {...domStyle('box', style)}
