@@ -239,6 +239,14 @@ test('1,000 tiles: one request a page, no recycled heart, and no more tiles moun
   expect(pages).toEqual([...new Set(pages)]);
   expect(pages.length).toBeLessThan(50);
   expect(requests.filter(({ pathname }) => /^\/(posts|profiles)/.test(pathname))).toEqual([]);
+
+  // Rows beyond the screen are drawn hidden. A jump must leave no gap, and none of them behind.
+  const rows = page.locator('[data-row]');
+  for (const step of [-90_000, 700, -1_200, 40_000, -300, 2_600, -2_600, -200_000, 5_000]) {
+    await rows.last().evaluate((row, by) => row.closest('[tabindex="-1"]').scrollBy(0, by), step);
+    await expect.poll(async () => (await inView(page)).length).toBeGreaterThanOrEqual(4);
+    expect(await rows.count()).toBeLessThan(70);
+  }
 });
 
 test('"Not interested" and Report take a tile out and leave the rest in order', async ({
