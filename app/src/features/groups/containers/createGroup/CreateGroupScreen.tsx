@@ -12,14 +12,14 @@ import {
   FormText,
   SubmitButton,
 } from '@/shared/components';
-import { replaceScreen } from '@/shared/routes';
+import { openScreen, replaceScreen, type ScreenProps } from '@/shared/routes';
 import { showToast, useApiMutation, useFormDraft } from '@/shared/services';
 
 const DISCIPLINES = choicesOf(ART_TYPE_LABELS);
 const PRIVACIES = choicesOf({ public: 'Public', private: 'Private' });
 const PRIVACY_HINTS = { public: 'Anyone can read and join.', private: 'Only invited members can read.' };
 
-export function CreateGroupScreen(): ReactElement {
+export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): ReactElement {
   const form = useForm({
     resolver: zodResolver(newGroup),
     defaultValues: {
@@ -35,18 +35,24 @@ export function CreateGroupScreen(): ReactElement {
   const privacy = useWatch({ control, name: 'privacy' }) ?? 'public';
   const [isUploading, setIsUploading] = useState(false);
 
+  function open(groupId: string): void {
+    (navigation.isFocused() ? replaceScreen : openScreen)('GroupDetail', { groupId });
+  }
+
   const create = useApiMutation(api.createGroup, {
     form,
     onSuccess: ({ id }) => {
       draft.clear();
-      replaceScreen('GroupDetail', { groupId: id });
+      // Whoever left during a slow save stays where they went.
+      if (navigation.isFocused()) open(id);
+      else showToast('Group created', { label: 'Open', onPress: () => open(id) });
     },
     onAlreadyCreated: (groupId) =>
       showToast('This group was already created, before your last changes.', {
         label: 'Open',
         onPress: () => {
           draft.clear();
-          replaceScreen('GroupDetail', { groupId });
+          open(groupId);
         },
       }),
   });
