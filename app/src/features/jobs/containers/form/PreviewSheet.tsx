@@ -4,12 +4,12 @@ import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { Viewer } from '@/features/media';
 import { Button, PersonRow, Sheet, Text } from '@/shared/components';
-import { plural, toDate, useActiveProfile } from '@/shared/services';
+import { plural, toDate, useActiveProfile, useApiQuery } from '@/shared/services';
+import { api } from '@creative-network/contract';
 import { makeStyles, space } from '@/styles';
 import { JobBody, type JobContent } from '../../components/JobBody';
 import { ProjectBody } from '../../components/ProjectBody';
 import type { PostingValues } from './postingValues';
-import { useCover } from './ProjectFields';
 import type { PostingActions } from './usePostingForm';
 
 function endOfDeviceDay(day: string): string {
@@ -38,7 +38,8 @@ export function PreviewSheet({ actions, submitLabel, canKeepAsDraft }: PreviewSh
   const { getValues } = useFormContext<PostingValues>();
   const poster = <PersonRow profile={useActiveProfile()} onPress={null} />;
   const project = previewed?.project;
-  const coverUrl = useCover(project?.coverMediaId).data?.url;
+  const coverId = project?.coverMediaId;
+  const coverUrl = useApiQuery(api.getMedia, coverId ? { params: { id: coverId } } : null).data?.url;
   const referencesOf = (index: number): Media[] =>
     (getValues('roles')[index]?.references ?? []).flatMap(({ media }) => media ?? []);
 

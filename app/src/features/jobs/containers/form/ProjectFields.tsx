@@ -1,29 +1,14 @@
-import { api, LIMITS, type Media } from '@creative-network/contract';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
-import { PictureField } from '@/features/media';
+import { LIMITS } from '@creative-network/contract';
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { FormPicture } from '@/features/media';
 import { FormText } from '@/shared/components';
-import { useApiQuery, type ApiQuery } from '@/shared/services';
 import type { PostingValues } from './postingValues';
 import { PlaceFields, WorkDatesFold } from './SettingFields';
 
-/** A draft keeps only the cover's id, because the link to an unpublished upload runs out. */
-export function useCover(id: string | null | undefined): ApiQuery<Media> {
-  return useApiQuery(api.getMedia, id ? { params: { id } } : null);
-}
-
 export function ProjectFields({ onCoverBusy }: { onCoverBusy: (busy: boolean) => void }): ReactElement {
-  const { control } = useFormContext<PostingValues>();
-  const { field: cover, fieldState } = useController({ control, name: 'coverMediaId' });
-  const upload = useCover(cover.value);
-  const [hasLapsed, setHasLapsed] = useState(false);
-  // An upload that was never published is removed after a time, and a draft can outlive it.
-  const isGone = upload.error?.code === 'not_found';
-  const dropCover = useEffectEvent(() => cover.onChange(null));
-  if (isGone && !hasLapsed) setHasLapsed(true);
-  useEffect(() => {
-    if (isGone) dropCover();
-  }, [isGone]);
+  const form = useFormContext<PostingValues>();
+  const { control } = form;
 
   return (
     <>
@@ -42,16 +27,12 @@ export function ProjectFields({ onCoverBusy }: { onCoverBusy: (busy: boolean) =>
         lines={4}
         max={LIMITS.jobDescription}
       />
-      <PictureField
+      <FormPicture
+        form={form}
+        name="coverMediaId"
         label="Cover"
         optional
         shape="cover"
-        url={upload.data?.url ?? null}
-        hint={
-          hasLapsed && !cover.value ? 'Your earlier cover is no longer available. Add it again.' : undefined
-        }
-        error={fieldState.error?.message}
-        onChange={(media) => cover.onChange(media?.id ?? null)}
         onBusyChange={onCoverBusy}
       />
       <PlaceFields />

@@ -1,5 +1,5 @@
 import { api, type Media } from '@creative-network/contract';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import {
   get,
   useFormState,
@@ -40,14 +40,29 @@ export function FormPicture<Values extends FieldValues, Output>({
   const restored = useApiQuery(api.getMedia, id && id !== uploaded?.id ? { params: { id } } : null);
   const chosen = [uploaded, restored.data].find((media) => media?.id === id);
 
+  function setId(next: string | null): void {
+    form.setValue(name, next as PathValue<Values, typeof name>, { shouldDirty: true });
+  }
+
+  // An upload that was never used is removed after a time, and a draft can outlive it.
+  const isGone = restored.error?.code === 'not_found';
+  const [hasLapsed, setHasLapsed] = useState(false);
+  if (isGone && !hasLapsed) setHasLapsed(true);
+  const drop = useEffectEvent(() => setId(null));
+  useEffect(() => {
+    if (isGone) drop();
+  }, [isGone]);
+  const lapse = `Your earlier ${field.label.toLowerCase()} is no longer available. Add it again.`;
+
   return (
     <PictureField
       {...field}
+      hint={hasLapsed && !id ? lapse : field.hint}
       url={id === undefined ? savedUrl : (chosen?.url ?? null)}
       error={error?.message}
       onChange={(media) => {
         setUploaded(media);
-        form.setValue(name, (media?.id ?? null) as PathValue<Values, typeof name>, { shouldDirty: true });
+        setId(media?.id ?? null);
       }}
     />
   );
