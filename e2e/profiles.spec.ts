@@ -48,7 +48,11 @@ test('an artist edits their header, with each mistake shown at its field and not
   ).call(api.createProfile, { body: { handle: 'already_here', displayName: 'First' } });
   const me = await server.person();
   const page = await open(me, `/profiles/${me.id}`);
+  await button(page, 'Availability').click();
+  await expect(field(page, 'Availability')).toBeInViewport();
+  await button(page, 'Back').click();
   await button(page, 'Headline').click();
+  await expect(field(page, 'Headline')).toBeFocused();
 
   await attach(page, 'Add cover', 'panorama.jpg');
   await attach(page, 'Add photo', 'phone.heic');

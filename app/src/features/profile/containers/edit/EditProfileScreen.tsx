@@ -70,7 +70,7 @@ export function EditProfileScreen({ route }: ScreenProps<'EditProfile'>): ReactE
       </Screen>
     );
   }
-  if (named === 'header') return <HeaderForm key={me.id} profile={profile.data} />;
+  if (named === 'header') return <HeaderForm key={me.id} profile={profile.data} startAt={item} />;
   if (!section) return <EditOverview profile={profile.data} sections={sections.data} />;
   if (!item) return <SectionEditor key={me.id} section={section} sections={sections.data} />;
   return <ItemEditor key={me.id} section={section} sections={sections.data} id={item} />;

@@ -7,6 +7,10 @@ export function editSection(section: ProfileSection | 'header'): void {
   openScreen('EditProfile', { section });
 }
 
+export function editDetails(field: string | undefined): void {
+  openScreen('EditProfile', { section: 'header', item: field });
+}
+
 export function editItem(section: ProfileSection, item: string): void {
   openScreen('EditProfile', { section, item });
 }

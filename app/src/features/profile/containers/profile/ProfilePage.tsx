@@ -13,7 +13,7 @@ import { ProfileHero } from '../../components/ProfileHero';
 import { TopBar } from '../../components/TopBar';
 import { stepsOf } from '../../services/completeness';
 import { openingTab, tabsOf, type ProfileTab } from '../../services/tabs';
-import { addTo, editSection } from '../edit/destinations';
+import { addTo, editDetails } from '../edit/destinations';
 import { EmptyTab } from './EmptyTab';
 import { useScrollStage } from './useScrollStage';
 import { useTabContent } from './useTabContent';
@@ -85,7 +85,7 @@ export function ProfilePage({
         {isSelf && profile && sections.data && (
           <MissingHint
             steps={stepsOf(profile, sections.data)}
-            onOpen={({ section }) => (section === 'header' ? editSection(section) : addTo(section))}
+            onOpen={({ section, field }) => (section === 'header' ? editDetails(field) : addTo(section))}
           />
         )}
       </View>
