@@ -1,7 +1,6 @@
 import { lazyScreens, type Feature } from '@/shared/routes';
 import { ApplyHost } from './containers/apply/ApplyHost';
 
-export { LinkedText } from './components/LinkedText';
 export { AppliedList } from './containers/applied/AppliedList';
 export { ApplyAction, SentApplicationRow } from './containers/apply/ApplyAction';
 export { FinishHiringSheet } from './containers/decide/FinishHiringSheet';

@@ -2,14 +2,12 @@ import { lazyScreens, type Feature } from '@/shared/routes';
 import { HomeScreen } from './containers/home/HomeScreen';
 import { OutboxSender } from './services/outbox';
 
-export { LinkedText } from './components/LinkedText';
 export { TileFace } from './components/TileFace';
 export { TileFrame } from './components/TileFrame';
 export { TileGrid } from './components/TileGrid';
 export { PostCard } from './containers/card/PostCard';
 export { PostList } from './containers/card/PostList';
 export { PostTile } from './containers/PostTile';
-export { openLink } from './services/links';
 
 export const postsFeature: Feature = {
   screens: {

@@ -5,6 +5,7 @@ export * from './basics/Chip';
 export * from './basics/choice';
 export * from './basics/Icon';
 export * from './basics/IconButton';
+export * from './basics/LinkedText';
 export { Still } from './basics/Still';
 export type { StillProps } from './basics/Still.types';
 export * from './basics/Tabs';

@@ -8,6 +8,7 @@ export * from './firstScreen';
 export * from './afterDrawing';
 export * from './format';
 export * from './formRetry';
+export * from './links';
 export { refreshOnFrames } from './liveRefresh';
 export { keepOfflineCache } from './offlineCache';
 export * from './online';

@@ -2,10 +2,9 @@ import { formatRate, type Application } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DocumentCard, MediaCarousel } from '@/features/media';
-import { FactRow, Section, Text, useColumnWidth } from '@/shared/components';
+import { FactRow, LinkedText, Section, Text, useColumnWidth } from '@/shared/components';
 import { space } from '@/styles';
 import { formatAnswer } from '../services/wording';
-import { LinkedText } from './LinkedText';
 
 export function ApplicationContents({ application }: { application: Application }): ReactElement {
   const { side, status, samples, profileWork, coverNote, quote, answers, document } = application;
@@ -40,7 +39,7 @@ export function ApplicationContents({ application }: { application: Application 
       {quote && <FactRow icon="cash-outline" label="Quote" value={formatRate(quote)} />}
       {coverNote ? (
         <Section title="Cover note">
-          <LinkedText text={coverNote} />
+          <LinkedText selectable text={coverNote} />
         </Section>
       ) : null}
       {answers.length > 0 && (
@@ -50,7 +49,7 @@ export function ApplicationContents({ application }: { application: Application 
               <Text variant="small" color="secondary">
                 {answer.question}
               </Text>
-              <LinkedText text={formatAnswer(answer)} />
+              <LinkedText selectable text={formatAnswer(answer)} />
             </View>
           ))}
         </Section>

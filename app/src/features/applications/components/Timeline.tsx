@@ -1,11 +1,10 @@
 import { APPLICATION_STATUS_LABELS, type Application, type TimelineEvent } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, type IconName } from '@/shared/components';
+import { Icon, LinkedText, Text, type IconName } from '@/shared/components';
 import { formatDate, formatTime, joinFacts } from '@/shared/services';
 import { makeStyles, radius, space, type ColorName } from '@/styles';
 import { LAPSED_LABEL } from '../services/wording';
-import { LinkedText } from './LinkedText';
 
 const DISC = 32;
 
@@ -83,7 +82,7 @@ export function Timeline({
             </Text>
             {text ? (
               <View style={[styles.bubble, isMine && styles.mine]}>
-                <LinkedText text={text} />
+                <LinkedText selectable text={text} />
               </View>
             ) : null}
           </View>

@@ -2,8 +2,7 @@ import type { Media, ProfileCard } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { MediaThumbnail, openViewer, tileRatio } from '@/features/media';
-import { LinkedText } from '@/features/posts';
-import { Avatar, Tappable, Text } from '@/shared/components';
+import { Avatar, LinkedText, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { makeStyles, radius, size, space } from '@/styles';
 

@@ -1,9 +1,8 @@
 import { ART_TYPE_LABELS, formatPay, JOB_TYPE_LABELS, payKind, type Job } from '@creative-network/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkedText } from '@/features/applications';
 import { MediaCarousel } from '@/features/media';
-import { Chip, ChipRow, FactRow, Section, Text } from '@/shared/components';
+import { Chip, ChipRow, FactRow, LinkedText, Section, Text } from '@/shared/components';
 import { joinFacts, plural } from '@/shared/services';
 import { space } from '@/styles';
 import {
@@ -54,7 +53,7 @@ function Labelled({ label, value }: { label: string; value: string }): ReactElem
       <Text variant="detail" color="secondary">
         {label}
       </Text>
-      <LinkedText text={value} />
+      <LinkedText selectable text={value} />
     </View>
   );
 }
@@ -119,7 +118,7 @@ export function JobBody({ job, byline }: { job: JobContent; byline?: ReactNode }
         )}
       </View>
       <Section title="About the job">
-        <LinkedText text={job.description} />
+        <LinkedText selectable text={job.description} />
       </Section>
       {job.skills.length > 0 && (
         <Section title="Skills">

@@ -1,8 +1,7 @@
 import type { ProjectInput } from '@creative-network/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkedText } from '@/features/applications';
-import { PageCover, Section } from '@/shared/components';
+import { LinkedText, PageCover, Section } from '@/shared/components';
 import { space } from '@/styles';
 import { SettingFacts } from './JobBody';
 
@@ -25,7 +24,7 @@ export function ProjectBody({ project, coverUrl, subtitle, byline }: ProjectBody
         <SettingFacts setting={project} />
       </View>
       <Section title="Brief">
-        <LinkedText text={project.brief} />
+        <LinkedText selectable text={project.brief} />
       </Section>
     </>
   );

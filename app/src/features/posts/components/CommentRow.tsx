@@ -1,10 +1,9 @@
 import type { Comment } from '@creative-network/contract';
 import type { ReactElement } from 'react';
-import { Avatar, Box, IconButton, Tappable, Text } from '@/shared/components';
+import { Avatar, Box, IconButton, LinkedText, Tappable, Text } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo } from '@/shared/services';
 import { makeStyles, radius, size, space } from '@/styles';
-import { LinkedText } from './LinkedText';
 
 export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: () => void }): ReactElement {
   const styles = useStyles();
@@ -27,7 +26,7 @@ export function CommentRow({ comment, onDelete }: { comment: Comment; onDelete: 
             color="secondary"
           >{`  ${formatAgo(comment.createdAt)}`}</Text>
         </Text>
-        <LinkedText variant="small" text={comment.text} selectable />
+        <LinkedText withTags variant="small" text={comment.text} selectable />
       </Box>
       {comment.isOwn && (
         <IconButton

@@ -1,14 +1,13 @@
 import type { SharedPost } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { MediaCarousel } from '@/features/media';
-import { Box, IconButton } from '@/shared/components';
+import { Box, IconButton, LinkedText } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo } from '@/shared/services';
 import { makeStyles, radius, space } from '@/styles';
 import { ORIGINAL_REMOVED } from '../services/wording';
 import { Byline } from './Byline';
 import { GoneNotice } from './GoneNotice';
-import { LinkedText } from './LinkedText';
 
 const BORDER = 1;
 
@@ -31,7 +30,7 @@ export function SharedPostCard({ post, width }: { post: SharedPost | null; width
         />
       </Box>
       {post.text !== '' && (
-        <LinkedText variant="small" text={post.text} numberOfLines={4} style={styles.text} />
+        <LinkedText withTags variant="small" text={post.text} numberOfLines={4} style={styles.text} />
       )}
       {post.media.length > 0 && (
         <MediaCarousel media={post.media} width={width - 2 * BORDER} onPress={open} />

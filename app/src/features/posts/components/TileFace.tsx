@@ -1,5 +1,6 @@
 import type { Media } from '@creative-network/contract';
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import { MediaThumbnail, Pill, tileRatio } from '@/features/media';
 import { Box, Icon, Text } from '@/shared/components';
 import { makeStyles, space, typography } from '@/styles';
@@ -26,12 +27,13 @@ function settingOf(text: string): { largest: (typeof SIZES)[number]; ratio: numb
 function Quotation({ text, width }: Omit<TileFaceProps, 'media'>): ReactElement {
   const styles = useStyles();
   const { largest, ratio } = settingOf(text);
+  const scale = Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
   const variant =
     SIZES.slice(SIZES.indexOf(largest)).find((size) =>
       holdsEveryWord(text, typography[size].fontSize, width - 2 * space.md),
     ) ?? 'small';
   const height = Math.round(width / ratio);
-  const lines = Math.floor((height - 2 * space.md - QUOTE_MARK) / typography[variant].lineHeight);
+  const lines = Math.floor((height - 2 * space.md - QUOTE_MARK) / (typography[variant].lineHeight * scale));
   return (
     <Box style={[styles.quotation, { height }]}>
       <Icon name="md:format-quote" size={QUOTE_MARK} color="orchid" style={styles.mark} />

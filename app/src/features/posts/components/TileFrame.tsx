@@ -72,5 +72,5 @@ const useStyles = makeStyles(({ colors }) => ({
   creator: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: 8 },
   alone: { paddingRight: space.sm },
   ring: { borderWidth: 1, borderRadius: radius.pill, borderColor: colors.orchid },
-  name: { flex: 1, minWidth: 0, lineHeight: 14 },
+  name: { flex: 1, lineHeight: 14 },
 }));

@@ -1,8 +1,8 @@
 import { linkLabel } from '@creative-network/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openLink } from '@/features/posts';
 import { Icon, Tappable, Text } from '@/shared/components';
+import { openLink } from '@/shared/services';
 import { size, space } from '@/styles';
 
 const SHORT_LINES = 3;

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
   } as TextStyle,
   someLines: {
     display: '-webkit-box',
+    minWidth: 0,
     maxWidth: '100%',
     overflow: 'clip',
     WebkitBoxOrient: 'vertical',

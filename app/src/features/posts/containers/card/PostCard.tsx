@@ -1,12 +1,11 @@
 import { disciplineLabel, type Post } from '@creative-network/contract';
 import { memo, type ReactElement } from 'react';
 import { MediaCarousel } from '@/features/media';
-import { Box, Icon, IconButton, Tappable, Text, useColumnWidth } from '@/shared/components';
+import { Box, Icon, IconButton, LinkedText, Tappable, Text, useColumnWidth } from '@/shared/components';
 import { openScreen } from '@/shared/routes';
 import { formatAgo, joinFacts } from '@/shared/services';
 import { makeStyles, size, space } from '@/styles';
 import { Byline } from '../../components/Byline';
-import { LinkedText } from '../../components/LinkedText';
 import { SharedPostCard } from '../../components/SharedPostCard';
 import { useLike } from '../../services/useMarks';
 import { excerptOf } from '../../services/wording';
@@ -62,6 +61,7 @@ export const PostCard = memo(function PostCard({ post, hideGroup, detail }: Post
   const words = post.text !== '' && (
     <Box style={styles.inset}>
       <LinkedText
+        withTags
         text={shownText}
         variant={isCaption || isShare ? 'small' : 'body'}
         selectable={detail !== undefined}
@@ -117,7 +117,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.target,
     paddingLeft: space.sm,
   },
-  shrinks: { flexShrink: 1, minWidth: 0 },
+  shrinks: { flexShrink: 1 },
   body: { gap: space.sm, paddingBottom: 2 },
   inset: { paddingHorizontal: space.sm },
   more: {

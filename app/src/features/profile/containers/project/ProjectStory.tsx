@@ -2,8 +2,15 @@ import type { Media, PortfolioPage } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { DocumentCard, MediaThumbnail, openViewer, tileRatio } from '@/features/media';
-import { LinkedText } from '@/features/posts';
-import { PersonRow, ScrollBody, Section, Tappable, Text, useColumnWidth } from '@/shared/components';
+import {
+  LinkedText,
+  PersonRow,
+  ScrollBody,
+  Section,
+  Tappable,
+  Text,
+  useColumnWidth,
+} from '@/shared/components';
 import { space } from '@/styles';
 import { ProjectTile } from '../../components/ProjectTile';
 import { useSections } from '../../services/queries';
@@ -61,7 +68,7 @@ export function ProjectStory({ project }: { project: PortfolioPage }): ReactElem
             </Text>
           ) : null}
         </View>
-        {project.description ? <LinkedText text={project.description} selectable /> : null}
+        {project.description ? <LinkedText withTags text={project.description} selectable /> : null}
         <PersonRow profile={project.profile} chevron />
       </View>
       {rest.map((media) => (

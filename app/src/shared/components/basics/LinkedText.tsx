@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text, type TextProps } from '@/shared/components';
-import { openScreen } from '@/shared/routes';
-import { openLink, splitAtLinks } from '../services/links';
+import { openScreen } from '../../routes';
+import { openLink, splitAtLinks } from '../../services';
+import { Text, type TextProps } from './Text';
 
 interface LinkedTextProps extends TextProps {
   text: string;
+  /** Its #tags lead to Search. */
+  withTags?: boolean;
 }
 
-/** A person's words, whose web addresses open and whose #tags lead to Search. */
-export function LinkedText({ text, ...look }: LinkedTextProps): ReactElement {
+/** A person's words, whose web addresses open. */
+export function LinkedText({ text, withTags, ...look }: LinkedTextProps): ReactElement {
   const color = look.color === 'onBrand' ? 'onBrand' : 'brand';
   return (
     <Text whole={text} {...look}>
       {splitAtLinks(text).map((part, index) =>
-        part.kind === 'plain' ? (
+        part.kind === 'plain' || (part.kind === 'tag' && !withTags) ? (
           part.text
         ) : (
           <Text

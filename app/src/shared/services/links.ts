@@ -1,6 +1,6 @@
 import { splitAtTags, webLink } from '@creative-network/contract';
 import { Linking } from 'react-native';
-import { showError } from '@/shared/services';
+import { showError } from './toast';
 
 type TextPart = { kind: 'plain' | 'tag'; text: string } | { kind: 'address'; text: string; url: string };
 
