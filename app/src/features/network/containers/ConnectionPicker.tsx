@@ -35,6 +35,7 @@ export function ConnectionPicker({
       <SearchPill label="Search connections" value={q} onSearch={setQ} style={styles.search} />
       <PagedList
         query={connections}
+        search={q}
         renderItem={({ profile }) => renderPerson(profile)}
         empty={
           <EmptyState

@@ -57,6 +57,9 @@ export function ListView<Item>(props: ListViewProps<Item>): ReactElement {
     <div
       ref={scroller}
       tabIndex={-1}
+      onKeyDown={({ key, target, currentTarget }) => {
+        if (key === 'Tab' && target === currentTarget) rowWindow.focusRowOnScreen();
+      }}
       onScroll={({ currentTarget: { scrollTop } }) => {
         rowWindow.scrolledTo(scrollTop);
         onScroll?.(scrollTop);

@@ -46,6 +46,8 @@ export interface PagedListProps<Item> extends Pick<ListViewProps<Item>, 'getItem
   /** Space at the sides, and between items. Both are 10 unless set. */
   inset?: number;
   gap?: number;
+  /** Names the search or filter in force. When it changes, the list starts from the top. */
+  search?: string;
   /** What else a pull should refresh. */
   onRefresh?: () => unknown;
   ref?: Ref<ListHandle>;
@@ -67,6 +69,17 @@ function usePullToRefresh(reload: () => Promise<unknown>): { refreshing: boolean
   return { refreshing, onRefresh };
 }
 
+/** A list says only once that it is near its end, and a failed query ignores that. */
+function useMoreAfterFailure({ error, loadMore }: ListQuery<unknown>): void {
+  const hasFailed = error !== null;
+  const hadFailed = useRef(false);
+  const askAgain = useEffectEvent(loadMore);
+  useEffect(() => {
+    if (hadFailed.current && !hasFailed) askAgain();
+    hadFailed.current = hasFailed;
+  }, [hasFailed]);
+}
+
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const {
     query,
@@ -80,11 +93,15 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
     ref,
     ...more
   } = props;
-  const { inset = space.sm, gap = space.sm, onRefresh, getItemType, onScroll } = more;
+  const { inset = space.sm, gap = space.sm, onRefresh, getItemType, onScroll, search } = more;
   const clearance = useBottomClearance();
   const list = useRef<ListHandle>(null);
   useImperativeHandle(ref, () => list.current as ListHandle);
   const isInTab = useIsInTab();
+  useEffect(() => {
+    if (search !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+  useMoreAfterFailure(query);
 
   const pull = usePullToRefresh(() => Promise.all([query.refresh(), onRefresh?.()]));
   const fillSlot = use(RefreshSlot);

@@ -13,13 +13,13 @@ const WHOLE_BOX = { box: 'border-box' } as const;
 
 export const NO_ROWS: Span = { first: 0, end: 0 };
 
-export interface ListParts {
+interface ListParts {
   scroller: HTMLElement;
   header: HTMLElement;
   rows: HTMLElement;
 }
 
-export interface ListContents {
+interface ListContents {
   keys: string[];
   columns: number;
   /** The rows that are in the page now. */
@@ -95,6 +95,16 @@ export class RowWindow {
     this.chooseRows();
   }
 
+  /** Call it as Tab is pressed on the list itself, which would otherwise lead to its header, at the top. */
+  focusRowOnScreen(): void {
+    if (this.offset <= this.rowsTop) return;
+    const row = this.parts?.rows.children[this.rowsNear(0, 0).first - this.contents.drawn.first];
+    if (!(row instanceof HTMLElement)) return;
+    row.tabIndex = -1;
+    row.focus({ preventScroll: true });
+    row.addEventListener('blur', () => row.removeAttribute('tabindex'), { once: true });
+  }
+
   /** Otherwise the focus would leave with the row, and the keys would stop scrolling. */
   private takeFocusFrom(row: HTMLElement): void {
     if (row.contains(document.activeElement)) this.parts?.scroller.focus({ preventScroll: true });
@@ -125,7 +135,10 @@ export class RowWindow {
     const before = this.offset > this.rowsTop ? this.places[first] : undefined;
     this.arrange();
     this.position();
-    const after = this.places[this.contents.keys.indexOf(placedKeys[first] ?? '')];
+    const { keys } = this.contents;
+    // If the first row on the screen has left, the next that stayed takes its place.
+    const kept = placedKeys.slice(first).find((key) => keys.includes(key));
+    const after = this.places[keys.indexOf(kept ?? '')];
     if (this.parts && before && after && after.top !== before.top)
       this.parts.scroller.scrollTop = this.offset += after.top - before.top;
   }

@@ -22,7 +22,7 @@ export function GroupsScreen(): ReactElement {
   const show = q ? 'all' : tab;
   const groups = usePagedQuery(api.listGroups, { query: { show, q } }, { keepPrevious: q !== '' });
 
-  const invitations = usePagedQuery(api.listGroups, { query: { show: 'invited', q: '' } }).items;
+  const invitations = usePagedQuery(api.listGroups, { query: { show: 'invited', q: '' } });
   const explore = { label: 'Explore groups', onPress: () => setTab('all') };
   const empty = {
     joined: {
@@ -49,18 +49,19 @@ export function GroupsScreen(): ReactElement {
             setTab(next);
           }}
         />
-        {show === 'joined' && invitations.length > 0 && (
+        {show === 'joined' && invitations.items.length > 0 && (
           <Row
             selected
             chevron
             icon="mail-outline"
-            title={plural(invitations.length, 'invitation')}
+            title={invitations.hasMore ? 'Your invitations' : plural(invitations.items.length, 'invitation')}
             onPress={() => setTab('invited')}
           />
         )}
       </View>
       <PagedList
         query={groups}
+        search={`${show}/${q}`}
         renderItem={(group) => (
           <GroupRow group={group} onPress={() => openScreen('GroupDetail', { groupId: group.id })} />
         )}

@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, IconButton, PagedList, Screen, SearchPill, type ListHandle } from '@/shared/components';
+import { EmptyState, IconButton, PagedList, Screen, SearchPill } from '@/shared/components';
 import { refreshTopics } from '@/shared/services';
 import { space } from '@/styles';
 import { JobsSkeleton } from '../../components/JobsSkeleton';
@@ -15,9 +15,6 @@ export function JobsScreen(): ReactElement {
   const jobs = useJobs();
   const { filter, setFilter } = jobs;
   const [isFiltering, setIsFiltering] = useState(false);
-  const list = useRef<ListHandle>(null);
-  const search = JSON.stringify([filter, jobs.sort]);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [search]);
   const activeFilters = partsOf(filter).length;
 
   const empty = jobs.isFiltered ? (
@@ -53,7 +50,7 @@ export function JobsScreen(): ReactElement {
         />
       </View>
       <PagedList
-        ref={list}
+        search={JSON.stringify([filter, jobs.sort])}
         query={jobs.list}
         onRefresh={() => refreshTopics('jobs')}
         header={

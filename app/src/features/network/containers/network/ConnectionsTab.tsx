@@ -36,6 +36,7 @@ export function ConnectionsTab({ discover }: { discover: ButtonProps }): ReactEl
       <SearchPill label="Search connections" value={q} onSearch={setQ} style={styles.search} />
       <PagedList
         query={connections}
+        search={q}
         renderItem={(connection) => (
           <PersonRow
             profile={connection.profile}

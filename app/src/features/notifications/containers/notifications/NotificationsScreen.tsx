@@ -49,6 +49,7 @@ export function NotificationsScreen(): ReactElement {
     >
       <Tabs tabs={TABS} value={show} onChange={setShow} />
       <PagedList
+        search={show}
         query={notifications}
         inset={0}
         gap={0}

@@ -1,16 +1,8 @@
 import { ART_TYPES } from '@creative-network/contract';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PostTile, TileGrid } from '@/features/posts';
-import {
-  choicesOf,
-  EmptyState,
-  PagedList,
-  Screen,
-  SearchPill,
-  Tabs,
-  type ListHandle,
-} from '@/shared/components';
+import { choicesOf, EmptyState, PagedList, Screen, SearchPill, Tabs } from '@/shared/components';
 import { openScreen, type ScreenProps } from '@/shared/routes';
 import { isolate } from '@/shared/services';
 import { space } from '@/styles';
@@ -40,13 +32,6 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
     navigation.setParams({ discipline, location, available: available && 'true' });
   const { work, people, peopleBesideWork } = useSearch(typed, tab, filters);
   const showTab = (next: SearchTab): void => navigation.setParams({ tab: next });
-
-  const workList = useRef<ListHandle>(null);
-  const peopleList = useRef<ListHandle>(null);
-  useEffect(
-    () => (workList.current ?? peopleList.current)?.scrollToOffset({ offset: 0, animated: false }),
-    [typed],
-  );
 
   function nextStep(): { label: string; onPress: () => void } {
     if (Object.values(filters).some(Boolean))
@@ -92,7 +77,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
       <Tabs tabs={TABS} value={tab} onChange={showTab} />
       {tab === 'work' ? (
         <TileGrid
-          ref={workList}
+          search={typed}
           query={work}
           header={
             <>
@@ -111,7 +96,7 @@ export function SearchScreen({ route, navigation }: ScreenProps<'Search'>): Reac
         />
       ) : (
         <PagedList
-          ref={peopleList}
+          search={typed}
           query={people}
           header={header}
           empty={empty}
