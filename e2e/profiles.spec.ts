@@ -275,3 +275,22 @@ test('a profile shows its name before it loads, and draws only the part of a ful
   expect(await button(page, /^Piece/).count()).toBeLessThan(80);
   await expect(tab(page, 'Gallery')).toBeInViewport();
 });
+
+test('a draft that outlived its new photo keeps the saved one', async ({ server, open }) => {
+  const me = await server.person();
+  const params = { id: me.id };
+  const saved = await me.upload('adobe-rgb.jpg');
+  const { avatarUrl } = await me.call(api.updateProfile, { params, body: { avatarMediaId: saved.id } });
+  const page = await open(me, '/edit-profile?section=header');
+  const uploaded = page.waitForResponse('**/media');
+  await attach(page, 'Change photo', 'panorama.jpg');
+  const { id } = await (await uploaded).json();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('drafts'))).toContain(id);
+  await server.ctx.db.deleteFrom('media').where('id', '=', id).execute();
+
+  await page.reload();
+  await expect(shown(page, /Add it again/)).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Profile saved')).toBeVisible();
+  expect(await me.call(api.getProfile, { params })).toMatchObject({ avatarUrl });
+});

@@ -40,7 +40,7 @@ export function FormPicture<Values extends FieldValues, Output>({
   const restored = useApiQuery(api.getMedia, id && id !== uploaded?.id ? { params: { id } } : null);
   const chosen = [uploaded, restored.data].find((media) => media?.id === id);
 
-  function setId(next: string | null): void {
+  function setId(next: MediaId): void {
     form.setValue(name, next as PathValue<Values, typeof name>, { shouldDirty: true });
   }
 
@@ -48,7 +48,7 @@ export function FormPicture<Values extends FieldValues, Output>({
   const isGone = restored.error?.code === 'not_found';
   const [hasLapsed, setHasLapsed] = useState(false);
   if (isGone && !hasLapsed) setHasLapsed(true);
-  const drop = useEffectEvent(() => setId(null));
+  const drop = useEffectEvent(() => setId(savedUrl ? undefined : null));
   useEffect(() => {
     if (isGone) drop();
   }, [isGone]);
