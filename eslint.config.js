@@ -59,6 +59,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['app/src/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A browser ignores a space outside Text, but on a phone it is an error.',
+        },
+      ],
+    },
+  },
+  {
     files: ['server/src/**/*.ts'],
     ignores: [...TESTS, 'server/src/config.ts'],
     rules: {

@@ -50,7 +50,6 @@ function Extras({ index, uploads, uploadsError }: ExtrasProps): ReactElement {
         fields={[`${role}.skills`]}
       >
         <FaultTarget fields={[`${role}.skills`]}>
-          {' '}
           <FormTags
             control={control}
             name={`${role}.skills`}
@@ -169,7 +168,6 @@ export function RoleFields({
       {standalone && <PlaceFields />}
       <Section title="Applications">
         <FaultTarget fields={[`${role}.deadline`]}>
-          {' '}
           <FormDate
             control={control}
             name={`${role}.deadline`}

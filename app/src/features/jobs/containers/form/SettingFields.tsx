@@ -42,7 +42,6 @@ function DateInputs({ prefix = '' }: Prefixed): ReactElement {
     <>
       <FormDate control={control} name={`${prefix}startsOn`} label="First day" optional />
       <FaultTarget fields={[`${prefix}endsOn`]}>
-        {' '}
         <FormDate
           control={control}
           name={`${prefix}endsOn`}
