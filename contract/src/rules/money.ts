@@ -69,8 +69,3 @@ export function formatAmounts(values: number[], currency: string | undefined, lo
   formatters.set(key, formatter);
   return values.map((value) => formatter.format(value)).join('–');
 }
-
-/** "USD 25.50". The code is shown, because a symbol such as $ names many currencies. */
-export function formatMoney(value: number, currency: string | undefined, locale?: string): string {
-  return [currency, formatAmounts([value], currency, locale)].filter(Boolean).join(' ');
-}
