@@ -41,7 +41,7 @@ export function linkingFor(stage: SessionStage): LinkingOptions<RootParams> {
     // The navigator's own listener would give the link's parameters to the screen in front, with its state kept.
     subscribe() {
       const listener = Linking.addEventListener('url', ({ url }) =>
-        stage === 'signedIn' ? openLink(url) : void holdLink(url),
+        stage === 'signedIn' ? openScreenAt(url) : void holdLink(url),
       );
       return () => listener.remove();
     },
@@ -52,7 +52,7 @@ function stateOf(url: string): InitialState | undefined {
   return getStateFromPath<RootParams>(url.replace(/^(https?:\/\/[^/]+|[\w.]+:\/\/)/, ''), CONFIGS.signedIn);
 }
 
-function openLink(url: string): void {
+function openScreenAt(url: string): void {
   const state = stateOf(url);
   const route = state && findFocusedRoute(state);
   if (route) openScreen(...([route.name, route.params] as Parameters<typeof openScreen>));

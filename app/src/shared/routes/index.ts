@@ -2,3 +2,4 @@ export * from './navigation';
 export type * from './params';
 export * from './paths';
 export * from './lazyScreens';
+export * from './useLeave';

@@ -28,7 +28,7 @@ export type StackParams = {
     { q?: string; tab?: string; discipline?: string; location?: string; available?: string } | undefined;
 
   Profile: { profileId: string; tab?: string };
-  /** `item` is the id of one of that section's items, or `new`. */
+  /** `item` is the id of one of that section's items, or `new`. For `header`, it is the field to start at. */
   EditProfile: { section?: string; item?: string } | undefined;
   PortfolioProject: { projectId: string };
   Viewers: undefined;

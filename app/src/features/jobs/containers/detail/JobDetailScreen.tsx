@@ -15,7 +15,7 @@ import {
   Section,
   showMenu,
 } from '@/shared/components';
-import { goBack, linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { linkTo, openScreen, useLeave, type ScreenProps } from '@/shared/routes';
 import { isolate, shareLink, switchProfile, useActiveProfile, useApiQuery } from '@/shared/services';
 import { space } from '@/styles';
 import { JobBody } from '../../components/JobBody';
@@ -48,7 +48,7 @@ function Byline({ job }: { job: Job }): ReactElement {
 function JobPage({ job }: { job: Job }): ReactElement {
   const isPoster = useActiveProfile().id === job.posterId;
   const poster = usePosterActions(job);
-  const safety = useSafety({ kind: 'job', id: job.id, owner: job.poster }, goBack);
+  const safety = useSafety({ kind: 'job', id: job.id, owner: job.poster }, useLeave());
   const menu = isPoster ? poster.menu : safety.actions;
 
   function footer(): ReactElement {

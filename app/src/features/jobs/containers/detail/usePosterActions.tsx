@@ -1,9 +1,8 @@
 import { api, type Job } from '@creative-network/contract';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { FinishHiringSheet } from '@/features/applications';
 import { Button, confirm, type MenuAction } from '@/shared/components';
-import { goBack, openScreen } from '@/shared/routes';
+import { openScreen, useLeave } from '@/shared/routes';
 import { useApiMutation } from '@/shared/services';
 import { confirmDeletion } from '../../services/confirmDeletion';
 import { DeadlineSheet } from './DeadlineSheet';
@@ -16,13 +15,13 @@ interface PosterActions {
 
 /** What the posting profile can do with its job. */
 export function usePosterActions(job: Job): PosterActions {
-  const navigation = useNavigation();
+  const leave = useLeave();
   const [sheet, setSheet] = useState<'deadline' | 'finish' | null>(null);
   const close = useApiMutation(api.closeJob, { refresh: ['applications'], successMessage: 'Job closed' });
   const publish = useApiMutation(api.publishJob, { refresh: ['applications'], successMessage: 'Published' });
   const remove = useApiMutation(api.deleteDraftJob, {
     successMessage: 'Draft deleted',
-    onSuccess: () => navigation.isFocused() && goBack(),
+    onSuccess: leave,
   });
   const params = { id: job.id };
   const { status } = job;

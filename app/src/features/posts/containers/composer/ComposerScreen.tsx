@@ -13,7 +13,7 @@ import {
   useColumnWidth,
   type Choice,
 } from '@/shared/components';
-import { goBack, type ScreenProps } from '@/shared/routes';
+import { useLeave, type ScreenProps } from '@/shared/routes';
 import { space } from '@/styles';
 import { PostUnavailable } from '../../components/PostUnavailable';
 import { SharedPostCard } from '../../components/SharedPostCard';
@@ -120,10 +120,10 @@ function ComposerFor({
   );
 }
 
-export function ComposerScreen({ route, navigation }: ScreenProps<'Composer'>): ReactElement {
+export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {
   const { postId, sharePostId, groupId } = route.params ?? {};
   // A slow reply must not close whatever was opened in the meantime.
-  const onDone = (): void => void (navigation.isFocused() && goBack());
+  const onDone = useLeave();
   if (postId) return <ComposerFor mode="edit" postId={postId} onDone={onDone} />;
   if (sharePostId) return <ComposerFor mode="share" postId={sharePostId} onDone={onDone} />;
   return <ComposerForm groupId={groupId} onDone={onDone} />;

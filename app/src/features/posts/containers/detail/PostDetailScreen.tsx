@@ -13,7 +13,7 @@ import {
   type ListHandle,
 } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
-import { goBack, openScreen, type ScreenProps } from '@/shared/routes';
+import { openScreen, useLeave, type ScreenProps } from '@/shared/routes';
 import { plural } from '@/shared/services';
 import { size, space } from '@/styles';
 import { CommentRow } from '../../components/CommentRow';
@@ -48,7 +48,7 @@ function CommentsHeading({ post }: { post: Post }): ReactElement {
   );
 }
 
-export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactElement {
+export function PostDetailScreen({ route }: ScreenProps<'PostDetail'>): ReactElement {
   const { postId } = route.params;
   const query = usePost(postId);
   const list = useRef<ListHandle>(null);
@@ -63,7 +63,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
   const isShown = query.data !== undefined && query.error?.code !== 'not_found';
   const detail = {
     onComment: () => input.current?.focus(),
-    onGone: () => navigation.isFocused() && goBack(),
+    onGone: useLeave(),
   };
 
   return (

@@ -5,7 +5,7 @@ import { ProfileProjects } from '@/features/jobs';
 import { useRemoveConnection } from '@/features/network';
 import { useSafety } from '@/features/safety';
 import { Bone, PagedList, showMenu, Skeleton, Tabs, type ListHandle } from '@/shared/components';
-import { goBack, linkTo, openScreen } from '@/shared/routes';
+import { linkTo, openScreen, useLeave } from '@/shared/routes';
 import { refreshTopics, shareLink, type ApiQuery } from '@/shared/services';
 import { radius, size, space } from '@/styles';
 import { MissingHint } from '../../components/MissingHint';
@@ -38,7 +38,7 @@ export function ProfilePage({
   const list = useRef<ListHandle>(null);
   const { stage, tabsOffset, onHeroLayout, onScroll } = useScrollStage();
   const [tabsHeight, setTabsHeight] = useState<number>(size.control);
-  const safety = useSafety({ kind: 'profile', id: card.id, owner: card }, goBack);
+  const safety = useSafety({ kind: 'profile', id: card.id, owner: card }, useLeave());
   const removeConnection = useRemoveConnection();
 
   const tabs = tabsOf(card.kind, (profile?.counts.openJobs ?? 0) > 0);

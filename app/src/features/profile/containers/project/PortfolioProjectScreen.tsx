@@ -1,7 +1,7 @@
 import { api, type PortfolioPage } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { Bone, Button, EmptyState, IconButton, QueryView, Screen, Skeleton } from '@/shared/components';
-import { goBack, linkTo, openScreen, type ScreenProps } from '@/shared/routes';
+import { linkTo, openScreen, useLeave, type ScreenProps } from '@/shared/routes';
 import { shareLink, updateCached, useActiveProfile, useApiMutation, useApiQuery } from '@/shared/services';
 import { radius } from '@/styles';
 import { useDeleteItem } from '../../services/sectionEdits';
@@ -32,14 +32,14 @@ function OwnerActions({ project: { id, postId } }: { project: PortfolioPage }): 
   );
 }
 
-export function PortfolioProjectScreen({ route, navigation }: ScreenProps<'PortfolioProject'>): ReactElement {
+export function PortfolioProjectScreen({ route }: ScreenProps<'PortfolioProject'>): ReactElement {
   const { projectId } = route.params;
   const me = useActiveProfile();
   // Whether its post still exists can change on another screen.
   const query = useApiQuery(api.getPortfolioProject, { params: { id: projectId } }, { staleTime: 0 });
   const project = query.error?.code === 'not_found' ? undefined : query.data;
   const isOwn = project?.profileId === me.id;
-  const deleteProject = useDeleteItem('portfolio', () => navigation.isFocused() && goBack());
+  const deleteProject = useDeleteItem('portfolio', useLeave());
 
   return (
     <Screen

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button, FormScreen, Text } from '@/shared/components';
-import { goBack, type ScreenProps } from '@/shared/routes';
+import { useLeave } from '@/shared/routes';
 import { NewProfileFields } from '../../components/NewProfileFields';
 import { useNewProfileForm } from '../../services/useNewProfileForm';
 
-export function CreateBusinessProfileScreen({
-  navigation,
-}: ScreenProps<'CreateBusinessProfile'>): ReactElement {
-  const form = useNewProfileForm('business', () => navigation.isFocused() && goBack());
+export function CreateBusinessProfileScreen(): ReactElement {
+  const form = useNewProfileForm('business', useLeave());
   return (
     <FormScreen
       title="New business"

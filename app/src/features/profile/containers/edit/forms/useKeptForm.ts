@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDiscardGuard } from '@/shared/components';
-import { goBack } from '@/shared/routes';
+import { useLeave } from '@/shared/routes';
 import { useFormDraft, type FormDraft } from '@/shared/services';
 
 /** Keeps a form's changes until they are saved or knowingly discarded, even if the app is killed. */
@@ -10,7 +9,7 @@ export function useKeptForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   isUploading = false,
 ): { draft: FormDraft; leaveSaved: () => void } {
-  const navigation = useNavigation();
+  const leave = useLeave();
   const draft = useFormDraft<Values>(`profile/${name}`, form);
   const { isDirty } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty || isUploading, draft.clear);
@@ -18,8 +17,7 @@ export function useKeptForm<Values extends FieldValues, Output>(
     draft,
     leaveSaved() {
       allowLeaving();
-      // A slow reply must not close whatever was opened in the meantime.
-      if (navigation.isFocused()) goBack();
+      leave();
       draft.clear();
     },
   };
