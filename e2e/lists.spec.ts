@@ -35,11 +35,6 @@ test('a list keeps the focus in sight, scrolls on by key, and holds still when a
     await expect(note).toBeAttached({ timeout: 400 });
   }).toPass({ timeout: 15_000 });
 
-  // The row that had the focus has left, and Tab goes on from what is on the screen.
-  await page.keyboard.press('Tab');
-  await expect(page.locator('[data-row] :focus')).toBeInViewport();
-  await expect(shown(page, 'Note 1.')).not.toBeInViewport();
-
   await note.click({ trial: true });
   const place = await note.boundingBox();
   await page.context().setOffline(true);
@@ -50,6 +45,11 @@ test('a list keeps the focus in sight, scrolls on by key, and holds still when a
     .poll(() => page.evaluate(() => localStorage.getItem('offline-cache')))
     .toContain('A late note');
   await expect.poll(() => note.boundingBox()).toEqual(place);
+
+  // The row that had the focus has left, and Tab goes on from what is on the screen.
+  await page.keyboard.press('Tab');
+  await expect(page.locator('[data-row] :focus')).toBeInViewport();
+  await expect(shown(page, 'Note 1.')).not.toBeInViewport();
 });
 
 test('a list goes on after a page has failed, once the server is back', async ({ server, open }) => {
