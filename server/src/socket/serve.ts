@@ -2,6 +2,7 @@ import { SOCKET_PATH } from '@creative-network/contract';
 import websocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context.ts';
+import { Refusal } from '../errors.ts';
 import type { Authenticator } from '../modules/accounts/authenticator.ts';
 import type { EventBus } from '../platform/events.ts';
 import { serveConnection } from './connection.ts';
@@ -31,12 +32,14 @@ export async function serveSocket(
 ): Promise<void> {
   const hub = new Hub(ctx.clock);
   const stopDelivering = events.subscribe(createDelivery(ctx, authenticator, hub));
+  let isStopping = false;
 
   await server.register(websocket, {
     options: { maxPayload: SOCKET_LIMITS.frameBytes },
     // These are the client's faults, such as an oversized frame, and the socket has already told it which.
     errorHandler: (error) => ctx.log.debug({ err: error }, 'socket closed'),
     preClose(done) {
+      isStopping = true;
       stopDelivering();
       for (const socket of server.websocketServer.clients) {
         socket.close(GOING_AWAY);
@@ -45,7 +48,12 @@ export async function serveSocket(
       server.websocketServer.close(() => done());
     },
   });
-  server.get(SOCKET_PATH, { websocket: true }, (socket) => {
+
+  // The plugin has stopped upgrading by then, and would answer 404.
+  async function refuseWhileStopping(): Promise<void> {
+    if (isStopping) throw new Refusal('unavailable', 'The server is stopping. Connect again in a moment.');
+  }
+  server.get(SOCKET_PATH, { websocket: true, onRequest: refuseWhileStopping }, (socket) => {
     keepAlive(socket);
     serveConnection(socket, ctx, authenticator, hub);
   });

@@ -120,10 +120,13 @@ test('SIGTERM finishes the request in hand, sends sockets away and exits cleanly
   const { sending, rest } = await halfAnUpload(person);
   const writers = await startWriters(server.url);
   const socket = await openSocket(person);
+  // One that does not answer the close keeps the server listening for a moment.
+  (await openSocket(person)).socket.pause();
   await writers.progress();
 
   const exit = server.stop('SIGTERM');
   expect(await socket.closed).toBe(1001);
+  await expect(openSocket(person)).rejects.toThrow(/503|ECONN/);
   const [response] = await once(sending.end(rest), 'response');
   const upload = await json(response);
   expect([response.statusCode, await exit]).toEqual([201, 0]);

@@ -19,7 +19,8 @@ export async function connectedPair(url: string) {
 }
 
 /** What an app retries: no answer, a closed socket, or 503. Anything else is a fault of the server's. */
-const OUTAGE = /fetch failed|terminated|ECONN|socket hang up|socket closed|answered 503|unavailable/;
+const OUTAGE =
+  /fetch failed|terminated|ECONN|socket hang up|socket closed|answered 503|response: 503|unavailable/;
 
 /**
  * Writes posts, comments, likes, messages and uploads without pause, each retried with its clientId until it is
