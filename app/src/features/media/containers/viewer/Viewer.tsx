@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { Overlays, useIsTopmost } from '@/shared/components';
 import { useReducedMotion } from '@/shared/device';
 import { navigationRef } from '@/shared/routes';
@@ -13,7 +13,8 @@ export function Viewer(): ReactElement | null {
   const styles = useStyles();
   const viewing = useViewing(({ current }) => current);
   const isTopmost = useIsTopmost('viewer');
-  const isStill = useReducedMotion();
+  // In a browser a modal ignores Escape until its fade has ended.
+  const isStill = useReducedMotion() || Platform.OS === 'web';
 
   useEffect(() => {
     const stopListening = navigationRef.addListener('state', closeViewer);
