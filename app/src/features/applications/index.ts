@@ -5,7 +5,6 @@ export { AppliedList } from './containers/applied/AppliedList';
 export { ApplyAction, SentApplicationRow } from './containers/apply/ApplyAction';
 export { FinishHiringSheet } from './containers/decide/FinishHiringSheet';
 export { InviteToApplySheet } from './containers/invite/InviteToApplySheet';
-export { describeAge } from './services/wording';
 
 export const applicationsFeature: Feature = {
   screens: lazyScreens(() => import('./screens'), ['Applicants', 'Application']),

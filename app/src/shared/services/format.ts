@@ -93,3 +93,8 @@ export function directionOf(text: string): 'ltr' | 'rtl' {
 export function joinFacts(...facts: (string | null | undefined | false)[]): string {
   return facts.flatMap((fact) => (fact ? [isolate(fact)] : [])).join(' · ');
 }
+
+/** "Applied 2d ago". Beside a status, a bare time would read as the time of that status. */
+export function describeAge(verb: string, moment: string): string {
+  return `${verb} ${formatAgo(moment).replace('Just now', 'just now')}`;
+}

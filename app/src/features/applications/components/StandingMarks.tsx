@@ -1,7 +1,8 @@
 import type { Application } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StatusPill, Text } from '@/shared/components';
-import { describeAge, standingOf } from '../services/wording';
+import { describeAge } from '@/shared/services';
+import { standingOf } from '../services/wording';
 
 /** The pills that say where an application stands, for a row that wraps. */
 export function StandingMarks({ application }: { application: Application }): ReactElement {

@@ -7,7 +7,7 @@ import {
   type RoleProgress,
 } from '@creative-network/contract';
 import type { IconName, Tone } from '@/shared/components';
-import { formatAgo, isolate, plural } from '@/shared/services';
+import { isolate, plural } from '@/shared/services';
 
 interface Standing {
   label: string;
@@ -56,11 +56,6 @@ export function chooseOne(jobId: string, { id, applicant }: Application): Chosen
 
 export function chooseMany(jobId: string, applicationIds: string[]): Chosen {
   return { jobId, applicationIds, name: plural(applicationIds.length, 'applicant') };
-}
-
-/** "Applied 2d ago". Beside a status, a bare time would read as the time of that status. */
-export function describeAge(verb: string, moment: string): string {
-  return `${verb} ${formatAgo(moment).replace('Just now', 'just now')}`;
 }
 
 export function formatAnswer({ value }: Answer): string {

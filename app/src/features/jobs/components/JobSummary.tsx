@@ -9,9 +9,8 @@ import {
 } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { describeAge } from '@/features/applications';
 import { Avatar, Box, StatusPill, Text } from '@/shared/components';
-import { joinFacts, plural } from '@/shared/services';
+import { describeAge, joinFacts, plural } from '@/shared/services';
 import { size, space, type ColorName } from '@/styles';
 import { describeClosing, describePlace } from '../services/wording';
 

@@ -96,7 +96,6 @@ export function CreateGroupScreen({ navigation }: ScreenProps<'CreateGroup'>): R
         label="Cover"
         optional
         shape="cover"
-
         onBusyChange={setIsUploading}
       />
     </FormScreen>

@@ -1,11 +1,10 @@
-import type { JobInput, Media } from '@creative-network/contract';
+import { api, type JobInput, type Media } from '@creative-network/contract';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import { Viewer } from '@/features/media';
 import { Button, PersonRow, Sheet, Text } from '@/shared/components';
 import { plural, toDate, useActiveProfile, useApiQuery } from '@/shared/services';
-import { api } from '@creative-network/contract';
 import { makeStyles, space } from '@/styles';
 import { JobBody, type JobContent } from '../../components/JobBody';
 import { ProjectBody } from '../../components/ProjectBody';

@@ -122,7 +122,6 @@ function ComposerFor({
 
 export function ComposerScreen({ route }: ScreenProps<'Composer'>): ReactElement {
   const { postId, sharePostId, groupId } = route.params ?? {};
-  // A slow reply must not close whatever was opened in the meantime.
   const onDone = useLeave();
   if (postId) return <ComposerFor mode="edit" postId={postId} onDone={onDone} />;
   if (sharePostId) return <ComposerFor mode="share" postId={sharePostId} onDone={onDone} />;
